@@ -1,0 +1,101 @@
+import { LIMITS } from './limits';
+import type { Cents } from './records';
+import { readHundredths, type NumberMarks, type Reading } from './typed-number';
+
+/** Writes and reads amounts and rates for one region and currency. Build it once and keep it. */
+export interface MoneyFormat {
+  /** "$" */
+  symbol: string;
+  /** "$1,250.00", "−$15.00" */
+  format(cents: Cents): string;
+  /** "+$40.00", "−$15.00", "$0.00" */
+  signed(cents: Cents): string;
+  /** For axes and calendar cells: "$0.01", "$250", "$1.5K", "$10M" */
+  compact(cents: Cents): string;
+  /** For a text field: "1250.00" */
+  amountText(cents: Cents): string;
+  /** For a text field, or before a "%": "12.5" */
+  rateText(rate: number): string;
+  /** Empty text reads as null. */
+  readAmount(text: string): Reading<Cents | null>;
+  readRate(text: string): Reading<number | null>;
+}
+
+// No "¢": 50¢ must not be read as 50.00.
+const CURRENCY_SIGN = /(?:US|CA|AU|NZ|MX|HK|[ACRS])?[$€£¥₹₩₪₱₦₺₽₴₫฿]/;
+const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
+const MAGNITUDES = [
+  [1e11, 'B'],
+  [1e8, 'M'],
+  [1e5, 'K'],
+] as const;
+
+export function sumOf<T>(items: Iterable<T>, amountOf: (item: T) => number): number {
+  let sum = 0;
+  for (const item of items) sum += amountOf(item);
+  return sum;
+}
+
+/** "1250.00", whatever the region. */
+export function toDecimal(cents: Cents): string {
+  const digits = String(Math.abs(cents)).padStart(3, '0');
+  return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+/** Drops a unit that stands before or after the digits; one between them is left to be refused. */
+function withoutUnit(text: string, units: readonly (string | RegExp)[]): string {
+  const between = (value: string): string => /\d(?:.*\d)?/.exec(value)?.[0] ?? '';
+  return units.reduce<string>((kept, unit) => {
+    const stripped = kept.replace(unit, '');
+    return between(stripped) === between(kept) ? stripped : kept;
+  }, text);
+}
+
+export function moneyFormat(locale: string, currency: string): MoneyFormat {
+  const currencyFormat = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    numberingSystem: 'latn',
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
+  // Hermes on iOS has no formatToParts and no compact notation, so a sample shows the layout.
+  const [, before = '', group = ',', decimal = '.', after = ''] =
+    /^(.*?)\d[\d\s.,'’]*(\D)\d{3}(\D)\d\d(.*)$/.exec(currencyFormat.format(1234567.89)) ?? [];
+  const marks: NumberMarks = { decimal, group };
+  const symbol = (before + after).replace(DIRECTION_MARKS, '').trim();
+
+  const minus = (cents: Cents): string => (cents < 0 ? '−' : '');
+  const format = (cents: Cents): string => minus(cents) + currencyFormat.format(Math.abs(cents) / 100);
+  const localized = (plain: number | string): string => String(plain).replace('.', decimal);
+
+  function read(text: string, max: number, tooLarge: string): Reading<number | null> {
+    if (text.trim() === '') return { ok: true, value: null };
+    const reading = readHundredths(text, marks);
+    return reading.ok && reading.value > max ? { ok: false, message: tooLarge } : reading;
+  }
+
+  return {
+    symbol,
+    format,
+    signed: (cents) => (cents > 0 ? '+' : '') + format(cents),
+    compact(cents) {
+      const rounded = Number(Math.abs(cents).toPrecision(3));
+      const [size, suffix] = MAGNITUDES.find(([least]) => rounded >= least) ?? [100, ''];
+      const digits = suffix || rounded % 100 === 0 ? rounded / size : toDecimal(rounded);
+      return minus(cents) + before + localized(digits) + suffix + after;
+    },
+    amountText: (cents) => localized(toDecimal(cents)),
+    rateText: localized,
+    readAmount: (text) =>
+      read(
+        withoutUnit(text.replace(DIRECTION_MARKS, ''), [new RegExp(currency, 'i'), CURRENCY_SIGN, symbol]),
+        LIMITS.amount,
+        `Can't be more than ${format(LIMITS.amount)}`,
+      ),
+    readRate(text) {
+      const reading = read(withoutUnit(text, ['%']), LIMITS.rate * 100, "Can't be more than 100%");
+      return reading.ok && reading.value !== null ? { ok: true, value: reading.value / 100 } : reading;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+/** The body of every error that the API answers. */
+export interface ErrorBody {
+  code: string;
+  /** Fit to show to the user. */
+  message: string;
+  fields?: Record<string, string>;
+}
+
+/** A considered "no", as opposed to a fault: sending the same thing again gives the same answer. */
+export class Refusal extends Error implements ErrorBody {
+  readonly status: number;
+  readonly code: string;
+  readonly fields?: Record<string, string>;
+
+  constructor(status: number, { code, message, fields }: ErrorBody) {
+    super(message);
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+  }
+}
+
+export const REVERT_PAYOUT_FIRST = 'Revert payout first';
+
+export function invalid(fields: Record<string, string>): Refusal {
+  const message = Object.entries(fields)
+    .map(([field, complaint]) => `${field}: ${complaint}`)
+    .join('; ');
+  return new Refusal(400, { code: 'invalid', message, fields });
+}
+
+export function notFound(noun: string, field?: string): Refusal {
+  const message = `That ${noun} no longer exists`;
+  return new Refusal(404, { code: 'not_found', message, fields: field ? { [field]: message } : undefined });
+}
+
+export function conflict(code: string, message: string, field?: string): Refusal {
+  return new Refusal(409, { code, message, fields: field ? { [field]: message } : undefined });
+}

@@ -1,0 +1,30 @@
+import type { Entry, Job } from '../records';
+
+export const COMMISSION_CATEGORY = 'Commission';
+export const MATERIALS_CATEGORY = 'Materials';
+
+const ID_SUFFIX = /-(?:commission|materials)$/;
+
+/** The log entries that a job stands for. Their ids come from the job's, so none can be doubled. */
+export function entriesOfJob(job: Job): Entry[] {
+  const { id: jobId, completedDate: date, completedAt: createdAt } = job;
+  if (date === null || createdAt === null) return [];
+  const entry = (suffix: string, kind: Entry['kind'], category: string, amount: number): Entry => ({
+    id: `${jobId}-${suffix}`,
+    date,
+    kind,
+    category,
+    amount,
+    note: '',
+    source: 'job',
+    jobId,
+    createdAt,
+  });
+  const commission = entry('commission', 'income', COMMISSION_CATEGORY, job.commissionAmount);
+  if (job.materialCost === 0) return [commission];
+  return [commission, entry('materials', 'expense', MATERIALS_CATEGORY, job.materialCost)];
+}
+
+export function jobIdOfEntry(entryId: string): string | undefined {
+  return ID_SUFFIX.test(entryId) ? entryId.replace(ID_SUFFIX, '') : undefined;
+}

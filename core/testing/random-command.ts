@@ -1,0 +1,60 @@
+import type { BodyOf, Command } from '../src/commands';
+import { shiftDay, type Day } from '../src/days';
+import type { Ledger } from '../src/ledger';
+import { COMMISSION_BASES, ENTRY_KINDS, JOB_STATUSES } from '../src/records';
+import { recordsOf } from './ledgers';
+import type { Random } from './random';
+
+/** A well-formed command about the ledger's records. The rules may still refuse it. */
+export function randomCommand(random: Random, ledger: Ledger, today: Day): Command {
+  const { jobTypes, jobs, entries, payouts } = recordsOf(ledger);
+  const idIn = (records: { id: string }[]): string =>
+    records.length ? random.pick(records).id : random.uuid();
+  const day = (): Day => shiftDay(today, -random.between(0, 70));
+  const cents = (): number => random.pick([0, 1, random.between(1, 90_000), 1_000_000_000]);
+  const rate = (): number => random.between(0, 10_000) / 100;
+  const word = (): string => `${random.pick(['Fuel', 'fuel', 'Tip', 'Peña'])} ${random.between(1, 4)}`;
+  const jobEdit = (): BodyOf<'job.update'> =>
+    random.pick<BodyOf<'job.update'>>([
+      { status: random.pick(JOB_STATUSES) },
+      { status: 'completed', completedDate: day() },
+      { total: cents(), otherCost: cents() },
+      { materialCost: cents() },
+      { commissionRate: rate(), commissionBasis: random.pick(COMMISSION_BASES) },
+      { jobTypeId: jobTypes.length ? idIn(jobTypes) : null },
+      { notes: word(), scheduledDate: day() },
+    ]);
+  const payable = jobs.filter((job) => random.chance(job.payoutStatus === 'pending' ? 0.7 : 0.03));
+  const jobIds = payable.length ? payable.map((job) => job.id) : [idIn(jobs)];
+  const id = random.uuid();
+  const entry = { date: day(), kind: random.pick(ENTRY_KINDS), category: word(), amount: cents() };
+  const done = { client: word(), total: cents(), materialCost: cents(), status: 'completed' } as const;
+
+  return random.pick<Command>([
+    { type: 'job.create', id, body: { client: word(), total: cents(), ...jobEdit() } },
+    { type: 'job.create', id, body: done },
+    { type: 'job.create', id, body: { ...done, completedDate: day() } },
+    { type: 'job.update', id: idIn(jobs), body: jobEdit() },
+    { type: 'job.update', id: idIn(jobs), body: jobEdit() },
+    { type: 'job.delete', id: idIn(jobs), body: {} },
+    { type: 'job.revertPayout', id: idIn(jobs.filter((job) => job.payoutId)), body: {} },
+    { type: 'payout.create', id, body: { jobIds, paidDate: day() } },
+    { type: 'payout.create', id, body: { jobIds, paidDate: today, note: word() } },
+    random.pick<Command>([
+      { type: 'payout.update', id: idIn(payouts), body: { paidDate: day(), note: word() } },
+      { type: 'payout.delete', id: idIn(payouts), body: {} },
+    ]),
+    { type: 'entry.create', id, body: entry },
+    random.pick<Command>([
+      { type: 'entry.update', id: idIn(entries), body: { amount: cents(), date: day() } },
+      { type: 'entry.delete', id: idIn(entries), body: {} },
+    ]),
+    random.pick<Command>([
+      { type: 'jobType.create', id, body: { name: word(), commissionRate: rate() } },
+      { type: 'jobType.create', id, body: { name: word() } },
+      { type: 'jobType.update', id: idIn(jobTypes), body: { name: word() } },
+      { type: 'jobType.delete', id: idIn(jobTypes), body: {} },
+      { type: 'profile.update', id: ledger.profile.uid, body: { defaultRate: rate() } },
+    ]),
+  ]);
+}
