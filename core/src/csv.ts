@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { profitOf } from './commission';
-import { UNTYPED } from './labels';
+import { jobTypeName } from './figures';
 import { toDecimal } from './money';
 import type { JobType, RecordOf } from './records';
 
@@ -24,7 +24,7 @@ const COLUMNS: { [T in CsvTable]: Columns<RecordOf[T]> } = {
   jobs: {
     Client: (job) => asText(job.client),
     Address: (job) => asText(job.address),
-    'Job type': (job, jobTypes) => asText(jobTypes.get(job.jobTypeId ?? '')?.name ?? UNTYPED),
+    'Job type': (job, jobTypes) => asText(jobTypeName(jobTypes, job.jobTypeId)),
     Status: (job) => job.status,
     'Scheduled date': (job) => job.scheduledDate,
     'Completed date': (job) => job.completedDate,

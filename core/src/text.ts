@@ -41,3 +41,14 @@ export function formatCount(count: number): string {
 export function counted(count: number, one: string, many: string = `${one}s`): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
+
+/** A test of folded text: it holds every word of the query, in any order. */
+export function wordMatcher(query: string): (folded: string) => boolean {
+  const words = fold(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
+  return (folded) => {
+    for (const word of words) if (!folded.includes(word)) return false;
+    return true;
+  };
+}

@@ -1,0 +1,41 @@
+import { entriesOn, totalByCategory } from './daily-log';
+import type { Ledger } from './ledger';
+import type { Entry, EntryKind } from './records';
+import { remembered, type Bucket } from './shelf';
+import { nameKey } from './text';
+
+const USUAL_CATEGORIES: Record<EntryKind, readonly string[]> = {
+  expense: ['Fuel', 'Tools', 'Parking', 'Tolls', 'Meals'],
+  income: ['Tip', 'Bonus', 'Reimbursement'],
+};
+
+export const categoriesInBucket = remembered((entries: Bucket<Entry>) => totalByCategory(entries.values()));
+
+/** Every category of that kind: the user's most used first, then the trade's usual ones. */
+export function knownCategories(ledger: Pick<Ledger, 'entries'>, kind: EntryKind): string[] {
+  const usual = USUAL_CATEGORIES[kind].map((category) => ({ kind, category, amount: 0, count: 0 }));
+  return totalByCategory([...usual, ...[...ledger.entries.values()].flatMap(categoriesInBucket)])
+    .filter((total) => total.kind === kind)
+    .sort((a, b) => b.count - a.count)
+    .map((total) => total.category);
+}
+
+/** The spelling already in use for what was typed, so that "fuel " is saved as "Fuel". */
+export function settledCategory(known: readonly string[], typed: string): string {
+  const key = nameKey(typed);
+  return known.find((category) => nameKey(category) === key) ?? typed;
+}
+
+/** The job's own entry that a manual one would repeat. */
+export function repeatedJobEntry(
+  ledger: Ledger,
+  typed: Pick<Entry, 'date' | 'category' | 'amount'>,
+): Entry | undefined {
+  const singular = (category: string): string => nameKey(category).replace(/s$/, '');
+  return entriesOn(ledger, typed.date).find(
+    (entry) =>
+      entry.source === 'job' &&
+      entry.amount === typed.amount &&
+      singular(entry.category) === singular(typed.category),
+  );
+}
