@@ -1,0 +1,1 @@
+export function tick(_succeeded: boolean): void {}

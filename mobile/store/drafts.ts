@@ -1,0 +1,37 @@
+import type { KeyValueStorage } from '../services/ports';
+
+export interface Draft {
+  /** The record being typed. Once it exists, a draft of its creation is spent. */
+  id: string;
+  /** Only the fields that the user changed. */
+  values: Record<string, string>;
+}
+
+/** Half-typed forms. They are held in memory too, so that an editor opens without waiting. */
+export class Drafts {
+  private readonly storage: KeyValueStorage;
+  private readonly drafts = new Map<string, Draft>();
+
+  constructor(storage: KeyValueStorage) {
+    this.storage = storage;
+  }
+
+  async load(): Promise<void> {
+    const names = await this.storage.keys();
+    for (const [index, text] of (await this.storage.read(names)).entries()) {
+      if (text) this.drafts.set(names[index] as string, JSON.parse(text) as Draft);
+    }
+  }
+
+  get(name: string): Draft | undefined {
+    return this.drafts.get(name);
+  }
+
+  set(name: string, draft: Draft | undefined): void {
+    if (!draft && !this.drafts.delete(name)) return;
+    if (draft) this.drafts.set(name, draft);
+    const change = draft ? this.storage.write(name, JSON.stringify(draft)) : this.storage.remove([name]);
+    // The form still holds the text, and Save reports a full device.
+    change.catch(() => undefined);
+  }
+}

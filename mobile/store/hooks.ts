@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Ledger } from '@tracker/core/ledger';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import type { DeviceState } from './state';
+import { device } from './this-device';
+
+export function useDevice<T>(select: (state: DeviceState) => T): T {
+  return useStore(device.state, select);
+}
+
+/** Like useDevice, but a screen that is out of sight does no work until it is back. */
+export function useWhileFocused<T>(select: (state: DeviceState) => T): T {
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stopFocus = navigation.addListener('focus', notify);
+      const stopState = device.state.subscribe(() => navigation.isFocused() && notify());
+      return () => {
+        stopFocus();
+        stopState();
+      };
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => select(device.state.getState()));
+}
+
+export function useLedger(): Ledger {
+  return useWhileFocused((state) => state.ledger);
+}
+
+/** For event handlers, which need the ledger as it is then and shouldn't re-render with it. */
+export function currentLedger(): Ledger {
+  return device.state.getState().ledger;
+}

@@ -1,0 +1,142 @@
+import type { Changes } from '@tracker/core/changes';
+import type { Command } from '@tracker/core/commands';
+import type { Moment } from '@tracker/core/days';
+import { applyChanges, decideOnLedger, emptyLedger, type Ledger } from '@tracker/core/ledger';
+import { COLLECTIONS, type Profile } from '@tracker/core/records';
+import { Refusal, type ErrorBody } from '@tracker/core/refusal';
+
+import type { AccountStorage } from './account-storage';
+import { Cache, type Snapshot } from './cache';
+import { Queue, type Write } from './queue';
+import { serial } from './serial';
+import type { AccountState } from './state';
+import { subjectOf } from './subject';
+
+export interface ReplicaOptions {
+  storage: AccountStorage;
+  profile: Profile;
+  newId(): string;
+  now(): Moment;
+  publish(state: Partial<AccountState>): void;
+  /** Called after each change to what is stored. */
+  announce(): void;
+}
+
+// Above any revision that the server gives, so waiting edits count as the latest.
+const WAITING_REVISION = 2 ** 48;
+
+export function emptySnapshot(profile: Profile): Snapshot {
+  return { ledger: emptyLedger(profile), cursor: null, progress: 0, isFirstLoad: true };
+}
+
+/** One account's records on this device: the confirmed snapshot, the queue, and the view made of both. */
+export class Replica {
+  confirmed: Snapshot;
+
+  private readonly options: ReplicaOptions;
+  private readonly cache: Cache;
+  private readonly queue: Queue;
+  private readonly inTurn = serial();
+  private view: Ledger;
+  private unsyncedIds = new Set<string>();
+
+  constructor(options: ReplicaOptions) {
+    this.options = options;
+    this.cache = new Cache(options.storage.area('cache'), options.newId);
+    this.queue = new Queue(options.storage.area('queue'));
+    this.confirmed = emptySnapshot(options.profile);
+    this.view = this.confirmed.ledger;
+  }
+
+  get waiting(): readonly Write[] {
+    return this.queue.waiting;
+  }
+
+  /** Takes in whatever is stored and not yet in memory: everything at the start, later a sibling's work. */
+  refresh(): Promise<void> {
+    return this.inTurn(async () => {
+      // The queue first: a write leaves it only after the cache holds its effect.
+      const hasNewWrites = await this.queue.refresh();
+      const snapshot = await this.cache.readIfChanged();
+      if (snapshot) this.confirmed = snapshot;
+      if (snapshot || hasNewWrites) this.rebuildView();
+    });
+  }
+
+  /** Checks a validated command against the rules, stores it, and only then shows it. */
+  submit(command: Command): Promise<void> {
+    return this.inTurn(async () => {
+      const attempt = { command, actedAt: this.options.now(), order: this.queue.nextOrder() };
+      const changes = this.decide(attempt);
+      await this.queue.add({
+        ...attempt,
+        key: this.options.newId(),
+        subject: subjectOf(command, this.view, changes),
+      });
+      this.unsyncedIds = new Set(this.unsyncedIds);
+      this.overlay(changes);
+      this.publish();
+      this.options.announce();
+    });
+  }
+
+  refuse(write: Write, refusal: ErrorBody): Promise<void> {
+    return this.change(() => this.queue.refuse(write, refusal));
+  }
+
+  discard(write: Write): Promise<void> {
+    return this.change(() => this.queue.remove([write]));
+  }
+
+  /** Moves to a newer snapshot, which holds the effects of the `delivered` writes. */
+  confirm(snapshot: Snapshot, delivered: readonly Write[]): Promise<void> {
+    return this.change(async () => {
+      this.confirmed = snapshot;
+      try {
+        await this.cache.write(snapshot);
+      } finally {
+        // The server has them even if the cache had no room, and dropping them makes some.
+        await this.queue.remove(delivered);
+      }
+    });
+  }
+
+  publish(): void {
+    const { waiting, refused, unreadable } = this.queue;
+    const { progress, isFirstLoad } = this.confirmed;
+    const { view: ledger, unsyncedIds } = this;
+    this.options.publish({ ledger, waiting, refused, unreadable, unsyncedIds, progress, isFirstLoad });
+  }
+
+  private change(task: () => Promise<void>): Promise<void> {
+    return this.inTurn(() =>
+      task().finally(() => {
+        this.rebuildView();
+        this.options.announce();
+      }),
+    );
+  }
+
+  private decide({ command, actedAt, order }: Pick<Write, 'command' | 'actedAt' | 'order'>): Changes {
+    return decideOnLedger(this.view, command, { actedAt, revision: WAITING_REVISION + order });
+  }
+
+  private overlay(changes: Changes): void {
+    this.view = applyChanges(this.view, changes);
+    for (const collection of COLLECTIONS) for (const { id } of changes[collection]) this.unsyncedIds.add(id);
+  }
+
+  private rebuildView(): void {
+    this.view = this.confirmed.ledger;
+    this.unsyncedIds = new Set();
+    for (const write of this.queue.waiting) {
+      try {
+        this.overlay(this.decide(write));
+      } catch (error) {
+        // It was applied already, or another device got there first. The server has the last word.
+        if (!(error instanceof Refusal)) throw error;
+      }
+    }
+    this.publish();
+  }
+}
