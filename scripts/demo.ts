@@ -1,0 +1,25 @@
+import { dayOf } from '@tracker/core/days';
+import { sampleWork } from '@tracker/core/testing/sample-work';
+
+import { seedAccount, withDataFolder } from '../server/testing/seed';
+import { makeTempFolder, removeFolder } from '../server/testing/temp-folder';
+import { BUILT_COMMAND } from './builds';
+import { runScript, runTogether } from './foreground';
+
+const SIGN_IN = { email: 'demo@example.com', password: 'harbor-lock-demo' };
+
+runScript(async () => {
+  const dataDir = makeTempFolder();
+  try {
+    const history = sampleWork({ seed: 1, jobs: 600, months: 12, today: dayOf(new Date()) });
+    await withDataFolder(dataDir, (db) => seedAccount(db, { ...SIGN_IN, history }));
+    process.stdout.write(
+      `A year of a locksmith's work, thrown away when you stop it. Sign in with\n\n` +
+        `  Email:    ${SIGN_IN.email}\n  Password: ${SIGN_IN.password}\n\n`,
+    );
+    const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: '', SMTP_URL: '' };
+    await runTogether([{ command: BUILT_COMMAND, options: { env } }]);
+  } finally {
+    removeFolder(dataDir);
+  }
+});

@@ -1,0 +1,71 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import type { Profile } from '@tracker/core/records';
+import { conflict, Refusal } from '@tracker/core/refusal';
+import { newProfile } from '@tracker/core/rules/profile';
+
+import type { AccountRow, Db } from '../database/tables';
+
+export function signedOut(): Refusal {
+  return new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue' });
+}
+
+export function newEpoch(): string {
+  return randomBytes(8).toString('hex');
+}
+
+export function profileOf(account: AccountRow): Profile {
+  return JSON.parse(account.profile) as Profile;
+}
+
+export async function insertAccount(
+  db: Db,
+  { name, email, passwordHash }: { name: string; email: string; passwordHash: string },
+  now: Date,
+): Promise<AccountRow> {
+  const profile = newProfile({ uid: randomUUID(), name, email, createdAt: now.toISOString() });
+  const account = await db
+    .insertInto('accounts')
+    .values({
+      id: profile.uid,
+      email,
+      password_hash: passwordHash,
+      profile: JSON.stringify(profile),
+      profile_sequence: 1,
+      sequence: 1,
+      epoch: newEpoch(),
+      job_count: 0,
+      manual_entry_count: 0,
+    })
+    .onConflict((clash) => clash.column('email').doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!account) throw conflict('email_taken', 'An account with this email already exists', 'email');
+  return account;
+}
+
+export function findAccountByEmail(db: Db, email: string): Promise<AccountRow | undefined> {
+  return db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export function readAccount(db: Db, id: string): Promise<AccountRow> {
+  return db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow(signedOut);
+}
+
+/** Runs `work` in a transaction that holds the account's row lock, so its writes happen one at a time. */
+export function withAccountLocked<T>(
+  db: Db,
+  id: string,
+  work: (transaction: Db, account: AccountRow) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute(async (transaction) => {
+    // An update that changes nothing locks the row on both engines; SQLite has no FOR UPDATE.
+    const account = await transaction
+      .updateTable('accounts')
+      .set((row) => ({ sequence: row.ref('sequence') }))
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(signedOut);
+    return work(transaction, account);
+  });
+}

@@ -1,0 +1,95 @@
+import { ERROR_CODES } from '@tracker/core/api';
+import type { AuthBody } from '@tracker/core/auth-schemas';
+import { Refusal } from '@tracker/core/refusal';
+
+import type { AccountRow, Db, TokenRow } from '../database/tables';
+import type { Services } from '../services';
+import { MINUTE } from '../time';
+import { readAccount, signedOut, withAccountLocked } from './accounts';
+import { hashPassword, isPassword, requireUncommon } from './passwords';
+import { countAttempt, forgetAttempts } from './throttle';
+
+const RECENT_SIGN_IN = 5 * MINUTE;
+
+/** Ends every reset link, and every sign-in but `kept`. */
+export async function replacePassword(
+  transaction: Db,
+  account: AccountRow,
+  passwordHash: string,
+  kept?: TokenRow,
+): Promise<void> {
+  await transaction
+    .updateTable('accounts')
+    .set({ password_hash: passwordHash })
+    .where('id', '=', account.id)
+    .execute();
+  await transaction
+    .deleteFrom('tokens')
+    .where('account_id', '=', account.id)
+    .where('digest', '!=', kept?.digest ?? '')
+    .execute();
+  await transaction.deleteFrom('reset_links').where('account_id', '=', account.id).execute();
+  await forgetAttempts(transaction, account.email);
+}
+
+export async function changePassword(
+  services: Services,
+  signIn: TokenRow,
+  { newPassword, currentPassword }: AuthBody<'change-password'>,
+): Promise<void> {
+  requireUncommon(newPassword, 'newPassword');
+  if (currentPassword !== undefined) {
+    await requirePassword(services, signIn, currentPassword, 'currentPassword');
+  } else if (services.clock().getTime() - signIn.signed_in_at > RECENT_SIGN_IN) {
+    throw new Refusal(403, {
+      code: ERROR_CODES.reauthRequired,
+      message: 'Enter your current password to continue',
+    });
+  }
+  const passwordHash = await hashPassword(newPassword, services.hashCost);
+  await whileSignedIn(services.db, signIn, (transaction, account) =>
+    replacePassword(transaction, account, passwordHash, signIn),
+  );
+}
+
+export async function deleteAccount(
+  services: Services,
+  signIn: TokenRow,
+  { password }: AuthBody<'delete-account'>,
+): Promise<void> {
+  await requirePassword(services, signIn, password, 'password');
+  await whileSignedIn(services.db, signIn, async (transaction, account) => {
+    await forgetAttempts(transaction, account.email);
+    // The foreign keys take the rest of the account's rows with it.
+    await transaction.deleteFrom('accounts').where('id', '=', account.id).execute();
+  });
+}
+
+async function requirePassword(
+  services: Services,
+  signIn: TokenRow,
+  password: string,
+  field: string,
+): Promise<void> {
+  const account = await readAccount(services.db, signIn.account_id);
+  await countAttempt(services, 'passwordCheck', account.email);
+  if (await isPassword(password, account.password_hash, services.hashCost)) return;
+  const message = 'Wrong password';
+  throw new Refusal(403, { code: ERROR_CODES.wrongPassword, message, fields: { [field]: message } });
+}
+
+/** Hashing takes a while, and a reset in the meantime must win over the sign-in that it ended. */
+function whileSignedIn(
+  db: Db,
+  signIn: TokenRow,
+  work: (transaction: Db, account: AccountRow) => Promise<void>,
+): Promise<void> {
+  return withAccountLocked(db, signIn.account_id, async (transaction, account) => {
+    await transaction
+      .selectFrom('tokens')
+      .select('digest')
+      .where('digest', '=', signIn.digest)
+      .executeTakeFirstOrThrow(signedOut);
+    await work(transaction, account);
+  });
+}

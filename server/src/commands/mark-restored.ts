@@ -1,0 +1,23 @@
+import { newEpoch } from '../accounts/accounts';
+import { openConfiguredDatabase } from '../database/open';
+import type { Db } from '../database/tables';
+import type { Settings } from '../settings';
+
+export interface RestoreOptions {
+  signOut: boolean;
+}
+
+/** Makes every device load its records again, and ends reset links that may since have been used. */
+export async function beginNewHistory(db: Db, { signOut }: RestoreOptions): Promise<void> {
+  await db.transaction().execute(async (transaction) => {
+    await transaction.updateTable('accounts').set({ epoch: newEpoch() }).execute();
+    await transaction.deleteFrom('reset_links').execute();
+    if (signOut) await transaction.deleteFrom('tokens').execute();
+  });
+}
+
+export async function markRestored(settings: Settings, options: RestoreOptions): Promise<string[]> {
+  const db = await openConfiguredDatabase(settings);
+  await beginNewHistory(db, options).finally(() => db.destroy());
+  return ['Marked as restored. Devices will load their records again'];
+}

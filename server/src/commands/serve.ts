@@ -1,0 +1,36 @@
+import closeWithGrace from 'close-with-grace';
+
+import { createApp, localUrl } from '../app';
+import { outboxIn, sqliteFileIn } from '../data-folder';
+import { openConfiguredDatabase } from '../database/open';
+import { codeOf, HostError, loggable, reasonOf } from '../faults';
+import { hasWebApp } from '../http/web-app';
+import type { Settings } from '../settings';
+
+const SHUTDOWN_GRACE = 20_000;
+
+/** Starts the server, and gives the lines that tell the host about it. */
+export async function serve(settings: Settings): Promise<string[]> {
+  const { host, port, dataDir, webDir } = settings;
+  const db = await openConfiguredDatabase(settings);
+  // Below "warn" Fastify logs each request's address, and a reset link is an address.
+  const { fastify } = await createApp({ db, settings, logger: { level: 'warn', stream: process.stderr } });
+  try {
+    await fastify.listen({ host, port });
+  } catch (error) {
+    await fastify.close();
+    if (codeOf(error) === 'EADDRINUSE') throw new HostError(`Port ${port} is in use. Set PORT to another`);
+    throw new HostError(`Can't listen on HOST ${host} and PORT ${port}: ${reasonOf(error)}`);
+  }
+  closeWithGrace({ delay: SHUTDOWN_GRACE, logger: fastify.log }, async ({ err }) => {
+    if (err) fastify.log.fatal({ fault: loggable(err) }, 'Stopping after an unexpected error');
+    await fastify.close();
+  });
+  return [
+    `Commission Tracker is running at ${localUrl(fastify, settings)}`,
+    `Records are kept in ${settings.databaseUrl ? 'PostgreSQL' : sqliteFileIn(dataDir)}`,
+    ...(settings.smtpUrl ? [] : [`SMTP_URL is not set, so mail is written to ${outboxIn(dataDir)}`]),
+    ...(hasWebApp(webDir) ? [] : [`There is no web app in ${webDir}, so only the API is served`]),
+    ...(settings.rateLimits ? [] : ['RATE_LIMITS is off, so nothing slows down password guessing']),
+  ];
+}

@@ -1,0 +1,24 @@
+import { chmodSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { HostError, reasonOf } from './faults';
+
+export const PRIVATE_FILE = 0o600;
+const PRIVATE_FOLDER = 0o700;
+
+export function sqliteFileIn(dataDir: string): string {
+  return join(dataDir, 'tracker.sqlite');
+}
+
+export function outboxIn(dataDir: string): string {
+  return join(dataDir, 'outbox');
+}
+
+export function makePrivateFolder(folder: string): void {
+  try {
+    mkdirSync(folder, { recursive: true, mode: PRIVATE_FOLDER });
+    chmodSync(folder, PRIVATE_FOLDER);
+  } catch (error) {
+    throw new HostError(`Can't use ${folder} for data (${reasonOf(error)}). Set DATA_DIR to another folder`);
+  }
+}

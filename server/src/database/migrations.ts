@@ -1,0 +1,78 @@
+import { sql, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+
+export type Engine = 'sqlite' | 'postgres';
+
+const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull();
+const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().primaryKey();
+const owned = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
+  column.notNull().references('accounts.id').onDelete('cascade');
+
+/** Applied in the order of their names. A released migration is never changed: add another. */
+export function migrationsFor(engine: Engine): Record<string, Migration> {
+  return { '001-first-tables': { up: (db) => createFirstTables(db, engine) } };
+}
+
+async function createFirstTables({ schema }: Kysely<unknown>, engine: Engine): Promise<void> {
+  // Ids and days sort by their bytes on both engines, whatever the database's language.
+  const key = engine === 'postgres' ? sql`text collate "C"` : sql`text`;
+  const steps = [
+    schema
+      .createTable('accounts')
+      .addColumn('id', key, primary)
+      .addColumn('email', key, (column) => column.notNull().unique())
+      .addColumn('password_hash', 'text', required)
+      .addColumn('profile', 'text', required)
+      .addColumn('profile_sequence', 'bigint', required)
+      .addColumn('sequence', 'bigint', required)
+      .addColumn('epoch', 'text', required)
+      .addColumn('job_count', 'integer', required)
+      .addColumn('manual_entry_count', 'integer', required),
+    schema
+      .createTable('records')
+      .addColumn('account_id', key, owned)
+      .addColumn('collection', key, required)
+      .addColumn('id', key, required)
+      .addColumn('sequence', 'bigint', required)
+      .addColumn('day', key)
+      .addColumn('job_type_id', key)
+      .addColumn('is_derived', 'smallint', required)
+      .addColumn('body', 'text')
+      .addPrimaryKeyConstraint('records_key', ['account_id', 'collection', 'id']),
+    schema.createIndex('records_by_sequence').on('records').columns(['account_id', 'sequence']),
+    schema.createIndex('records_by_day').on('records').columns(['account_id', 'collection', 'day', 'id']),
+    schema
+      .createIndex('records_by_job_type')
+      .on('records')
+      .columns(['account_id', 'job_type_id'])
+      .where('job_type_id', 'is not', null),
+    schema
+      .createTable('idempotency_keys')
+      .addColumn('account_id', key, owned)
+      .addColumn('key', key, required)
+      .addColumn('fingerprint', 'text', required)
+      .addColumn('created_at', 'bigint', required)
+      .addColumn('receipt', 'text', required)
+      .addPrimaryKeyConstraint('idempotency_keys_key', ['account_id', 'key']),
+    schema.createIndex('idempotency_keys_by_age').on('idempotency_keys').column('created_at'),
+    schema
+      .createTable('tokens')
+      .addColumn('digest', key, primary)
+      .addColumn('account_id', key, owned)
+      .addColumn('signed_in_at', 'bigint', required)
+      .addColumn('expires_at', 'bigint', required),
+    schema.createIndex('tokens_by_account').on('tokens').column('account_id'),
+    schema
+      .createTable('reset_links')
+      .addColumn('digest', key, primary)
+      .addColumn('account_id', key, owned)
+      .addColumn('expires_at', 'bigint', required),
+    schema
+      .createTable('throttles')
+      .addColumn('subject', key, required)
+      .addColumn('scope', key, required)
+      .addColumn('attempts', 'integer', required)
+      .addColumn('expires_at', 'bigint', required)
+      .addPrimaryKeyConstraint('throttles_key', ['subject', 'scope']),
+  ];
+  for (const step of steps) await step.execute();
+}

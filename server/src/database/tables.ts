@@ -1,0 +1,75 @@
+import type { Collection } from '@tracker/core/records';
+import type { Kysely } from 'kysely';
+
+/** Times are milliseconds since 1970. */
+export interface Tables {
+  accounts: AccountRow;
+  records: RecordRow;
+  idempotency_keys: IdempotencyKeyRow;
+  tokens: TokenRow;
+  reset_links: ResetLinkRow;
+  throttles: ThrottleRow;
+}
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+
+export interface AccountRow {
+  id: string;
+  email: string;
+  password_hash: string;
+  /** The Profile as JSON. */
+  profile: string;
+  /** The change counter's value at the last change of the profile. */
+  profile_sequence: number;
+  /** The change counter: one step for each record put or removed. */
+  sequence: number;
+  /** Replaced after a restore, when the counter's old values lose their meaning. */
+  epoch: string;
+  job_count: number;
+  manual_entry_count: number;
+}
+
+/** One job, job type, entry or payout. The columns beside `body` exist only to find it. */
+export interface RecordRow {
+  account_id: string;
+  collection: Collection;
+  id: string;
+  sequence: number;
+  /** The record as JSON. Null once deleted: the row stays so that devices learn of it. */
+  body: string | null;
+  day: string | null;
+  job_type_id: string | null;
+  /** 1 for an entry that comes from a job. */
+  is_derived: 0 | 1;
+}
+
+export interface IdempotencyKeyRow {
+  account_id: string;
+  key: string;
+  fingerprint: string;
+  /** The Receipt as JSON. */
+  receipt: string;
+  created_at: number;
+}
+
+export interface TokenRow {
+  digest: string;
+  account_id: string;
+  signed_in_at: number;
+  expires_at: number;
+}
+
+export interface ResetLinkRow {
+  digest: string;
+  account_id: string;
+  expires_at: number;
+}
+
+export interface ThrottleRow {
+  /** A digest of the email address, which need not have an account. */
+  subject: string;
+  scope: string;
+  attempts: number;
+  expires_at: number;
+}

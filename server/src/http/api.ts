@@ -1,0 +1,29 @@
+import type {
+  FastifyBaseLogger,
+  FastifyInstance,
+  RawReplyDefaultExpression,
+  RawRequestDefaultExpression,
+  RawServerDefault,
+} from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+/** A Fastify instance whose handlers take their types from their zod schemas. */
+export type Api = FastifyInstance<
+  RawServerDefault,
+  RawRequestDefaultExpression,
+  RawReplyDefaultExpression,
+  FastifyBaseLogger,
+  ZodTypeProvider
+>;
+
+/** On every reply, so that the app can tell the API from a Wi-Fi login page or a proxy's error page. */
+export const API_HEADERS = { 'commission-tracker-api': '1', 'cache-control': 'no-store' };
+
+/** Wider than a UUID, since the id of a job's entry has a suffix. */
+export const recordId = z
+  .string()
+  .toLowerCase()
+  .regex(/^[\w-]{1,60}$/, 'Must be the id of a record');
+
+export const idParams = z.object({ id: recordId });

@@ -1,0 +1,73 @@
+import { normalizeIP } from '@fastify/rate-limit';
+import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/auth-schemas';
+import type { FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+import { changePassword, deleteAccount } from '../accounts/credentials';
+import { mailResetLink, resetPassword } from '../accounts/reset';
+import { logIn, register } from '../accounts/sign-in';
+import { THROTTLE_WINDOW } from '../accounts/throttle';
+import { revokeToken } from '../accounts/tokens';
+import type { Services } from '../services';
+import type { Api } from './api';
+import { signInOf } from './authentication';
+import { acknowledgementSchema, sessionSchema } from './reply-schemas';
+
+/** Requests allowed from one network address in a window. A whole firm may share an address. */
+export const ADDRESS_LIMITS: Partial<Record<AuthAction, number>> = {
+  register: 30,
+  login: 100,
+  'forgot-password': 20,
+  'reset-password': 30,
+  'change-password': 30,
+  'delete-account': 30,
+};
+
+const SESSION_REPLIES: Partial<Record<AuthAction, [status: number, schema: z.ZodType]>> = {
+  register: [201, sessionSchema],
+  login: [200, sessionSchema],
+};
+
+function addRoute<A extends AuthAction>(
+  api: Api,
+  action: A,
+  summary: string,
+  handle: (body: AuthBody<A>, request: FastifyRequest) => Promise<object | void>,
+): void {
+  const [status, replySchema] = SESSION_REPLIES[action] ?? [200, acknowledgementSchema];
+  const max = ADDRESS_LIMITS[action];
+  const body: z.ZodType = AUTH_SCHEMAS[action];
+  api.post(`/auth/${action}`, {
+    schema: { summary, tags: ['auth'], body, response: { [status]: replySchema } },
+    config: { rateLimit: max ? { max, timeWindow: THROTTLE_WINDOW } : false },
+    handler: async (request, reply) => {
+      const answer = await handle(request.body as AuthBody<A>, request);
+      return reply.code(status).send(answer ?? {});
+    },
+  });
+}
+
+export function addVisitorRoutes(api: Api, services: Services): void {
+  addRoute(api, 'register', 'Create an account and sign in', (body) => register(services, body));
+  addRoute(api, 'login', 'Sign in', (body, request) => logIn(services, body, normalizeIP(request.ip)));
+  addRoute(api, 'forgot-password', 'Mail a reset link', async ({ email }) => {
+    // Nothing is looked up before the reply, so neither its words nor its timing depend on the address.
+    services.later('send a reset mail', () => mailResetLink(services, email));
+    return { message: 'If that email has an account, a reset link is on its way' };
+  });
+  addRoute(api, 'reset-password', 'Set a password with a reset link', (body) =>
+    resetPassword(services, body),
+  );
+}
+
+export function addAccountRoutes(api: Api, services: Services): void {
+  addRoute(api, 'logout', 'End this sign-in', (_body, request) =>
+    revokeToken(services.db, signInOf(request)),
+  );
+  addRoute(api, 'change-password', 'Change the password and end the other sign-ins', (body, request) =>
+    changePassword(services, signInOf(request), body),
+  );
+  addRoute(api, 'delete-account', 'Delete the account and all its records', (body, request) =>
+    deleteAccount(services, signInOf(request), body),
+  );
+}

@@ -1,0 +1,86 @@
+import { Readable } from 'node:stream';
+
+import { COLLECTION_PATHS } from '@tracker/core/api';
+import { CSV_TABLES } from '@tracker/core/csv';
+import { LIMITS } from '@tracker/core/limits';
+import { COLLECTIONS, type Collection } from '@tracker/core/records';
+import { notFound } from '@tracker/core/refusal';
+import { formatCount } from '@tracker/core/text';
+import { z } from 'zod';
+
+import { profileOf, readAccount } from '../accounts/accounts';
+import { exportCsv } from '../ledger/export';
+import { CURSOR, readChanges } from '../ledger/feed';
+import { findRecords, listRecords } from '../ledger/records';
+import type { Services } from '../services';
+import { idParams, recordId, type Api } from './api';
+import { accountIdOf } from './authentication';
+import { changesPageSchema, RECORD_SCHEMAS } from './reply-schemas';
+
+const NOUNS: Record<Collection, string> = {
+  jobTypes: 'job type',
+  jobs: 'job',
+  entries: 'entry',
+  payouts: 'payout',
+};
+
+const LIMIT_RULE = `Must be a whole number from 1 to ${formatCount(LIMITS.pageSize)}`;
+const limit = z.coerce.number(LIMIT_RULE).int(LIMIT_RULE).min(1, LIMIT_RULE).max(LIMITS.pageSize, LIMIT_RULE);
+const listQuery = z.object({ limit: limit.default(500), after: recordId.optional() });
+const feedQuery = z.object({
+  since: z.string().regex(CURSOR, 'Must be the "next" of an earlier reply').optional(),
+  limit: limit.default(2_000),
+  entries: z.enum(['all', 'manual']).default('all'),
+});
+
+export function addReadRoutes(api: Api, { db }: Services): void {
+  api.get('/profile', {
+    schema: { tags: ['profile'], response: { 200: z.strictObject({ item: RECORD_SCHEMAS.profile }) } },
+    handler: async (request) => ({ item: profileOf(await readAccount(db, accountIdOf(request))) }),
+  });
+
+  for (const collection of COLLECTIONS) {
+    const path = COLLECTION_PATHS[collection];
+    const record: z.ZodType = RECORD_SCHEMAS[collection];
+    const page = z.strictObject({ items: z.array(record), next: z.string().nullable() });
+    api.get(path, {
+      schema: {
+        summary: 'List in the order of their ids',
+        tags: [collection],
+        querystring: listQuery,
+        response: { 200: page },
+      },
+      handler: (request) => listRecords(db, accountIdOf(request), collection, request.query),
+    });
+    api.get(`${path}/:id`, {
+      schema: { tags: [collection], params: idParams, response: { 200: z.strictObject({ item: record }) } },
+      handler: async (request) => {
+        const [item] = await findRecords(db, accountIdOf(request), collection, [request.params.id]);
+        if (!item) throw notFound(NOUNS[collection]);
+        return { item };
+      },
+    });
+  }
+
+  api.get('/changes', {
+    schema: {
+      summary: 'What changed after a cursor',
+      tags: ['sync'],
+      querystring: feedQuery,
+      response: { 200: changesPageSchema },
+    },
+    handler: (request) => readChanges(db, accountIdOf(request), request.query),
+  });
+
+  const csv = { description: 'UTF-8, with a header row', content: { 'text/csv': { schema: z.string() } } };
+  for (const table of CSV_TABLES) {
+    api.get(`/export/${table}.csv`, {
+      schema: { tags: ['export'], response: { 200: csv as object } },
+      handler: (request, reply) =>
+        reply
+          .type('text/csv; charset=utf-8')
+          .header('content-disposition', `attachment; filename="${table}.csv"`)
+          .send(Readable.from(exportCsv(db, accountIdOf(request), table), { objectMode: false })),
+    });
+  }
+}

@@ -1,0 +1,55 @@
+import rateLimit from '@fastify/rate-limit';
+import { API_PREFIX } from '@tracker/core/api';
+import { sql } from 'kysely';
+import { z } from 'zod';
+
+import { Throttled } from '../accounts/throttle';
+import type { Services } from '../services';
+import { API_HEADERS, type Api } from './api';
+import { addAccountRoutes, addVisitorRoutes } from './auth-routes';
+import { requireSignIn } from './authentication';
+import { addCommandRoutes } from './command-routes';
+import { readInput } from './input';
+import { addOpenApi } from './openapi';
+import { addReadRoutes } from './read-routes';
+
+export async function addApiRoutes(api: Api, services: Services): Promise<void> {
+  readInput(api);
+  // Reply schemas only document: checking each reply against one would cost more than making it.
+  api.setSerializerCompiler(() => JSON.stringify);
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(API_HEADERS);
+    done();
+  });
+  if (services.settings.rateLimits) {
+    await api.register(rateLimit, {
+      global: false,
+      errorResponseBuilder: (_request, { ttl }) => new Throttled(ttl),
+    });
+  }
+
+  const checkHealth = async (): Promise<{ status: 'ok' }> => {
+    await sql`select 1`.execute(services.db);
+    return { status: 'ok' };
+  };
+  api.get('/health', checkHealth);
+
+  await api.register(
+    async (open: Api) => {
+      await addOpenApi(open);
+      open.get(
+        '/health',
+        { schema: { response: { 200: z.strictObject({ status: z.literal('ok') }) } } },
+        checkHealth,
+      );
+      addVisitorRoutes(open, services);
+      await open.register(async (signedIn: Api) => {
+        requireSignIn(signedIn, services);
+        addAccountRoutes(signedIn, services);
+        addCommandRoutes(signedIn, services);
+        addReadRoutes(signedIn, services);
+      });
+    },
+    { prefix: API_PREFIX },
+  );
+}

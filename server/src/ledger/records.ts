@@ -1,0 +1,125 @@
+import { changesOf, type Changes } from '@tracker/core/changes';
+import { COLLECTIONS, jobDate, type Collection, type RecordOf } from '@tracker/core/records';
+import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
+import type { SelectQueryBuilder } from 'kysely';
+
+import { batchesOf } from '../batches';
+import type { Db, RecordRow, Tables } from '../database/tables';
+
+// Keeps a statement's parameters within both engines' limits.
+const BATCH = 500;
+
+type SearchColumns = Partial<Pick<RecordRow, 'day' | 'job_type_id'>>;
+
+const SEARCH_COLUMNS: { [C in Collection]: (record: RecordOf[C]) => SearchColumns } = {
+  jobTypes: () => ({}),
+  jobs: (job) => ({ day: jobDate(job), job_type_id: job.jobTypeId }),
+  entries: (entry) => ({ day: entry.date }),
+  payouts: (payout) => ({ day: payout.paidDate }),
+};
+
+/** Where every read of records starts, so that none reaches beyond the account. */
+export function rowsOf(db: Db, accountId: string): SelectQueryBuilder<Tables, 'records', object> {
+  return db.selectFrom('records').where('account_id', '=', accountId);
+}
+
+export function liveRowsOf(
+  db: Db,
+  accountId: string,
+  collection: Collection,
+): SelectQueryBuilder<Tables, 'records', { body: string }> {
+  return rowsOf(db, accountId)
+    .where('collection', '=', collection)
+    .where('body', 'is not', null)
+    .select('body')
+    .$narrowType<{ body: string }>();
+}
+
+export function recordsIn<C extends Collection>(rows: readonly { body: string }[]): RecordOf[C][] {
+  return rows.map(({ body }) => JSON.parse(body) as RecordOf[C]);
+}
+
+/** Those of the ids that exist, in the order given. */
+export async function findRecords<C extends Collection>(
+  db: Db,
+  accountId: string,
+  collection: C,
+  ids: readonly string[],
+): Promise<RecordOf[C][]> {
+  const found = new Map<string, RecordOf[C]>();
+  for (const batch of batchesOf(ids, BATCH)) {
+    const rows = await liveRowsOf(db, accountId, collection).where('id', 'in', batch).execute();
+    for (const record of recordsIn<C>(rows)) found.set(record.id, record);
+  }
+  return ids.flatMap((id) => found.get(id) ?? []);
+}
+
+export async function listRecords<C extends Collection>(
+  db: Db,
+  accountId: string,
+  collection: C,
+  { limit, after = '' }: { limit: number; after?: string },
+): Promise<{ items: RecordOf[C][]; next: string | null }> {
+  const rows = await liveRowsOf(db, accountId, collection)
+    .where('id', '>', after)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const items = recordsIn<C>(rows.slice(0, limit));
+  return { items, next: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+}
+
+export async function allJobTypes(db: Db, accountId: string): Promise<RecordOf['jobTypes'][]> {
+  return recordsIn<'jobTypes'>(await liveRowsOf(db, accountId, 'jobTypes').execute());
+}
+
+export function changesIn(rows: readonly Pick<RecordRow, 'collection' | 'id' | 'body'>[]): Changes {
+  const changes = changesOf();
+  for (const { collection, id, body } of rows) {
+    if (body === null) changes.deleted[collection].push(id);
+    else (changes[collection] as unknown[]).push(JSON.parse(body));
+  }
+  return changes;
+}
+
+/** Numbers the changed records from `lastSequence + 1`, and gives the last number used. */
+export async function putRecords(
+  db: Db,
+  accountId: string,
+  changes: Changes,
+  lastSequence: number,
+): Promise<number> {
+  let sequence = lastSequence;
+  const rowOf = <C extends Collection>(collection: C, id: string, record?: RecordOf[C]): RecordRow => ({
+    account_id: accountId,
+    collection,
+    id,
+    sequence: ++sequence,
+    body: record ? JSON.stringify(record) : null,
+    day: null,
+    job_type_id: null,
+    is_derived: jobIdOfEntry(id) ? 1 : 0,
+    ...(record && SEARCH_COLUMNS[collection](record)),
+  });
+  const rows = [
+    ...COLLECTIONS.flatMap((collection) =>
+      changes[collection].map((record) => rowOf(collection, record.id, record)),
+    ),
+    ...COLLECTIONS.flatMap((collection) => changes.deleted[collection].map((id) => rowOf(collection, id))),
+  ];
+  for (const batch of batchesOf(rows, BATCH)) {
+    await db
+      .insertInto('records')
+      .values(batch)
+      .onConflict((clash) =>
+        clash.columns(['account_id', 'collection', 'id']).doUpdateSet((row) => ({
+          sequence: row.ref('excluded.sequence'),
+          body: row.ref('excluded.body'),
+          day: row.ref('excluded.day'),
+          job_type_id: row.ref('excluded.job_type_id'),
+        })),
+      )
+      .execute();
+  }
+  return sequence;
+}

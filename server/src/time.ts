@@ -1,0 +1,5 @@
+export type Clock = () => Date;
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
