@@ -1,0 +1,219 @@
+import { randomUUID } from 'node:crypto';
+
+import { ERROR_CODES, type ChangesPage, type Session } from '@tracker/core/api';
+import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/auth-schemas';
+import { conflict, Refusal, REVERT_PAYOUT_FIRST } from '@tracker/core/refusal';
+import { newProfile } from '@tracker/core/rules/profile';
+import type { TimedCommand } from '@tracker/core/testing/ledgers';
+import { validate } from '@tracker/core/validation';
+
+import { TIMEOUT_MS, Unreachable, type Api, type Delivery, type SignInAction } from '../services/api';
+import { StandInAccount } from './stand-in-account';
+
+/** `lostReply` lets the call take effect first. */
+export type Failure = 'network' | 'timeout' | 'lostReply' | 401 | 409 | 429 | 500;
+export type CallName = AuthAction | 'send' | 'changes';
+
+export interface SeedOptions {
+  /** Usually `sampleWork(...)`. */
+  history?: readonly TimedCommand[];
+  name?: string;
+  email?: string;
+  password?: string;
+}
+
+export interface Seeded extends Session {
+  email: string;
+  password: string;
+  account: StandInAccount;
+}
+
+interface Grant {
+  account: StandInAccount;
+  issuedAt: number;
+}
+
+type Handlers = { [A in AuthAction]: (body: AuthBody<A>, token?: string) => Session | void };
+
+const RECENT_SIGN_IN_MS = 5 * 60_000;
+const RESET_LINK_MS = 30 * 60_000;
+
+const ERRORS: Record<Failure, () => Error> = {
+  network: () => new Unreachable(),
+  timeout: () => new Unreachable(true),
+  lostReply: () => new Unreachable(),
+  401: () => new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue' }),
+  409: () => conflict('job_paid', REVERT_PAYOUT_FIRST),
+  429: () => new Refusal(429, { code: 'too_many_attempts', message: 'Too many attempts. Try again later' }),
+  500: () =>
+    new Refusal(500, { code: 'server_error', message: 'Something went wrong on the server. Try again' }),
+};
+
+/** The API in memory, running core's rules. It has no list of common passwords and no rate limits. */
+export class StandIn implements Api {
+  /** Each call waits this long on a timer, and times out if the real client would. */
+  delayMs = 0;
+  /** Every call fails this way until it is set back to null. */
+  failure: Failure | null = null;
+  pageSize = 1_000;
+  /** Added to the clock, to age sign-ins and reset links. */
+  clockAheadMs = 0;
+  readonly calls: CallName[] = [];
+  /** The reset links "mailed" so far. */
+  readonly outbox: { email: string; token: string }[] = [];
+  /** By email. */
+  readonly accounts = new Map<string, StandInAccount>();
+
+  private readonly signIns = new Map<string, Grant>();
+  private readonly resetLinks = new Map<string, Grant>();
+  private readonly nextFailures = new Map<CallName, Failure>();
+
+  /** Makes an account with that history, signed in. */
+  seed(options: SeedOptions = {}): Seeded {
+    const { name = 'Sam Rivera', email = 'sam@example.com', password = 'brass tumbler 42' } = options;
+    if (this.accounts.has(email)) {
+      throw conflict('email_taken', 'An account with this email already exists', 'email');
+    }
+    const createdAt = new Date(this.now()).toISOString();
+    const account = new StandInAccount(newProfile({ uid: randomUUID(), name, email, createdAt }), password);
+    for (const step of options.history ?? []) account.apply(step);
+    this.accounts.set(email, account);
+    return { ...this.startSession(account), email, password, account };
+  }
+
+  /** Fails the next call of that name only. */
+  failNext(call: CallName, failure: Failure): void {
+    this.nextFailures.set(call, failure);
+  }
+
+  expireSignIns(): void {
+    this.signIns.clear();
+  }
+
+  signIn<A extends SignInAction>(action: A, body: AuthBody<A>): Promise<Session> {
+    return this.authCall(action, body) as Promise<Session>;
+  }
+
+  async account<A extends Exclude<AuthAction, SignInAction>>(
+    action: A,
+    body: AuthBody<A>,
+    token?: string,
+  ): Promise<void> {
+    await this.authCall(action, body, token);
+  }
+
+  async send(token: string, delivery: Delivery): Promise<void> {
+    await this.call('send', () => this.signInOf(token).account.receive(overTheWire(delivery)));
+  }
+
+  changes(token: string, since: string | null): Promise<ChangesPage> {
+    return this.call('changes', () =>
+      overTheWire(this.signInOf(token).account.changesSince(since, this.pageSize)),
+    );
+  }
+
+  private readonly handlers: Handlers = {
+    register: (body) => {
+      const { token, profile } = this.seed(body);
+      return { token, profile };
+    },
+    login: ({ email, password }) => {
+      const account = this.accounts.get(email);
+      if (account?.password === password) return this.startSession(account);
+      throw new Refusal(401, { code: ERROR_CODES.wrongLogin, message: 'Wrong email or password' });
+    },
+    logout: (_body, token = '') => {
+      this.signInOf(token);
+      this.signIns.delete(token);
+    },
+    'forgot-password': ({ email }) => {
+      const account = this.accounts.get(email);
+      if (account) this.outbox.push({ email, token: this.grant(this.resetLinks, account) });
+    },
+    'reset-password': ({ token, password }) => {
+      const link = this.resetLinks.get(token);
+      if (!link || this.now() - link.issuedAt >= RESET_LINK_MS) {
+        const message = 'This link has expired or was already used. Ask for a new one';
+        throw new Refusal(400, { code: ERROR_CODES.resetLinkInvalid, message });
+      }
+      link.account.password = password;
+      this.revokeGrants(link.account);
+    },
+    'change-password': ({ newPassword, currentPassword }, token) => {
+      const { account, issuedAt } = this.signInOf(token);
+      if (currentPassword !== undefined) requirePassword(account, currentPassword, 'currentPassword');
+      else if (this.now() - issuedAt > RECENT_SIGN_IN_MS) {
+        const message = 'Enter your current password to continue';
+        throw new Refusal(403, { code: ERROR_CODES.reauthRequired, message });
+      }
+      account.password = newPassword;
+      this.revokeGrants(account, token);
+    },
+    'delete-account': ({ password }, token) => {
+      const { account } = this.signInOf(token);
+      requirePassword(account, password, 'password');
+      this.accounts.delete(account.ledger.profile.email);
+      this.revokeGrants(account);
+    },
+  };
+
+  private authCall<A extends AuthAction>(
+    action: A,
+    body: AuthBody<A>,
+    token?: string,
+  ): Promise<Session | void> {
+    return this.call(action, () => {
+      const cleaned = validate<unknown>(AUTH_SCHEMAS[action], body) as AuthBody<A>;
+      return this.handlers[action](cleaned, token);
+    });
+  }
+
+  private async call<T>(name: CallName, work: () => T): Promise<T> {
+    const { delayMs } = this;
+    const failure = this.nextFailures.get(name) ?? this.failure ?? (delayMs < TIMEOUT_MS ? null : 'timeout');
+    this.nextFailures.delete(name);
+    this.calls.push(name);
+    if (delayMs > 0) await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, TIMEOUT_MS)));
+    if (failure === null) return work();
+    if (failure === 'lostReply') work();
+    throw ERRORS[failure]();
+  }
+
+  private now(): number {
+    return Date.now() + this.clockAheadMs;
+  }
+
+  private grant(grants: Map<string, Grant>, account: StandInAccount): string {
+    const token = randomUUID();
+    grants.set(token, { account, issuedAt: this.now() });
+    return token;
+  }
+
+  private revokeGrants(owner: StandInAccount, keptToken?: string): void {
+    for (const grants of [this.signIns, this.resetLinks]) {
+      for (const [token, { account }] of grants)
+        if (account === owner && token !== keptToken) grants.delete(token);
+    }
+  }
+
+  private startSession(account: StandInAccount): Session {
+    return { token: this.grant(this.signIns, account), profile: account.ledger.profile };
+  }
+
+  private signInOf(token: string = ''): Grant {
+    const signIn = this.signIns.get(token);
+    if (!signIn) throw ERRORS[401]();
+    return signIn;
+  }
+}
+
+function requirePassword(account: StandInAccount, password: string, field: string): void {
+  if (password === account.password) return;
+  const message = 'Wrong password';
+  throw new Refusal(403, { code: ERROR_CODES.wrongPassword, message, fields: { [field]: message } });
+}
+
+/** Neither side may share an object with the other, or see a field that is undefined. */
+function overTheWire<T>(value: T): T {
+  return JSON.parse(JSON.stringify(value)) as T;
+}

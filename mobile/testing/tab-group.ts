@@ -1,0 +1,26 @@
+import type { Siblings } from '../services/ports';
+import { serial } from '../store/serial';
+
+/** One browser's tabs. A group of one stands for a phone. */
+export class TabGroup {
+  /** False for a server reached over plain HTTP, where browsers lend no locks. */
+  hasLocks = true;
+  /** False while the browser has frozen its tabs: they miss what is announced. */
+  isHeard = true;
+
+  private readonly listeners = new Map<Siblings, () => void>();
+  private readonly inTurn = serial();
+
+  join(): Siblings {
+    const tab: Siblings = {
+      announce: () => {
+        for (const [other, listener] of this.listeners) {
+          if (other !== tab && this.isHeard) void Promise.resolve().then(listener);
+        }
+      },
+      listen: (listener) => void this.listeners.set(tab, listener),
+      exclusive: (task) => (this.hasLocks ? this.inTurn(task) : task()),
+    };
+    return tab;
+  }
+}
