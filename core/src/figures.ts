@@ -65,6 +65,7 @@ export function overallFigures(ledger: Ledger): JobFigures {
 /** The first `count` items in that order, without sorting the rest. */
 export function firstInOrder<T>(items: Iterable<T>, count: number, compare: (a: T, b: T) => number): T[] {
   const best: T[] = [];
+  if (count === 0) return best;
   for (const item of items) {
     if (best.length === count && compare(item, best[count - 1] as T) >= 0) continue;
     best.push(item);

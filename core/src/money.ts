@@ -1,6 +1,6 @@
 import { LIMITS } from './limits';
 import type { Cents } from './records';
-import { readHundredths, type NumberMarks, type Reading } from './typed-number';
+import { readHundredths, toLatin, withoutUnit, type NumberMarks, type Reading } from './typed-number';
 
 /** Writes and reads amounts and rates for one region and currency. Build it once and keep it. */
 export interface MoneyFormat {
@@ -22,8 +22,12 @@ export interface MoneyFormat {
 }
 
 // No "¢": 50¢ must not be read as 50.00.
-const CURRENCY_SIGN = /(?:US|CA|AU|NZ|MX|HK|[ACRS])?[$€£¥₹₩₪₱₦₺₽₴₫฿]/;
-const DIRECTION_MARKS = /[\u200e\u200f\u061c]/g;
+const COMMON_SIGNS = [
+  ...'$€£¥₹₩₪₱₦₺₽₴₫฿',
+  ...['US', 'CA', 'AU', 'NZ', 'MX', 'HK', 'A', 'C', 'R', 'S'].map((country) => `${country}$`),
+];
+// Below this an axis label keeps its cents, since "$12.30" for 12.34 would look exact.
+const LEAST_ROUNDED = 10_000;
 const MAGNITUDES = [
   [1e11, 'B'],
   [1e8, 'M'],
@@ -42,36 +46,46 @@ export function toDecimal(cents: Cents): string {
   return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
 
-/** Drops a unit that stands before or after the digits; one between them is left to be refused. */
-function withoutUnit(text: string, units: readonly (string | RegExp)[]): string {
-  const between = (value: string): string => /\d(?:.*\d)?/.exec(value)?.[0] ?? '';
-  return units.reduce<string>((kept, unit) => {
-    const stripped = kept.replace(unit, '');
-    return between(stripped) === between(kept) ? stripped : kept;
-  }, text);
-}
-
-export function moneyFormat(locale: string, currency: string): MoneyFormat {
-  const currencyFormat = new Intl.NumberFormat(locale, {
+function currencyFormatOf(locale: string, currency: string): Intl.NumberFormat {
+  const options: Intl.NumberFormatOptions = {
     style: 'currency',
     currency,
     numberingSystem: 'latn',
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
-  });
+  };
+  try {
+    return new Intl.NumberFormat(locale, options);
+  } catch {
+    // Some systems report a tag that Intl rejects, such as "en-US@posix".
+    return new Intl.NumberFormat('en-US', options);
+  }
+}
+
+export function moneyFormat(locale: string, currency: string): MoneyFormat {
+  const currencyFormat = currencyFormatOf(locale, currency);
   // Hermes on iOS has no formatToParts and no compact notation, so a sample shows the layout.
-  const [, before = '', group = ',', decimal = '.', after = ''] =
-    /^(.*?)\d[\d\s.,'’]*(\D)\d{3}(\D)\d\d(.*)$/.exec(currencyFormat.format(1234567.89)) ?? [];
+  const [, before = '', group = '', shownDecimal = '.', after = ''] =
+    /^(\D*)1.*4(\D?)567(\D)89(\D*)$/.exec(currencyFormat.format(1234567.89)) ?? [];
+  // Cape Verde writes its "$" where the comma would be.
+  const decimal = shownDecimal === '.' ? '.' : ',';
   const marks: NumberMarks = { decimal, group };
-  const symbol = (before + after).replace(DIRECTION_MARKS, '').trim();
+  const symbol = toLatin(before + after, marks) || shownDecimal;
+  const units = [symbol, currency, ...COMMON_SIGNS];
 
   const minus = (cents: Cents): string => (cents < 0 ? '−' : '');
   const format = (cents: Cents): string => minus(cents) + currencyFormat.format(Math.abs(cents) / 100);
   const localized = (plain: number | string): string => String(plain).replace('.', decimal);
 
-  function read(text: string, max: number, tooLarge: string): Reading<number | null> {
-    if (text.trim() === '') return { ok: true, value: null };
-    const reading = readHundredths(text, marks);
+  function read(
+    text: string,
+    signs: readonly string[],
+    max: number,
+    tooLarge: string,
+  ): Reading<number | null> {
+    const typed = toLatin(text, marks);
+    if (typed === '') return { ok: true, value: null };
+    const reading = readHundredths(withoutUnit(typed, signs).replace(shownDecimal, decimal), marks);
     return reading.ok && reading.value > max ? { ok: false, message: tooLarge } : reading;
   }
 
@@ -80,21 +94,17 @@ export function moneyFormat(locale: string, currency: string): MoneyFormat {
     format,
     signed: (cents) => (cents > 0 ? '+' : '') + format(cents),
     compact(cents) {
-      const rounded = Number(Math.abs(cents).toPrecision(3));
+      const exact = Math.abs(cents);
+      const rounded = exact < LEAST_ROUNDED ? exact : Number(exact.toPrecision(3));
       const [size, suffix] = MAGNITUDES.find(([least]) => rounded >= least) ?? [100, ''];
       const digits = suffix || rounded % 100 === 0 ? rounded / size : toDecimal(rounded);
       return minus(cents) + before + localized(digits) + suffix + after;
     },
     amountText: (cents) => localized(toDecimal(cents)),
     rateText: localized,
-    readAmount: (text) =>
-      read(
-        withoutUnit(text.replace(DIRECTION_MARKS, ''), [new RegExp(currency, 'i'), CURRENCY_SIGN, symbol]),
-        LIMITS.amount,
-        `Can't be more than ${format(LIMITS.amount)}`,
-      ),
+    readAmount: (text) => read(text, units, LIMITS.amount, `Can't be more than ${format(LIMITS.amount)}`),
     readRate(text) {
-      const reading = read(withoutUnit(text, ['%']), LIMITS.rate * 100, "Can't be more than 100%");
+      const reading = read(text, ['%', '٪'], LIMITS.rate * 100, "Can't be more than 100%");
       return reading.ok && reading.value !== null ? { ok: true, value: reading.value / 100 } : reading;
     },
   };

@@ -9,13 +9,13 @@ const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
   œ: 'oe',
-  '’': "'",
+  ς: 'σ',
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Text as search sees it: no case and no accents. */
+/** Text as search sees it: no case, accents, apostrophes or doubled spaces. */
 export function fold(text: string): string {
-  const lower = text.toLowerCase();
+  const lower = text.toLowerCase().replace(/['’]| (?= )/g, '');
   if (!NOT_ASCII.test(lower)) return lower;
   return lower
     .normalize('NFD')
@@ -45,7 +45,7 @@ export function counted(count: number, one: string, many: string = `${one}s`): s
 /** A test of folded text: it holds every word of the query, in any order. */
 export function wordMatcher(query: string): (folded: string) => boolean {
   const words = fold(query)
-    .split(/[\s,]+/)
+    .split(/[\s,.]+/)
     .filter(Boolean);
   return (folded) => {
     for (const word of words) if (!folded.includes(word)) return false;
