@@ -11,6 +11,9 @@ export interface TimedCommand {
   actedAt: Moment;
 }
 
+export const TEST_DAY = '2026-03-10';
+export const TEST_MOMENT = `${TEST_DAY}T09:00:00-07:00`;
+
 export function blankLedger(): Ledger {
   const owner = {
     uid: 'owner',
@@ -27,6 +30,11 @@ export function run(ledger: Ledger, { command, actedAt }: TimedCommand, revision
 
 export function ledgerAfter(history: readonly TimedCommand[], start: Ledger = blankLedger()): Ledger {
   return history.reduce((ledger, step, index) => run(ledger, step, index + 1), start);
+}
+
+/** The ledger after these commands, all made at TEST_MOMENT. */
+export function ledgerWith(...commands: Command[]): Ledger {
+  return ledgerAfter(commands.map((command) => ({ command, actedAt: TEST_MOMENT })));
 }
 
 export function recordsOf(ledger: Ledger): AccountRecords {
