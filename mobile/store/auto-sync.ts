@@ -22,10 +22,12 @@ export function keepInSync(device: Device): () => void {
   }
 
   async function sync(): Promise<void> {
+    timer = undefined;
     await device.sync();
     const { trouble, waiting } = device.state.getState();
     failures = trouble ? failures + 1 : 0;
-    if (isInBackground() && waiting.length === 0) return;
+    // A timer set meanwhile, by a save or a reconnection, is due sooner than the next would be.
+    if (timer !== undefined || (isInBackground() && waiting.length === 0)) return;
     syncIn(trouble ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) : SYNC_INTERVAL_MS);
   }
 
@@ -37,7 +39,8 @@ export function keepInSync(device: Device): () => void {
   const network = addNetworkStateListener(syncAfresh);
   const stopForeground = onForeground(syncAfresh);
   const stopWatching = device.state.subscribe((state, before) => {
-    if (state.waiting.length > before.waiting.length) syncIn(AFTER_SAVE_MS);
+    if (state.ledger.profile.uid !== before.ledger.profile.uid) syncAfresh();
+    else if (state.waiting.length > before.waiting.length) syncIn(AFTER_SAVE_MS);
   });
   syncAfresh();
   return () => {

@@ -60,7 +60,7 @@ export class Device {
   /** Follows the stored session: at the start, and whenever a sibling tab has changed something. */
   restore(): Promise<void> {
     return this.inTurn(async () => {
-      const session = await this.parts.vault.read();
+      const session = await this.readSession();
       if (this.current && session?.token === this.current.session.token)
         return this.current.replica.refresh();
       const staysSignedIn = session?.profile.uid === this.current?.session.profile.uid;
@@ -104,6 +104,11 @@ export class Device {
     this.state.setState({ expiredEmail: null });
   }
 
+  private async readSession(): Promise<Session | null> {
+    // A keychain restored from another phone can't be decrypted; signing in again replaces it.
+    return this.parts.vault.read().catch(() => this.current?.session ?? null);
+  }
+
   private async signedInCall<A extends 'change-password' | 'delete-account'>(
     action: A,
     body: AuthBody<A>,
@@ -138,29 +143,42 @@ export class Device {
 
     // An unreadable draft is no reason to keep the user out.
     await Promise.all([replica.refresh(), account.drafts.load().catch(() => undefined)]);
-    // A new account has nothing to wait for.
-    if (isNew) replica.confirmed = { ...replica.confirmed, progress: 1, isFirstLoad: false };
+    if (isNew) {
+      // A new account has nothing to wait for. If that can't be stored, the next sync says so.
+      await replica
+        .confirm({ ...replica.confirmed, progress: 1, isFirstLoad: false }, [])
+        .catch(() => undefined);
+    }
     this.current = account;
     replica.publish();
     this.state.setState({ phase: 'signedIn', expiredEmail: null, trouble: null });
   }
 
   /** The queue stays for the next sign-in. The cache goes, since the owner may have locked this device out. */
-  private expire(account: Account): Promise<void> {
-    return this.end(account, ['cache'], account.session.profile.email);
+  private async expire(account: Account): Promise<void> {
+    // A sibling tab may have signed in again since.
+    await this.restore();
+    await this.end(account, ['cache'], account.session.profile.email);
   }
 
   private end(account: Account, wiped: readonly Area[], expiredEmail: string | null = null): Promise<void> {
     return this.inTurn(async () => {
       if (this.current !== account) return;
-      const { vault, siblings } = this.parts;
       this.state.setState({ expiredEmail });
-      // The data goes before the session: a kill in between then leaves an account that merely reloads.
-      await this.leave(wiped);
-      if ((await vault.read())?.token === account.session.token) await vault.write(null);
-      this.showSignedOut();
-      siblings.announce();
+      try {
+        // The data goes before the session: a kill in between then leaves an account that merely reloads.
+        await this.leave(wiped);
+      } finally {
+        await this.forget(account.session).finally(() => this.showSignedOut());
+        this.parts.siblings.announce();
+      }
     });
+  }
+
+  /** Leaves alone a session that a sibling tab has stored since. */
+  private async forget(session: Session): Promise<void> {
+    const stored = await this.readSession();
+    if (!stored || stored.token === session.token) await this.parts.vault.write(null);
   }
 
   private async leave(wiped: readonly Area[]): Promise<void> {

@@ -19,7 +19,11 @@ export class Drafts {
   async load(): Promise<void> {
     const names = await this.storage.keys();
     for (const [index, text] of (await this.storage.read(names)).entries()) {
-      if (text) this.drafts.set(names[index] as string, JSON.parse(text) as Draft);
+      try {
+        if (text) this.drafts.set(names[index] as string, JSON.parse(text) as Draft);
+      } catch {
+        // One torn draft is no reason to lose the others.
+      }
     }
   }
 

@@ -1,3 +1,4 @@
+import { COMMAND_ROUTES } from '@tracker/core/api';
 import type { Entry, Job } from '@tracker/core/records';
 import type { ErrorBody } from '@tracker/core/refusal';
 import { compareText } from '@tracker/core/text';
@@ -102,7 +103,7 @@ export class Queue {
 function parseWrite(text: string): Write | null {
   try {
     const { format, ...write } = JSON.parse(text) as Write & { format: number };
-    return format === FORMAT ? write : null;
+    return format === FORMAT && write.command.type in COMMAND_ROUTES ? write : null;
   } catch {
     return null;
   }

@@ -32,6 +32,8 @@ export function emptySnapshot(profile: Profile): Snapshot {
 /** One account's records on this device: the confirmed snapshot, the queue, and the view made of both. */
 export class Replica {
   confirmed: Snapshot;
+  /** True while the device has had no room to store `confirmed`. */
+  isCacheBehind = false;
 
   private readonly options: ReplicaOptions;
   private readonly cache: Cache;
@@ -54,18 +56,15 @@ export class Replica {
 
   /** Takes in whatever is stored and not yet in memory: everything at the start, later a sibling's work. */
   refresh(): Promise<void> {
-    return this.inTurn(async () => {
-      // The queue first: a write leaves it only after the cache holds its effect.
-      const hasNewWrites = await this.queue.refresh();
-      const snapshot = await this.cache.readIfChanged();
-      if (snapshot) this.confirmed = snapshot;
-      if (snapshot || hasNewWrites) this.rebuildView();
-    });
+    // The queue first: a write leaves it only after the cache holds its effect.
+    return this.inTurn(async () => this.readCache(await this.queue.refresh()));
   }
 
   /** Checks a validated command against the rules, stores it, and only then shows it. */
   submit(command: Command): Promise<void> {
     return this.inTurn(async () => {
+      // A frozen tab misses announcements, and must not number this write below its sibling's earlier ones.
+      if (await this.queue.refresh()) await this.readCache(true);
       const attempt = { command, actedAt: this.options.now(), order: this.queue.nextOrder() };
       const changes = this.decide(attempt);
       await this.queue.add({
@@ -92,8 +91,10 @@ export class Replica {
   confirm(snapshot: Snapshot, delivered: readonly Write[]): Promise<void> {
     return this.change(async () => {
       this.confirmed = snapshot;
+      this.isCacheBehind = true;
       try {
         await this.cache.write(snapshot);
+        this.isCacheBehind = false;
       } finally {
         // The server has them even if the cache had no room, and dropping them makes some.
         await this.queue.remove(delivered);
@@ -106,6 +107,12 @@ export class Replica {
     const { progress, isFirstLoad } = this.confirmed;
     const { view: ledger, unsyncedIds } = this;
     this.options.publish({ ledger, waiting, refused, unreadable, unsyncedIds, progress, isFirstLoad });
+  }
+
+  private async readCache(hasQueueChanged: boolean): Promise<void> {
+    const snapshot = await this.cache.readIfChanged();
+    if (snapshot) this.confirmed = snapshot;
+    if (snapshot || hasQueueChanged) this.rebuildView();
   }
 
   private change(task: () => Promise<void>): Promise<void> {

@@ -41,6 +41,7 @@ export class Sync {
   /** Accepted by the server, but not yet seen in the feed. Forgetting one costs only a harmless resend. */
   private readonly delivered = new Set<string>();
   private running: Promise<void> | null = null;
+  private restarts = 0;
   private isWanted = false;
   private isStopped = false;
 
@@ -78,8 +79,8 @@ export class Sync {
     try {
       await this.push();
     } catch (error) {
-      // A server that can't take a write may still have other devices' news.
-      if (error instanceof Refusal && !isExpiry(error)) await this.pull();
+      // A server that can't take a write may still have news, and settling writes frees a full device.
+      if (!(error instanceof Unreachable) && !isExpiry(error)) await this.pull();
       throw error;
     }
     await this.pull();
@@ -87,19 +88,32 @@ export class Sync {
 
   private async push(): Promise<void> {
     const { api, token, replica } = this.options;
+    const { restarts } = this;
     const unsent = replica.waiting.filter((write) => !this.delivered.has(write.key));
     for (const write of unsent.slice(0, WRITES_PER_ROUND)) {
-      if (this.isStopped) return;
+      if (this.isStopped || this.restarts !== restarts) return;
       try {
         await api.send(token, write);
         this.delivered.add(write.key);
       } catch (error) {
         if (!isFinal(error)) throw error;
-        if (isAlreadyDone(write, error)) this.delivered.add(write.key);
+        if (isAlreadyDone(write, error)) await this.settleNow(write);
         else await replica.refuse(write, error);
       }
     }
     if (unsent.length > WRITES_PER_ROUND) this.isWanted = true;
+  }
+
+  /** The server keeps no key for a write that did nothing, so resending it after later ones could undo them. */
+  private async settleNow(write: Write): Promise<void> {
+    this.delivered.add(write.key);
+    try {
+      await this.pull();
+    } catch (error) {
+      if (this.options.replica.waiting.includes(write)) throw error;
+    } finally {
+      this.delivered.delete(write.key);
+    }
   }
 
   private async pull(): Promise<void> {
@@ -118,7 +132,7 @@ export class Sync {
       const settled = page.more ? [] : replica.waiting.filter((write) => this.delivered.has(write.key));
       const progress = page.more ? Math.min(page.progress, 0.99) : 1;
       const isNews = countChanges(page) > 0 || page.next !== before.cursor || progress !== before.progress;
-      if (!isNews && settled.length === 0) break;
+      if (!isNews && settled.length === 0 && !replica.isCacheBehind) break;
       const ledger = applyChanges(before.ledger, page);
       const snapshot = { ledger, cursor: page.next, progress, isFirstLoad: before.isFirstLoad && page.more };
       // A full device can still show the account, from memory.
@@ -132,6 +146,7 @@ export class Sync {
   private async startOver(): Promise<void> {
     const { replica } = this.options;
     this.delivered.clear();
+    this.restarts += 1;
     this.isWanted = true;
     await replica.confirm(emptySnapshot(replica.confirmed.ledger.profile), []);
   }
