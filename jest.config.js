@@ -1,1 +1,1 @@
-module.exports = { projects: ['<rootDir>/core'] };
+module.exports = { projects: ['<rootDir>/core', '<rootDir>/mobile/jest.store.config.js', '<rootDir>/e2e'] };

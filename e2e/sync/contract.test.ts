@@ -1,0 +1,194 @@
+import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { applyChanges, emptyLedger } from '@tracker/core/ledger';
+import { addCompletedJob, addJob, editJob, editProfile, pay, remove } from '@tracker/core/testing/commands';
+import { recordsOf, run, TEST_DAY, TEST_MOMENT } from '@tracker/core/testing/ledgers';
+import { Random } from '@tracker/core/testing/random';
+import { randomCommand } from '@tracker/core/testing/random-command';
+
+import { httpApi } from '../../mobile/services/api';
+import { StandIn } from '../../mobile/testing/stand-in';
+import { beginNewHistory } from '../../server/src/commands/mark-restored';
+import { readOutbox, resetTokenIn } from '../../server/testing/outbox';
+import { startTestServer } from '../../server/testing/test-server';
+import { comparable } from './comparable';
+
+const MINUTE = 60_000;
+const password = 'brass tumbler 42';
+const newPassword = 'steel pins 77';
+
+async function startStandIn() {
+  const api = new StandIn();
+  return {
+    api,
+    passTime: (ms) => (api.clockAheadMs += ms),
+    lastResetToken: async () => api.outbox.at(-1).token,
+    markRestored: async (email) => api.accounts.get(email).backUp()(),
+    close: async () => undefined,
+  };
+}
+
+async function startServer() {
+  let ahead = 0;
+  const server = await startTestServer({ clock: () => new Date(Date.now() + ahead) });
+  const seenMails = new Set();
+  return {
+    api: httpApi(await server.listen()),
+    passTime: (ms) => (ahead += ms),
+    async lastResetToken() {
+      const unseen = () => readOutbox(server.dataDir).find((mail) => !seenMails.has(mail));
+      while (!unseen()) await sleep(10);
+      const mail = unseen();
+      seenMails.add(mail);
+      return resetTokenIn(mail);
+    },
+    markRestored: () => beginNewHistory(server.db, { signOut: false }),
+    close: server.close,
+  };
+}
+
+describe.each([
+  ['the stand-in', startStandIn],
+  ['the server', startServer],
+])('%s', (_name, start) => {
+  let backend, api, email, token, profile;
+  const register = (address) => api.signIn('register', { name: 'Sam', email: address, password });
+  const logIn = (typed) => api.signIn('login', { email, password: typed });
+  const send = (command, key = randomUUID(), as = token) =>
+    api.send(as, { key, actedAt: TEST_MOMENT, command });
+  const refused = (call, status, code, rest) => expect(call).rejects.toMatchObject({ status, code, ...rest });
+
+  beforeAll(async () => {
+    backend = await start();
+    api = backend.api;
+  }, 60_000);
+  afterAll(() => backend.close());
+  beforeEach(async () => {
+    email = `${randomUUID()}@example.com`;
+    ({ token, profile } = await register(` ${email.toUpperCase()} `));
+  });
+
+  test('registering gives an empty account at 10%, once for an email', async () => {
+    expect(profile).toMatchObject({ name: 'Sam', email, defaultRate: 10, currency: 'USD' });
+    expect(await api.changes(token, null)).toMatchObject({ profile, jobs: [], more: false, progress: 1 });
+    await refused(register(email), 409, 'email_taken', { fields: { email: expect.any(String) } });
+    await refused(register('sam'), 400, 'invalid', { fields: { email: expect.any(String) } });
+  });
+
+  test('signing in needs the password, and signing out ends only that sign-in', async () => {
+    await refused(logIn('guess'), 401, 'wrong_login', { message: 'Wrong email or password' });
+    const second = await logIn(password);
+    await api.account('logout', {}, token);
+    await refused(send(addJob(1)), 401, 'unauthorized');
+    expect((await api.changes(second.token, null)).profile).toEqual(profile);
+  });
+
+  test('a reset link works once, for 30 minutes, and ends every sign-in', async () => {
+    const link = async () => api.account('forgot-password', { email }).then(backend.lastResetToken);
+    const reset = (linkToken) => api.account('reset-password', { token: linkToken, password: newPassword });
+    await api.account('forgot-password', { email: 'nobody@example.com' });
+    const stale = await link();
+    backend.passTime(31 * MINUTE);
+    await refused(reset(stale), 400, 'reset_link_invalid');
+
+    const fresh = await link();
+    await reset(fresh);
+    await refused(reset(fresh), 400, 'reset_link_invalid');
+    await refused(api.changes(token, null), 401, 'unauthorized');
+    expect((await logIn(newPassword)).profile).toEqual(profile);
+  });
+
+  test('after five minutes a password change needs the current one, and it ends the other sign-ins', async () => {
+    const change = (currentPassword) =>
+      api.account('change-password', { newPassword, currentPassword }, token);
+    const other = await logIn(password);
+    await change();
+    await refused(api.changes(other.token, null), 401, 'unauthorized');
+    backend.passTime(6 * MINUTE);
+    await refused(change(), 403, 'reauth_required');
+    await refused(change(password), 403, 'wrong_password', { fields: { currentPassword: 'Wrong password' } });
+    await change(newPassword);
+  });
+
+  test('deleting the account needs its password, and frees its email', async () => {
+    await send(addJob(1));
+    await refused(api.account('delete-account', { password: 'guess' }, token), 403, 'wrong_password');
+    await api.account('delete-account', { password }, token);
+    await refused(logIn(password), 401, 'wrong_login');
+    expect((await api.changes((await register(email)).token, null)).jobs).toEqual([]);
+  });
+
+  test("another account neither sees nor reaches this one's records, and has its own ids and keys", async () => {
+    const other = await register(`other-${email}`);
+    await send(addJob(1), 'shared');
+    await refused(send(editJob(1, { total: 1 }), undefined, other.token), 404, 'not_found');
+    await send(addJob(1, { client: 'Theirs' }), 'shared', other.token);
+    expect((await api.changes(other.token, null)).jobs).toMatchObject([{ client: 'Theirs' }]);
+    expect((await api.changes(token, null)).jobs).toMatchObject([{ client: 'Client 1' }]);
+  });
+
+  test('a repeated key has no second effect, and with another body is refused', async () => {
+    await send(addJob(1), 'first');
+    await send(remove('job', 1), 'second');
+    await send(addJob(1), 'first');
+    await send(remove('job', 1), 'second');
+    expect((await api.changes(token, null)).jobs).toEqual([]);
+    await refused(send(addJob(2), 'first'), 422, 'idempotency_key_reused');
+  });
+
+  test('refusals carry a message, and a field where there is one', async () => {
+    await send(addCompletedJob(1));
+    await send(pay(2, [1]));
+    await refused(send(editJob(1, { status: 'in_progress' })), 409, 'job_paid', {
+      message: 'Revert payout first',
+    });
+    await refused(send(addJob(3, { total: -1 })), 400, 'invalid', { fields: { total: "Can't be negative" } });
+    await refused(send(addJob(3, { payoutStatus: 'paid' })), 400, 'invalid', {
+      fields: { payoutStatus: "Can't be set" },
+    });
+  });
+
+  test("the feed brings only what changed, without the jobs' own entries", async () => {
+    await send(addJob(1));
+    await send(addJob(2));
+    const { next } = await api.changes(token, null);
+    for (const command of [remove('job', 1), addCompletedJob(3), editProfile({ name: 'Kim' })])
+      await send(command);
+    const page = await api.changes(token, next);
+    expect(page).toMatchObject({ jobs: [{ client: 'Client 3' }], entries: [], profile: { name: 'Kim' } });
+    expect(page.deleted.jobs).toEqual([remove('job', 1).id]);
+    const quiet = await api.changes(token, page.next);
+    expect([quiet.jobs, quiet.profile, quiet.next]).toEqual([[], undefined, page.next]);
+  });
+
+  test('a cursor from before a restore gets 410', async () => {
+    const { next } = await api.changes(token, null);
+    await backend.markRestored(email);
+    await refused(api.changes(token, next), 410, 'cursor_expired');
+    expect((await api.changes(token, null)).profile).toEqual(profile);
+  });
+
+  test('random commands are accepted and refused as core says, and the feed gives the same records', async () => {
+    const random = new Random(7);
+    let [expected, followed, cursor] = [emptyLedger(profile), emptyLedger(profile), null];
+    for (let step = 0; step < 250; step++) {
+      const command = randomCommand(random, expected, TEST_DAY);
+      const outcomeOf = (attempt) =>
+        attempt().then(
+          () => 'accepted',
+          ({ status, code }) => `${status} ${code}`,
+        );
+      const byCore = await outcomeOf(
+        async () => (expected = run(expected, { command, actedAt: TEST_MOMENT })),
+      );
+      expect([command, await outcomeOf(() => send(command))]).toEqual([command, byCore]);
+      if (step % 10 !== 9) continue;
+      const page = await api.changes(token, cursor);
+      [followed, cursor] = [applyChanges(followed, page), page.next];
+      expect(comparable(recordsOf(followed), ['revision'])).toBe(
+        comparable(recordsOf(expected), ['revision']),
+      );
+    }
+  }, 60_000);
+});

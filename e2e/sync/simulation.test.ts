@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+
+import { startTestServer } from '../../server/testing/test-server';
+import { playSeeds, seedsFrom } from './simulation/seeds';
+
+jest.setTimeout(120_000);
+
+async function play(count, prepare) {
+  const server = await startTestServer();
+  await prepare?.(server.db);
+  return playSeeds(server, seedsFrom(1, count)).finally(server.close);
+}
+
+test('through every kind of mishap, devices end equal to the server and no write is lost or doubled', async () => {
+  const { failures, events } = await play(30);
+  expect(failures).toEqual([]);
+  expect(Object.keys(events)).toEqual(
+    expect.arrayContaining([
+      'dropped requests',
+      'dropped replies',
+      'duplicates',
+      'late requests',
+      '500s after the commit',
+      'login pages',
+      'expired tokens',
+      'kills',
+      'saves on a full device',
+      'writes applied',
+      'writes listed',
+    ]),
+  );
+});
+
+test('a seed plays the same way twice', async () => {
+  expect(await play(3)).toEqual(await play(3));
+});
+
+test('a server that forgets its idempotency keys is caught', async () => {
+  const forgetKeys = sql`create trigger forget_keys before insert on idempotency_keys begin select raise(ignore); end`;
+  const { failures } = await play(8, (db) => forgetKeys.execute(db));
+  const faults = failures.flatMap((failure) => failure.faults).join('\n');
+  expect(faults).toContain('was applied more than once');
+  expect(faults).toContain('was applied, yet is listed as not synced');
+});
