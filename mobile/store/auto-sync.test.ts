@@ -86,3 +86,13 @@ test('a new sign-in, as from another tab, is synced at once', async () => {
   await wait(1_000);
   expect(phone.state.isFirstLoad).toBe(false);
 });
+
+test('a slow server is waited for, and one that times out is tried again', async () => {
+  api.delayMs = 20_000;
+  await phone.save(addJob(1));
+  await wait(16_000);
+  expect(phone.state).toMatchObject({ trouble: 'timeout', waiting: [{}] });
+  api.delayMs = 14_000;
+  await wait(30_000);
+  expect(phone.state).toMatchObject({ trouble: null, waiting: [] });
+});

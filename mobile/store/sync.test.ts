@@ -150,3 +150,19 @@ test('after the server is restored from a backup, the device reloads and its que
   expect(clientsIn(phone.state)).toEqual(['Ana', 'Client 1']);
   expect(phone.state).toMatchObject({ trouble: null, waiting: [], refused: [], ledger: user.account.ledger });
 });
+
+test.each([
+  ['lostReply', ['Client 1'], []],
+  [409, [], [{ refusal: { message: 'Revert payout first' } }]],
+])(
+  'after one %s the queue is empty, and the write is saved once or listed',
+  async (failure, clients, refused) => {
+    const { api, user, phone } = await signedIn();
+    await phone.save(addJob(1));
+    api.failNext('send', failure);
+    await phone.device.sync();
+    expect(clientsIn(user.account)).toEqual(clients);
+    await phone.device.sync();
+    expect([clientsIn(phone.state), phone.state]).toMatchObject([clients, { waiting: [], refused }]);
+  },
+);

@@ -14,8 +14,8 @@ function sizeOf(key: string, value: string | undefined): number {
 
 /** AsyncStorage as Android has it: an overlong row is written without complaint and can never be read. */
 export class MemoryStorage implements KeyValueStorage {
-  /** In bytes. Android's is set by the app's build, in `plugins/storage-limit.js`. */
-  totalLimit = Infinity;
+  /** In bytes: what the app's Android build allows. */
+  totalLimit = 256 * 2 ** 20;
   /** Refuses every write. Removing still works. */
   isFull = false;
   usedBytes = 0;
