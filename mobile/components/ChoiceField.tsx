@@ -1,0 +1,86 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { controlSurface, inputText, themed, usePalette } from '@/styles/theme';
+import { SIZE, WEB_FONT } from '@/styles/tokens';
+
+import { Button } from './Button';
+import { Field, type FieldProps } from './Field';
+import { PickerButton } from './PickerButton';
+import { Sheet } from './Sheet';
+
+/** Values are strings because the web's picker gives back nothing else. */
+export type Choices = readonly (readonly [value: string, label: string])[];
+
+export interface ChoiceFieldProps extends FieldProps {
+  choices: Choices;
+  value: string;
+  onChange(value: string): void;
+}
+
+export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldProps): ReactNode {
+  const styles = useStyles();
+  const { ink } = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+  const isWheel = Platform.OS === 'ios';
+  const picker = (
+    <Picker
+      aria-label={field.label}
+      accessibilityLabel={Platform.OS === 'web' ? undefined : field.label}
+      prompt={field.label}
+      selectedValue={value}
+      onValueChange={(chosen) => chosen !== value && onChange(chosen)}
+      dropdownIconColor={ink.quiet}
+      style={isWheel ? undefined : styles.picker}
+      itemStyle={styles.wheelItem}
+    >
+      {choices.map(([choice, label]) => (
+        <Picker.Item key={choice} value={choice} label={label} />
+      ))}
+    </Picker>
+  );
+
+  if (!isWheel) {
+    return (
+      <Field {...field}>
+        <View style={styles.box}>{picker}</View>
+      </Field>
+    );
+  }
+  const close = (): void => setIsOpen(false);
+  return (
+    <Field {...field}>
+      <PickerButton
+        label={field.label}
+        text={choices.find(([choice]) => choice === value)?.[1] ?? ''}
+        icon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <Sheet title={field.label} onClose={close} footer={<Button label="Done" onPress={close} />}>
+          {picker}
+        </Sheet>
+      )}
+    </Field>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  box: { ...controlSurface(palette), justifyContent: 'center', paddingRight: Platform.OS === 'web' ? 8 : 0 },
+  picker: {
+    ...inputText(palette),
+    ...Platform.select({
+      web: {
+        height: SIZE.control - 2,
+        width: '100%' as const,
+        paddingLeft: 8,
+        borderWidth: 0,
+        borderRadius: SIZE.controlRadius,
+        backgroundColor: palette.card,
+        fontFamily: WEB_FONT,
+      },
+    }),
+  },
+  wheelItem: { color: palette.ink.plain },
+}));

@@ -1,0 +1,34 @@
+import { Component, type ReactNode } from 'react';
+
+import { restartApp } from '@/services/installed-app';
+
+import { EmptyState } from './EmptyState';
+import { Page } from './Page';
+import { Screen } from './Screen';
+
+export function ErrorScreen(): ReactNode {
+  return (
+    <Screen>
+      <Page>
+        <EmptyState
+          icon="warning-outline"
+          title="Something went wrong"
+          hint="Everything that you saved is still on this device, and so is a half-typed job or entry."
+          action={{ label: 'Restart', onPress: restartApp }}
+        />
+      </Page>
+    </Screen>
+  );
+}
+
+export class CrashGuard extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+  override state = { hasCrashed: false };
+
+  static getDerivedStateFromError(): { hasCrashed: boolean } {
+    return { hasCrashed: true };
+  }
+
+  override render(): ReactNode {
+    return this.state.hasCrashed ? <ErrorScreen /> : this.props.children;
+  }
+}

@@ -1,0 +1,39 @@
+import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SIZE } from '@/styles/tokens';
+
+import { usePullToRefresh } from './pull-to-refresh';
+
+interface PageProps {
+  onRefresh?(): Promise<void>;
+  children: ReactNode;
+}
+
+/** Scrolls the page that holds a view until that view is near the top. */
+export const RevealContext = createContext<(view: View) => void>(() => undefined);
+
+/** A scrolling column of cards or fields between the gutters. */
+export function Page({ onRefresh, children }: PageProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback((view: View) => {
+    if (!content.current) return;
+    view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SIZE.gutter }));
+  }, []);
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToRefresh(onRefresh)}
+    >
+      <View ref={content} collapsable={false} style={styles.content}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 16, paddingHorizontal: SIZE.gutter, paddingTop: 16, paddingBottom: 24 },
+});

@@ -1,0 +1,84 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+
+import { usePalette } from '@/styles/theme';
+import { SIZE } from '@/styles/tokens';
+
+import { AppText } from './AppText';
+import { useLatest } from './use-latest';
+
+interface SwipeRowProps {
+  onDelete(): void;
+  /** Absent where the row can't be completed. */
+  onComplete?(): void;
+  children: ReactNode;
+}
+
+const TRIGGER_DISTANCE = 80;
+const MOST_TRAVEL = 120;
+// A mouse's swipe ends in a click, which must not open the row.
+const CLICK_AFTER_SWIPE_MS = 100;
+
+/** The row springs back once released, so a list can reuse it for another record with nothing left open. */
+export function SwipeRow({ onDelete, onComplete, children }: SwipeRowProps): ReactNode {
+  const { solid } = usePalette();
+  const travel = useSharedValue(0);
+  const [direction, setDirection] = useState<'left' | 'right' | null>(null);
+  const canComplete = onComplete !== undefined;
+  const release = useLatest((distance: number) => {
+    if (distance <= -TRIGGER_DISTANCE) onDelete();
+    if (distance >= TRIGGER_DISTANCE) onComplete?.();
+  });
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .activeOffsetX([-12, 12])
+        .failOffsetY([-12, 12])
+        .onUpdate(({ translationX }) => {
+          setDirection(translationX < 0 ? 'left' : 'right');
+          travel.set(Math.max(-MOST_TRAVEL, Math.min(translationX, canComplete ? MOST_TRAVEL : 0)));
+        })
+        .onEnd(({ translationX }, isFinished) => {
+          travel.set(withSpring(0, { overshootClamping: true }));
+          setTimeout(() => setDirection(null), CLICK_AFTER_SWIPE_MS);
+          if (isFinished) release(translationX);
+        }),
+    [canComplete, release, travel],
+  );
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: travel.get() }] }));
+
+  return (
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.row}>
+        {direction && (
+          <View style={[styles.under, { backgroundColor: direction === 'left' ? solid.bad : solid.good }]}>
+            <AppText variant="label" tone="onSolid">
+              Complete
+            </AppText>
+            <AppText variant="label" tone="onSolid">
+              Delete
+            </AppText>
+          </View>
+        )}
+        <Animated.View style={slide}>{children}</Animated.View>
+        {direction && <View style={StyleSheet.absoluteFill} />}
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: SIZE.gutter },
+  under: {
+    position: 'absolute',
+    inset: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 16,
+    borderRadius: SIZE.cardRadius,
+  },
+});

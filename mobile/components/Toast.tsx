@@ -1,0 +1,119 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { create } from 'zustand';
+
+import { tick } from '@/services/haptics';
+import { layout, themed } from '@/styles/theme';
+import { SIZE } from '@/styles/tokens';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+
+interface Message {
+  text: string;
+  isFailure?: boolean;
+  undo?(): Promise<void>;
+}
+
+const GLANCE_MS = 2_500;
+const READ_MS = 7_000;
+// Clear of the tab bar and of a bar of actions above it.
+const ABOVE_BARS = 132;
+
+const useMessage = create<Message | null>(() => null);
+
+export function dismissToast(): void {
+  useMessage.setState(null, true);
+}
+
+function show(message: Message): void {
+  useMessage.setState(message, true);
+  AccessibilityInfo.announceForAccessibility(message.text);
+  tick(!message.isFailure);
+}
+
+export function toast(text: string, undo?: () => Promise<void>): void {
+  show({ text, undo });
+}
+
+export function messageOf(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+/** For actions that have no form to show their failure in. */
+export function reportFailure(action: Promise<unknown>): void {
+  action.catch((error: unknown) => show({ text: messageOf(error), isFailure: true }));
+}
+
+export function Toast(): ReactNode {
+  const styles = useStyles();
+  const message = useMessage();
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (!message) return undefined;
+    const timer = setTimeout(dismissToast, message.undo || message.isFailure ? READ_MS : GLANCE_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+  const undo = message?.undo;
+
+  // Undo sits within the thumb's reach; the rest stay above any keyboard and let taps through.
+  return (
+    <View role="status" style={[styles.place, undo ? { bottom: bottom + ABOVE_BARS } : { top: top + 8 }]}>
+      {message && (
+        <View
+          style={[
+            styles.toast,
+            message.isFailure && styles.failure,
+            undo ? styles.touchable : layout.untouchable,
+          ]}
+        >
+          <Icon name={message.isFailure ? 'alert-circle' : 'checkmark-circle'} size={20} tone="onSolid" />
+          <AppText variant="label" tone="onSolid" style={styles.text}>
+            {message.text}
+          </AppText>
+          {undo && (
+            <Tap
+              style={styles.undo}
+              onPress={() => {
+                dismissToast();
+                reportFailure(undo());
+              }}
+            >
+              <AppText variant="strong" tone="onSolid" style={styles.underlined}>
+                Undo
+              </AppText>
+            </Tap>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  place: {
+    position: 'absolute',
+    left: SIZE.gutter,
+    right: SIZE.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    maxWidth: '100%',
+    minHeight: SIZE.target,
+    paddingHorizontal: 14,
+    borderRadius: SIZE.cardRadius,
+    backgroundColor: palette.solid.good,
+    boxShadow: '0px 4px 12px rgba(0, 0, 0, 0.25)',
+  },
+  failure: { backgroundColor: palette.solid.bad },
+  touchable: { pointerEvents: 'auto' },
+  text: { flexShrink: 1, paddingVertical: 8 },
+  undo: { minHeight: SIZE.control, justifyContent: 'center', paddingHorizontal: 14, marginRight: -14 },
+  underlined: { textDecorationLine: 'underline' },
+}));
