@@ -35,3 +35,7 @@ export function useLedger(): Ledger {
 export function currentLedger(): Ledger {
   return device.state.getState().ledger;
 }
+
+export function useIsUnsynced(id: string): boolean {
+  return useWhileFocused((state) => state.unsyncedIds.has(id));
+}

@@ -17,3 +17,7 @@ export const device = new Device({
   newId,
   now: () => momentOf(new Date()),
 });
+
+export function syncNow(): Promise<void> {
+  return device.sync();
+}

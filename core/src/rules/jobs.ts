@@ -42,7 +42,7 @@ export function updateJob({ body }: Command<'job.update'>, facts: Facts, action:
 
 export function deleteJob(facts: Facts): Changes {
   const job = requireJob(facts);
-  if (job.payoutStatus === 'paid') throw conflict('job_paid', REVERT_PAYOUT_FIRST);
+  requireUnpaid(job);
   return changesOf({}, { jobs: [job.id], entries: entriesOfJob(job).map((entry) => entry.id) });
 }
 
@@ -51,12 +51,16 @@ export function requireJob({ jobs: [job] }: Facts): Job {
   return job;
 }
 
+export function requireUnpaid(job: Job): void {
+  if (job.payoutStatus === 'paid') throw conflict('job_paid', REVERT_PAYOUT_FIRST);
+}
+
 function editJob(before: Job, edit: JobEdit, facts: Facts, action: Action): Changes {
   if (edit.jobTypeId && facts.jobTypes.length === 0) throw notFound('job type', 'jobTypeId');
   const edited = patched(before, edit);
   const commissionAmount = commissionOf(edited);
   const keepsPayment = edited.status === 'completed' && commissionAmount === before.commissionAmount;
-  if (before.payoutStatus === 'paid' && !keepsPayment) throw conflict('job_paid', REVERT_PAYOUT_FIRST);
+  if (!keepsPayment) requireUnpaid(before);
 
   const job: Job = {
     ...edited,

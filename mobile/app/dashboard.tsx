@@ -1,0 +1,66 @@
+import { recentJobs } from '@tracker/core/figures';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { MonthCards, SummaryCards } from '@/features/dashboard/DashboardFigures';
+import { JobCard } from '@/features/jobs/JobCard';
+import { NoJobsYet } from '@/features/jobs/NoJobsYet';
+import { NEW, useStack } from '@/features/routes';
+import { useLedger } from '@/store/hooks';
+import { syncNow } from '@/store/this-device';
+import { useToday } from '@/store/today';
+
+export function DashboardScreen(): ReactNode {
+  const navigation = useStack();
+  const ledger = useLedger();
+  const today = useToday();
+  const recent = recentJobs(ledger);
+  const actions = (
+    <>
+      <Button
+        label="Analytics"
+        icon="stats-chart"
+        iconOnly
+        kind="outline"
+        onPress={() => navigation.navigate('analytics')}
+      />
+      <Button
+        label="Add job"
+        icon="add"
+        iconOnly
+        onPress={() => navigation.navigate('jobEditor', { id: NEW })}
+      />
+    </>
+  );
+  return (
+    <Screen
+      isTab
+      title={ledger.profile.name}
+      overline={ledger.profile.businessName ?? 'Dashboard'}
+      actions={actions}
+    >
+      <Page onRefresh={syncNow}>
+        <SummaryCards ledger={ledger} />
+        {recent.length === 0 ? (
+          <NoJobsYet />
+        ) : (
+          <>
+            <MonthCards ledger={ledger} today={today} />
+            <AppText role="heading" aria-level={2} variant="section">
+              Recent jobs
+            </AppText>
+            <View style={{ marginTop: -10 }}>
+              {recent.map((job) => (
+                <JobCard key={job.id} job={job} />
+              ))}
+            </View>
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import { Page } from '@/components/Page';
+import { Screen } from '@/components/Screen';
+import { AccountCard } from '@/features/settings/AccountCard';
+import { AppearanceCard } from '@/features/settings/AppearanceCard';
+import { ExportCard } from '@/features/settings/ExportCard';
+import { JobTypesCard } from '@/features/settings/JobTypesCard';
+import { NavigationCard } from '@/features/settings/NavigationCard';
+import { DefaultsCard, ProfileCard } from '@/features/settings/ProfileCards';
+import { RemindersCard } from '@/features/settings/RemindersCard';
+import { useWhileFocused } from '@/store/hooks';
+
+export function SettingsScreen(): ReactNode {
+  const profile = useWhileFocused((state) => state.ledger.profile);
+  return (
+    <Screen isTab title="Settings">
+      <Page>
+        <ProfileCard profile={profile} />
+        <DefaultsCard profile={profile} />
+        <JobTypesCard />
+        <RemindersCard profile={profile} />
+        <NavigationCard profile={profile} />
+        <AppearanceCard />
+        <ExportCard />
+        <AccountCard email={profile.email} />
+      </Page>
+    </Screen>
+  );
+}

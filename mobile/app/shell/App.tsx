@@ -1,0 +1,76 @@
+import { moneyFormat } from '@tracker/core/money';
+import { getLocales } from 'expo-localization';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { CrashGuard, ErrorScreen } from '@/components/ErrorScreen';
+import { loadIcons } from '@/components/Icon';
+import { MoneyContext } from '@/components/money-context';
+import { Toast } from '@/components/Toast';
+import { FirstLoad } from '@/features/sync/FirstLoad';
+import { afterPaint } from '@/services/idle';
+import { keepAvailableOffline } from '@/services/installed-app';
+import { loadAppearance } from '@/store/appearance';
+import { useDevice } from '@/store/hooks';
+import { keepRemindersPlanned } from '@/store/reminders';
+import { device } from '@/store/this-device';
+
+import { startAccountWork } from './background-work';
+import { Navigation } from './Navigation';
+import { loadScreens } from './on-demand';
+import { Theme } from './Theme';
+
+type Start = 'starting' | 'ready' | 'failed';
+
+function useStart(): Start {
+  const [start, setStart] = useState<Start>('starting');
+  useEffect(() => {
+    // Words alone carry the app until the icons arrive, so nothing waits for them.
+    loadIcons().catch(() => undefined);
+    void Promise.all([loadAppearance(), device.restore()])
+      .then(
+        () => setStart('ready'),
+        () => setStart('failed'),
+      )
+      .then(afterPaint)
+      .then(hideSplash)
+      .then(loadScreens)
+      .then(keepAvailableOffline);
+    return keepRemindersPlanned();
+  }, []);
+  return start;
+}
+
+function Screens(): ReactNode {
+  const uid = useDevice((state) => (state.phase === 'signedIn' ? state.ledger.profile.uid : null));
+  const currency = useDevice((state) => state.ledger.profile.currency);
+  const isFirstLoad = useDevice((state) => state.isFirstLoad);
+  const money = useMemo(() => moneyFormat(getLocales()[0].languageTag, currency), [currency]);
+  const [skippedBy, setSkippedBy] = useState<string | null>(null);
+  useEffect(() => (uid ? startAccountWork() : undefined), [uid]);
+
+  if (uid && isFirstLoad && skippedBy !== uid) return <FirstLoad onSkip={() => setSkippedBy(uid)} />;
+  return (
+    <MoneyContext value={money}>
+      <Navigation uid={uid} />
+    </MoneyContext>
+  );
+}
+
+export function App(): ReactNode {
+  const start = useStart();
+  return (
+    <SafeAreaProvider>
+      <Theme>
+        <CrashGuard>
+          {start === 'ready' && <Screens />}
+          {start === 'failed' && <ErrorScreen />}
+          <Toast />
+          <ConfirmDialog />
+        </CrashGuard>
+      </Theme>
+    </SafeAreaProvider>
+  );
+}

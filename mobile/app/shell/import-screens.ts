@@ -1,0 +1,5 @@
+import * as screens from './other-screens';
+
+export async function importScreens(): Promise<typeof screens> {
+  return screens;
+}

@@ -1,0 +1,51 @@
+import { jobTypeName } from '@tracker/core/figures';
+import { PAYOUT_LABELS, STATUS_LABELS } from '@tracker/core/labels';
+import type { Job, JobStatus } from '@tracker/core/records';
+import type { ReactNode } from 'react';
+
+import { Badge } from '@/components/Badge';
+import { useMoney } from '@/components/money-context';
+import { RowCard } from '@/components/RowCard';
+import { useIsUnsynced, useWhileFocused } from '@/store/hooks';
+import type { Signal } from '@/styles/tokens';
+
+import { useStack } from '../routes';
+
+const STATUS_SIGNALS: Record<JobStatus, Signal> = {
+  scheduled: 'brand',
+  in_progress: 'waiting',
+  completed: 'good',
+  cancelled: 'quiet',
+};
+
+export function JobCard({ job, trailing }: { job: Job; trailing?: ReactNode }): ReactNode {
+  const navigation = useStack();
+  const money = useMoney();
+  const typeName = useWhileFocused((state) => jobTypeName(state.ledger.jobTypes, job.jobTypeId));
+  const status = STATUS_LABELS[job.status];
+  const payout = job.payoutStatus === 'none' ? undefined : PAYOUT_LABELS[job.payoutStatus];
+  const total = money.format(job.total);
+  const commission = money.format(job.commissionAmount);
+  return (
+    <RowCard
+      stripe={STATUS_SIGNALS[job.status]}
+      title={job.client}
+      amount={commission}
+      amountTone={job.status === 'cancelled' ? 'quiet' : 'brand'}
+      detail={job.address ? `${typeName} · ${job.address}` : typeName}
+      aside={`of ${total}`}
+      badges={
+        <>
+          <Badge label={status} signal={STATUS_SIGNALS[job.status]} />
+          {payout && <Badge label={payout} signal={job.payoutStatus === 'paid' ? 'brand' : 'waiting'} />}
+        </>
+      }
+      isUnsynced={useIsUnsynced(job.id)}
+      spokenLabel={[job.client, typeName, status, payout, `total ${total}`, `commission ${commission}`]
+        .filter(Boolean)
+        .join(', ')}
+      trailing={trailing}
+      onPress={() => navigation.navigate('jobEditor', { id: job.id })}
+    />
+  );
+}

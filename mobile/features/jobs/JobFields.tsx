@@ -1,0 +1,168 @@
+import { BASIS_LABELS, STATUS_LABELS, UNTYPED } from '@tracker/core/labels';
+import type { Job } from '@tracker/core/records';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useDevice } from '@/store/hooks';
+import { useToday } from '@/store/today';
+import { layout } from '@/styles/theme';
+
+import { FormChoice, FormDate, FormNumber, FormText } from '../forms/fields';
+import { setFields, type Form } from '../forms/use-form';
+import { ClientSuggestions, type SuggestionsHandle } from './ClientSuggestions';
+import { NUMBER_LABELS, type JobValues } from './job-form';
+import { typeChoices } from './job-type-choices';
+import { JobTypeSheet } from './JobTypeSheet';
+import type { JobTerms } from './use-job-terms';
+
+interface FieldsProps {
+  form: Form<JobValues>;
+  terms: JobTerms;
+}
+
+const STATUSES = Object.entries(STATUS_LABELS);
+const BASES = Object.entries(BASIS_LABELS);
+
+/** The most used first: a finished job for a known client needs only what is above the fold. */
+export function JobFields({ form, terms, isNew }: FieldsProps & { isNew: boolean }): ReactNode {
+  const suggestions = useRef<SuggestionsHandle>(null);
+  const hideSuggestions = (): void => suggestions.current?.suggestFor('');
+
+  function pickClient({ client, address, jobTypeId }: Job): void {
+    const typed = form.getValues();
+    setFields(form, { client, address: typed.address.trim() ? typed.address : address });
+    if (!typed.jobTypeId && jobTypeId) terms.chooseType(jobTypeId);
+    form.setFocus('total');
+  }
+
+  return (
+    <>
+      <FormText
+        form={form}
+        name="client"
+        label="Client"
+        next="total"
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+        onEdit={(typed) => suggestions.current?.suggestFor(typed)}
+      />
+      <ClientSuggestions ref={suggestions} onPick={pickClient} />
+      <FormNumber
+        form={form}
+        name="total"
+        label={NUMBER_LABELS.total}
+        next="materialCost"
+        onFocus={hideSuggestions}
+      />
+      <View style={layout.pair}>
+        <View style={layout.grow}>
+          <FormNumber form={form} name="materialCost" label={NUMBER_LABELS.materialCost} next="otherCost" />
+        </View>
+        <View style={layout.grow}>
+          <FormNumber form={form} name="otherCost" label={NUMBER_LABELS.otherCost} next="address" />
+        </View>
+      </View>
+      <StatusFields form={form} />
+      <TypeField form={form} terms={terms} />
+      <FormText
+        form={form}
+        name="address"
+        label="Address"
+        next="commissionRate"
+        autoComplete="off"
+        autoCapitalize="words"
+      />
+      <View style={layout.pair}>
+        <View style={layout.grow}>
+          <FormChoice
+            form={form}
+            name="commissionBasis"
+            label="Commission basis"
+            choices={BASES}
+            onEdit={() => terms.pin('commissionBasis')}
+          />
+        </View>
+        <View style={layout.grow}>
+          <FormNumber
+            form={form}
+            name="commissionRate"
+            label={NUMBER_LABELS.commissionRate}
+            isRate
+            next="notes"
+            onEdit={() => terms.pin('commissionRate')}
+          />
+        </View>
+      </View>
+      <FormDate form={form} name="scheduledDate" label="Scheduled date" />
+      <FormText form={form} name="notes" label="Notes" multiline />
+    </>
+  );
+}
+
+function StatusFields({ form }: Pick<FieldsProps, 'form'>): ReactNode {
+  const today = useToday();
+  const status = useWatch({ control: form.control, name: 'status' });
+  return (
+    <View style={styles.wrappingPair}>
+      <View style={styles.status}>
+        <FormChoice form={form} name="status" label="Status" choices={STATUSES} />
+      </View>
+      {status === 'completed' ? (
+        <View style={styles.completion}>
+          <FormDate form={form} name="completedDate" label="Completed on" latest={today} />
+        </View>
+      ) : (
+        <Button
+          label="Mark completed"
+          kind="outline"
+          small
+          style={[styles.completion, styles.beside]}
+          onPress={() => setFields(form, { status: 'completed' })}
+        />
+      )}
+    </View>
+  );
+}
+
+function TypeField({ form, terms }: FieldsProps): ReactNode {
+  const jobTypes = useDevice((state) => state.ledger.jobTypes);
+  const [isAdding, setIsAdding] = useState(false);
+  // A draft's type may have been deleted since; the picker would show "Untyped" and hold something else.
+  useEffect(() => {
+    const chosen = form.getValues('jobTypeId');
+    if (chosen && !jobTypes.has(chosen)) setFields(form, { jobTypeId: '' });
+  }, [form, jobTypes]);
+  return (
+    <View style={layout.pair}>
+      <View style={layout.grow}>
+        <FormChoice
+          form={form}
+          name="jobTypeId"
+          label="Job type"
+          choices={[['', UNTYPED], ...typeChoices(jobTypes)]}
+          onEdit={terms.chooseType}
+        />
+      </View>
+      <Button
+        label="New type"
+        icon="add"
+        kind="outline"
+        small
+        style={styles.beside}
+        onPress={() => setIsAdding(true)}
+      />
+      {isAdding && <JobTypeSheet onSaved={terms.chooseType} onClose={() => setIsAdding(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrappingPair: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  status: { flex: 1, minWidth: 124 },
+  completion: { flex: 1, minWidth: 144 },
+  beside: { alignSelf: 'flex-end', minHeight: 48 },
+});

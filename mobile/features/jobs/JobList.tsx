@@ -1,0 +1,79 @@
+import { describeDay, type Day } from '@tracker/core/days';
+import { searchJobs, type JobFilter } from '@tracker/core/job-search';
+import { jobDate, type Job } from '@tracker/core/records';
+import { formatCount } from '@tracker/core/text';
+import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { EmptyState } from '@/components/EmptyState';
+import { FigureStrip } from '@/components/Figure';
+import { List, ListHeading } from '@/components/List';
+import { useMoney } from '@/components/money-context';
+import { useLedger } from '@/store/hooks';
+import { syncNow } from '@/store/this-device';
+import { useToday } from '@/store/today';
+import { layout } from '@/styles/theme';
+
+import { JobMenu, JobRow } from './JobRow';
+import { NoJobsYet } from './NoJobsYet';
+
+type Row = { key: string } & ({ type: 'day'; day: Day } | { type: 'job'; job: Job });
+
+interface JobListProps {
+  query: string;
+  filter: JobFilter;
+  onShowAll(): void;
+}
+
+function groupedByDay(jobs: readonly Job[]): Row[] {
+  return jobs.flatMap((job, index): Row[] => {
+    const row: Row = { type: 'job', key: job.id, job };
+    const before = jobs[index - 1];
+    const day = jobDate(job);
+    return before && jobDate(before) === day ? [row] : [{ type: 'day', key: day, day }, row];
+  });
+}
+
+export const JobList = memo(function JobList({ query, filter, onShowAll }: JobListProps): ReactNode {
+  const ledger = useLedger();
+  const money = useMoney();
+  const today = useToday();
+  const [menuJob, setMenuJob] = useState<Job | null>(null);
+  const matches = useMemo(() => searchJobs(ledger, query, filter, today), [ledger, query, filter, today]);
+  const rowsUpTo = useCallback((count: number) => groupedByDay(matches.newest(count)), [matches]);
+  if (ledger.jobs.size === 0) return <NoJobsYet />;
+
+  const { jobs, total, commission } = matches.figures;
+  return (
+    <GestureHandlerRootView style={layout.fill}>
+      <FigureStrip
+        figures={[
+          { label: jobs === 1 ? 'Job' : 'Jobs', value: formatCount(jobs) },
+          { label: 'Total', value: money.format(total) },
+          { label: 'Commission', value: money.format(commission) },
+        ]}
+      />
+      <List
+        topic={JSON.stringify([query, filter])}
+        rowsUpTo={rowsUpTo}
+        renderRow={(row) =>
+          row.type === 'day' ? (
+            <ListHeading title={describeDay(row.day, today)} />
+          ) : (
+            <JobRow job={row.job} onMenu={setMenuJob} />
+          )
+        }
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title="Nothing matches"
+            hint="Try fewer words, or take a filter off."
+            action={{ label: 'Show all jobs', kind: 'outline', onPress: onShowAll }}
+          />
+        }
+        onRefresh={syncNow}
+      />
+      {menuJob && <JobMenu job={menuJob} onClose={() => setMenuJob(null)} />}
+    </GestureHandlerRootView>
+  );
+});

@@ -1,0 +1,72 @@
+import type { Job } from '@tracker/core/records';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { useMoney } from '@/components/money-context';
+import { Sheet } from '@/components/Sheet';
+import { SwipeRow } from '@/components/SwipeRow';
+import { reportFailure } from '@/components/Toast';
+
+import { NEW, useStack } from '../routes';
+import { completeJob, deleteJob, isOpen } from './job-actions';
+import { JobCard } from './JobCard';
+
+/** A job in the list. Whatever a swipe does, its menu does too. */
+export const JobRow = memo(function JobRow({ job, onMenu }: { job: Job; onMenu(job: Job): void }): ReactNode {
+  const money = useMoney();
+  return (
+    <SwipeRow
+      onDelete={() => reportFailure(deleteJob(job))}
+      onComplete={isOpen(job) ? () => reportFailure(completeJob(job, money)) : undefined}
+    >
+      <JobCard
+        job={job}
+        trailing={
+          <Button
+            label={`Actions for ${job.client}`}
+            icon="ellipsis-vertical"
+            iconOnly
+            kind="text"
+            style={styles.menuButton}
+            onPress={() => onMenu(job)}
+          />
+        }
+      />
+    </SwipeRow>
+  );
+});
+
+export function JobMenu({ job, onClose }: { job: Job; onClose(): void }): ReactNode {
+  const navigation = useStack();
+  const money = useMoney();
+  const choose = (action: () => void) => (): void => {
+    onClose();
+    action();
+  };
+  return (
+    <Sheet title={job.client} onClose={onClose}>
+      {isOpen(job) && (
+        <Button
+          label="Mark completed"
+          icon="checkmark"
+          onPress={choose(() => reportFailure(completeJob(job, money)))}
+        />
+      )}
+      <Button
+        label="Copy to new job"
+        icon="copy-outline"
+        kind="outline"
+        onPress={choose(() => navigation.navigate('jobEditor', { id: NEW, copyOf: job.id }))}
+      />
+      <Button
+        label="Delete job"
+        icon="trash-outline"
+        kind="dangerOutline"
+        onPress={choose(() => reportFailure(deleteJob(job)))}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ menuButton: { alignSelf: 'stretch', marginLeft: -4, marginRight: -4 } });

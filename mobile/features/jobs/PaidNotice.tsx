@@ -1,0 +1,21 @@
+import { formatDay } from '@tracker/core/days';
+import { findOnShelf } from '@tracker/core/shelf';
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { useDevice } from '@/store/hooks';
+
+import { useStack } from '../routes';
+
+export function PaidNotice({ payoutId }: { payoutId: string }): ReactNode {
+  const navigation = useStack();
+  const payout = useDevice((state) => findOnShelf(state.ledger.payouts, payoutId));
+  return (
+    <Notice
+      signal="good"
+      message={payout && `Paid on ${formatDay(payout.paidDate)}`}
+      detail="Its status and commission are locked."
+      action={{ label: 'View payout', onPress: () => navigation.push('payout', { id: payoutId }) }}
+    />
+  );
+}

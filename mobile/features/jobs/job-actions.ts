@@ -1,0 +1,34 @@
+import type { MoneyFormat } from '@tracker/core/money';
+import type { Job } from '@tracker/core/records';
+import { requireUnpaid } from '@tracker/core/rules/jobs';
+
+import { confirm } from '@/components/ConfirmDialog';
+import { toast } from '@/components/Toast';
+import { save } from '@/store/save';
+
+export function isOpen(job: Job): boolean {
+  return job.status === 'scheduled' || job.status === 'in_progress';
+}
+
+export async function completeJob(job: Job, money: MoneyFormat): Promise<void> {
+  const setStatus = (status: Job['status']): Promise<void> =>
+    save({ type: 'job.update', id: job.id, body: { status } });
+  await setStatus('completed');
+  toast(`Completed: ${money.format(job.commissionAmount)} earned`, () => setStatus(job.status));
+}
+
+/** Says whether the user went through with it. */
+export async function deleteJob(job: Job): Promise<boolean> {
+  // Refused before the question, rather than after the user has said yes.
+  requireUnpaid(job);
+  const entries = job.status === 'completed' ? ', and its entries leave the Tracker' : '';
+  const isConfirmed = await confirm({
+    title: 'Delete this job?',
+    message: `The job for ${job.client} is removed for good${entries}.`,
+    confirmLabel: 'Delete',
+  });
+  if (!isConfirmed) return false;
+  await save({ type: 'job.delete', id: job.id, body: {} });
+  toast('Job deleted');
+  return true;
+}

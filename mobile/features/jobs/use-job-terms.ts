@@ -1,0 +1,40 @@
+import { defaultTerms } from '@tracker/core/commission';
+import { useState } from 'react';
+
+import { useMoney } from '@/components/money-context';
+import { currentLedger } from '@/store/hooks';
+
+import { setFields, type Form } from '../forms/use-form';
+import { termValues, type JobValues, type TermValues } from './job-form';
+
+export interface JobTerms {
+  /** The user set this term on this job, so no type may replace it. */
+  pin(term: keyof TermValues): void;
+  unpinAll(): void;
+  /** Sets the type, with its rate and basis where the user hasn't set their own. */
+  chooseType(jobTypeId: string): void;
+}
+
+const TERMS = ['commissionBasis', 'commissionRate'] as const;
+
+export function useJobTerms(form: Form<JobValues>, isPaid: boolean): JobTerms {
+  const money = useMoney();
+  const usualFor = (jobTypeId: string): TermValues => {
+    const { profile, jobTypes } = currentLedger();
+    return termValues(defaultTerms(profile, jobTypes.get(jobTypeId)), money);
+  };
+  // A saved, copied or restored job whose terms aren't its type's had them set on purpose.
+  const [pinned] = useState(() => {
+    const values = form.getValues();
+    return new Set(TERMS.filter((term) => values[term] !== usualFor(values.jobTypeId)[term]));
+  });
+  return {
+    pin: (term) => void pinned.add(term),
+    unpinAll: () => pinned.clear(),
+    chooseType(jobTypeId) {
+      const usual = usualFor(jobTypeId);
+      const free = isPaid ? [] : TERMS.filter((term) => !pinned.has(term));
+      setFields(form, { jobTypeId, ...Object.fromEntries(free.map((term) => [term, usual[term]])) });
+    },
+  };
+}

@@ -1,0 +1,95 @@
+import type { Day } from '@tracker/core/days';
+import type { Ledger } from '@tracker/core/ledger';
+import { pendingJobs } from '@tracker/core/payout-figures';
+import type { Job } from '@tracker/core/records';
+import { commissionSum } from '@tracker/core/rules/payouts';
+import { findAllOnShelf } from '@tracker/core/shelf';
+import { counted } from '@tracker/core/text';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/Button';
+import { useMoney } from '@/components/money-context';
+import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/Sheet';
+import { toast } from '@/components/Toast';
+import { useLatest } from '@/components/use-latest';
+import { newId } from '@/services/ids';
+import { save } from '@/store/save';
+
+import { FormNumber } from '../forms/fields';
+import { useSubmit, useTextForm } from '../forms/use-form';
+import { discardRefused, findRefused } from '../sync/refused';
+import { PayCheckResult } from './PayCheckResult';
+import { PayoutFields } from './PayoutFields';
+import type { Selection } from './use-selection';
+
+interface MarkPaidSheetProps {
+  ledger: Ledger;
+  today: Day;
+  selection: Selection;
+  /** The key of a refused payout that this one replaces. */
+  fix?: string;
+  onClose(): void;
+}
+
+export function MarkPaidSheet({ ledger, today, selection, fix, onClose }: MarkPaidSheetProps): ReactNode {
+  const money = useMoney();
+  // Fixed when the sheet opens: a job paid elsewhere meanwhile is refused by name, not dropped unseen.
+  const [jobIds, setJobIds] = useState(() => selection.jobs.map(({ id }) => id));
+  const jobs = useMemo(() => findAllOnShelf(ledger.jobs, jobIds), [ledger.jobs, jobIds]);
+  const amount = money.format(commissionSum(jobs));
+  const refused = findRefused(fix)?.command;
+  const form = useTextForm(
+    { paidDate: today, note: '', received: '' },
+    refused?.type === 'payout.create'
+      ? { paidDate: refused.body.paidDate, note: refused.body.note ?? '' }
+      : {},
+  );
+  const received = money.readAmount(useDeferredValue(useWatch({ control: form.control, name: 'received' })));
+  const adjust = useLatest((adjusted: readonly Job[]) => {
+    setJobIds(adjusted.map(({ id }) => id));
+    selection.replace(adjusted);
+  });
+
+  const { submit, failure } = useSubmit(form, async ({ paidDate, note }) => {
+    const id = newId();
+    await save({ type: 'payout.create', id, body: { jobIds, paidDate, note } });
+    await discardRefused(fix);
+    selection.replace([]);
+    onClose();
+    toast(`${amount} marked paid`, () => save({ type: 'payout.delete', id, body: {} }));
+  });
+
+  return (
+    <Sheet
+      title={`${amount} for ${counted(jobs.length, 'job')}`}
+      holdsTyping
+      onClose={onClose}
+      footer={
+        <>
+          <Notice signal="bad" message={failure} />
+          <Button label="Mark paid" onPress={submit} />
+        </>
+      }
+    >
+      <PayoutFields form={form} />
+      <FormNumber
+        form={form}
+        name="received"
+        label="Amount received"
+        hint="Optional. Checks your pay against the selected jobs."
+        placeholder={money.amountText(commissionSum(jobs))}
+      />
+      {received.ok && received.value !== null && (
+        <PayCheckResult
+          selected={jobs}
+          pending={pendingJobs(ledger.jobs)}
+          received={received.value}
+          today={today}
+          onAdjust={adjust}
+        />
+      )}
+    </Sheet>
+  );
+}

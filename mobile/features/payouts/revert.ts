@@ -1,0 +1,27 @@
+import type { Job, Payout } from '@tracker/core/records';
+import { counted } from '@tracker/core/text';
+
+import { confirm } from '@/components/ConfirmDialog';
+import { toast } from '@/components/Toast';
+import { save } from '@/store/save';
+
+/** Reverts one job, or without one all of them. Says whether that was the end of the payout. */
+export async function revert(payout: Payout, job?: Job): Promise<boolean> {
+  const isLast = !job || payout.jobIds.length === 1;
+  const what = job
+    ? `The job for ${job.client}`
+    : `Everything in it (${counted(payout.jobIds.length, 'job')})`;
+  const isConfirmed = await confirm({
+    title: job ? 'Revert this job?' : 'Revert this payout?',
+    message: `${what} goes back to pending, and the payout is ${isLast ? 'deleted' : 'recalculated'}.`,
+    confirmLabel: 'Revert',
+  });
+  if (!isConfirmed) return false;
+  await save(
+    job
+      ? { type: 'job.revertPayout', id: job.id, body: { payoutId: payout.id } }
+      : { type: 'payout.delete', id: payout.id, body: {} },
+  );
+  toast('Back to pending');
+  return isLast;
+}

@@ -1,0 +1,62 @@
+import { counted, formatCount } from '@tracker/core/text';
+import { useState, type ReactNode } from 'react';
+
+import { Notice } from '@/components/Notice';
+import { useDevice } from '@/store/hooks';
+import type { Trouble } from '@/store/state';
+import { syncNow } from '@/store/this-device';
+
+import { useStack } from '../routes';
+
+const TROUBLES: Record<Trouble, string> = {
+  offline: 'Offline — changes will sync',
+  timeout: 'The server is slow to answer — changes will sync',
+  server: 'The server has a problem — changes will sync',
+  storage: "This device's storage is full, so it can't keep your records for offline use",
+};
+
+/** Sits over the tab bar, so it shows on every tab. */
+export function SyncBanner(): ReactNode {
+  const navigation = useStack();
+  const trouble = useDevice((state) => state.trouble);
+  const waiting = useDevice((state) => (state.trouble ? state.waiting.length : 0));
+  const refused = useDevice((state) => state.refused.length + state.unreadable);
+  const progress = useDevice((state) => state.progress);
+  const [isRetrying, setIsRetrying] = useState(false);
+
+  function retry(): void {
+    setIsRetrying(true);
+    void syncNow().then(() => setIsRetrying(false));
+  }
+
+  return (
+    <>
+      {progress < 1 && (
+        <Notice
+          isBanner
+          signal="brand"
+          icon="cloud-download-outline"
+          message={`${Math.floor(progress * 100)}% of your records are here, so totals are incomplete`}
+        />
+      )}
+      {refused > 0 && (
+        <Notice
+          isBanner
+          signal="bad"
+          message={`Not synced: ${counted(refused, 'change')}`}
+          action={{ label: 'Review', onPress: () => navigation.navigate('notSynced') }}
+        />
+      )}
+      {trouble && (
+        <Notice
+          isBanner
+          signal="waiting"
+          icon="cloud-offline-outline"
+          message={TROUBLES[trouble]}
+          detail={waiting > 0 ? `${formatCount(waiting)} waiting` : undefined}
+          action={{ label: 'Retry', onPress: retry, busy: isRetrying }}
+        />
+      )}
+    </>
+  );
+}

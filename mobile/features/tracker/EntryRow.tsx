@@ -1,0 +1,45 @@
+import { KIND_LABELS } from '@tracker/core/labels';
+import type { Entry } from '@tracker/core/records';
+import { findOnShelf } from '@tracker/core/shelf';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useMoney } from '@/components/money-context';
+import { RowCard } from '@/components/RowCard';
+import { useIsUnsynced, useWhileFocused } from '@/store/hooks';
+import { layout } from '@/styles/theme';
+
+import { useStack } from '../routes';
+
+const FROM_JOB = 'From job';
+
+/** An entry that comes from a job can't be edited, so it opens the job. */
+export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): ReactNode {
+  const navigation = useStack();
+  const money = useMoney();
+  const { id, jobId, kind, category, amount, note } = entry;
+  const client = useWhileFocused((state) =>
+    jobId ? findOnShelf(state.ledger.jobs, jobId)?.client : undefined,
+  );
+  const signal = kind === 'income' ? 'good' : 'bad';
+  const detail = client ?? note;
+  return (
+    <View style={layout.gutters}>
+      <RowCard
+        stripe={signal}
+        title={category}
+        amount={money.signed(kind === 'income' ? amount : -amount)}
+        amountTone={signal}
+        detail={detail || KIND_LABELS[kind]}
+        aside={jobId ? FROM_JOB : undefined}
+        isUnsynced={useIsUnsynced(jobId ?? id)}
+        spokenLabel={[category, `${kind} ${money.format(amount)}`, jobId && FROM_JOB, detail]
+          .filter(Boolean)
+          .join(', ')}
+        onPress={() =>
+          jobId ? navigation.navigate('jobEditor', { id: jobId }) : navigation.navigate('entryEditor', { id })
+        }
+      />
+    </View>
+  );
+});

@@ -1,0 +1,34 @@
+import { describeDay, describeRange, formatDay, isInRange, monthOf } from '@tracker/core/days';
+import type { Day, DayRange } from '@tracker/core/days';
+import type { MoneyFormat } from '@tracker/core/money';
+import type { PeriodUnit } from '@tracker/core/periods';
+import type { Cents } from '@tracker/core/records';
+
+import type { ChartColumn } from '@/components/Chart';
+import { monthColumn } from '@/components/month-column';
+
+export const UNIT_LABELS: Record<PeriodUnit, string> = { day: 'Day', week: 'Week', month: 'Month' };
+
+export function periodName(unit: PeriodUnit, period: DayRange, today: Day): string {
+  if (unit === 'day') return describeDay(period.from, today);
+  return unit === 'week' ? describeRange(period, today) : formatDay(period.from, 'MMMM yyyy');
+}
+
+export function periodCaption(unit: PeriodUnit, period: DayRange, today: Day): string {
+  if (!isInRange(today, period)) return 'Tap for today';
+  return unit === 'day' ? formatDay(today, 'EEEE, MMM d') : `This ${unit}`;
+}
+
+export function periodColumn(unit: PeriodUnit, period: DayRange, today: Day, values: Cents[]): ChartColumn {
+  if (unit === 'month') return monthColumn(monthOf(period.from), values);
+  return {
+    label: `${formatDay(period.from, unit === 'day' ? 'EEE' : 'MMM')}\n${formatDay(period.from, 'd')}`,
+    name: unit === 'day' ? formatDay(period.from, 'EEEE, MMMM d') : describeRange(period, today),
+    values,
+  };
+}
+
+export function netComparison(unit: PeriodUnit, change: Cents, money: MoneyFormat): string {
+  if (change === 0) return `Net is the same as the ${unit} before`;
+  return `Net is ${money.format(Math.abs(change))} ${change > 0 ? 'more' : 'less'} than the ${unit} before`;
+}
