@@ -1,6 +1,6 @@
 import { recentJobs } from '@tracker/core/figures';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -53,7 +53,7 @@ export function DashboardScreen(): ReactNode {
             <AppText role="heading" aria-level={2} variant="section">
               Recent jobs
             </AppText>
-            <View style={{ marginTop: -10 }}>
+            <View style={styles.recent}>
               {recent.map((job) => (
                 <JobCard key={job.id} job={job} />
               ))}
@@ -64,3 +64,5 @@ export function DashboardScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ recent: { marginTop: -10 } });

@@ -52,7 +52,7 @@ export function Chart({
   const ticks = axisTicks(highest || EMPTY_AXIS_TOP[isCount ? 'count' : 'cents']);
   const tickLabels = ticks.map(isCount ? String : money.compact);
   const { left, right, bottom } = plotMargins(tickLabels);
-  const isCramped = (width - left - right) / columns.length < 25;
+  const isCramped = (width - left - right) / columns.length < 23;
   const spoken = ({ name, values }: ChartColumn): string =>
     `${name}: ${series.map((one, index) => `${one.name} ${(isCount ? String : money.format)(values[index] ?? 0)}`).join(', ')}`;
 

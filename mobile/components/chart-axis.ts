@@ -1,4 +1,4 @@
-export const AXIS_STEPS = 3;
+const AXIS_STEPS = 4;
 
 /** Round values from zero to just above the highest bar. They are whole numbers: cents, or jobs. */
 export function axisTicks(highest: number): number[] {

@@ -26,9 +26,6 @@
       #root {
         display: flex;
       }
-      :focus-visible {
-        outline: 2px solid #3b82f6;
-      }
     </style>
   </head>
   <body>

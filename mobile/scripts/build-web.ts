@@ -1,21 +1,21 @@
-/** Builds the installable web app into `dist`. Run it from the `mobile` folder. */
+/** Builds the installable web app into `dist`, or into the folder named first. Run it from the `mobile` folder. */
 import { execFileSync } from 'node:child_process';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 import { generateSW } from 'workbox-build';
 
-async function buildWeb(): Promise<void> {
+async function buildWeb([folder = 'dist', ...options]: string[]): Promise<void> {
   const expo = createRequire(resolve('package.json')).resolve('expo/bin/cli');
-  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', ...process.argv.slice(2)], {
+  execFileSync(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', folder, ...options], {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
   });
   await generateSW({
-    globDirectory: 'dist',
+    globDirectory: folder,
     globPatterns: ['**/*.{html,js,ttf,png,ico,webmanifest}'],
     // The default skips any path with node_modules in it, and the icon font's has.
     globIgnores: [],
-    swDest: 'dist/sw.js',
+    swDest: `${folder}/sw.js`,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     inlineWorkboxRuntime: true,
     sourcemap: false,
@@ -27,4 +27,4 @@ async function buildWeb(): Promise<void> {
   });
 }
 
-void buildWeb();
+void buildWeb(process.argv.slice(2));

@@ -82,7 +82,6 @@ export function FormNumber<V extends FormValues>({
     <FormText
       inputMode="decimal"
       autoComplete="off"
-      selectTextOnFocus
       placeholder={isRate ? undefined : money.amountText(0)}
       {...(isRate ? { after: unit } : { before: unit })}
       {...props}

@@ -56,7 +56,7 @@ export const PayoutSummary = memo(function PayoutSummary({
           title={title}
           action={
             <Button
-              label={isCompared ? 'Paid only' : 'With earned'}
+              label={isCompared ? 'Hide earned' : 'Show earned'}
               kind="text"
               small
               style={styles.viewButton}

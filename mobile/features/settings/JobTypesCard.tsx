@@ -42,7 +42,7 @@ export function JobTypesCard(): ReactNode {
           </View>
           <Button
             label={`Edit ${jobType.name}`}
-            icon="pencil-outline"
+            icon="create-outline"
             iconOnly
             kind="outline"
             onPress={() => setEditing({ jobType })}

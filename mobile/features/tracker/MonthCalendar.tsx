@@ -68,8 +68,10 @@ function DayCell({
   const money = useMoney();
   const cellWidth = useContentWidth() / 7 - 6;
   const isMissed = net === undefined && day <= today;
-  // The symbol is left to the strip above; a cell has room for the digits alone.
-  const figure = net === undefined ? '' : money.compact(net).replace(money.symbol, '').replace(/\s/g, '');
+  // The symbol is left to the strip above; a cell has room for whole units alone.
+  const rounded = net !== undefined && Math.abs(net) >= 100 ? Math.round(net / 100) * 100 : net;
+  const figure =
+    rounded === undefined ? '' : money.compact(rounded).replace(money.symbol, '').replace(/\s/g, '');
   return (
     <Tap
       aria-label={`${formatDay(day, 'EEEE, MMMM d')}: ${net === undefined ? 'nothing logged' : `net ${money.format(net)}`}`}
