@@ -8,6 +8,7 @@ import { HASH_COST, type HashCost } from './accounts/passwords';
 import { Background } from './background';
 import { pruneExpired } from './database/prune';
 import type { Db } from './database/tables';
+import { separateCommits, sharedCommits } from './database/transact';
 import type { Api } from './http/api';
 import { answerBrokenHttp, answerError } from './http/errors';
 import { addApiRoutes } from './http/routes';
@@ -51,6 +52,7 @@ export async function createApp({
   const background = new Background(fastify.log);
   const services: Services = {
     db,
+    transact: settings.databaseUrl ? separateCommits(db) : sharedCommits(db),
     settings,
     clock,
     hashCost,
@@ -66,7 +68,7 @@ export async function createApp({
     await background.settled();
     await db.destroy();
   });
-  await addSecurityHeaders(fastify, settings);
+  addSecurityHeaders(fastify, settings);
   await fastify.register(compress, { globalDecompression: false, threshold: 2_048 });
   await serveWebApp(fastify, settings.webDir);
   await fastify.register((api: Api) => addApiRoutes(api, services));

@@ -9,3 +9,9 @@ export function readOutbox(dataDir: string): string[] {
   const names = existsSync(outbox) ? readdirSync(outbox).filter((name) => name.endsWith('.eml')) : [];
   return names.sort().map((name) => readFileSync(join(outbox, name), 'utf8'));
 }
+
+export function resetTokenIn(mail: string): string {
+  const [, token] = /\/reset-password\?token=([\w-]+)/.exec(mail) ?? [];
+  if (!token) throw new Error('The mail holds no reset link');
+  return token;
+}

@@ -36,12 +36,25 @@ export async function seedAccount(db: Db, options: SeedOptions = {}): Promise<Se
   const passwordHash = await hashPassword(password, HASH_COST);
   return db.transaction().execute(async (transaction) => {
     const { id } = await insertAccount(transaction, { name, email, passwordHash }, new Date());
-    for (const { command, actedAt } of history) {
-      await applyCommand(transaction, await readAccount(transaction, id), validateCommand(command), actedAt);
-    }
+    await runHistory(transaction, id, history);
     const token = await issueToken(transaction, id, Date.now());
     return { token, profile: profileOf(await readAccount(transaction, id)), email, password };
   });
+}
+
+export async function runHistory(
+  transaction: Db,
+  accountId: string,
+  history: readonly TimedCommand[],
+): Promise<void> {
+  for (const { command, actedAt } of history) {
+    await applyCommand(
+      transaction,
+      await readAccount(transaction, accountId),
+      validateCommand(command),
+      actedAt,
+    );
+  }
 }
 
 /** Opens the SQLite database of a data folder, whose server may be running, for as long as `use` takes. */

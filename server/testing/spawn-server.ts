@@ -4,12 +4,12 @@ import { pathToFileURL } from 'node:url';
 
 import { makeTempFolder, removeFolder } from './temp-folder';
 
-const FROM_SOURCE = [
-  process.execPath,
-  '--import',
-  pathToFileURL(require.resolve('tsx')).href,
-  join(__dirname, '../src/cli.ts'),
-];
+/** The command that runs a TypeScript file. */
+export function throughTsx(file: string): string[] {
+  return [process.execPath, '--import', pathToFileURL(require.resolve('tsx')).href, file];
+}
+
+export const FROM_SOURCE = throughTsx(join(__dirname, '../src/cli.ts'));
 // A developer's own settings must never send a test to a real database or mail server.
 const UNSET = {
   HOST: '',

@@ -47,7 +47,7 @@ export async function changePassword(
     });
   }
   const passwordHash = await hashPassword(newPassword, services.hashCost);
-  await whileSignedIn(services.db, signIn, (transaction, account) =>
+  await whileSignedIn(services, signIn, (transaction, account) =>
     replacePassword(transaction, account, passwordHash, signIn),
   );
 }
@@ -58,7 +58,7 @@ export async function deleteAccount(
   { password }: AuthBody<'delete-account'>,
 ): Promise<void> {
   await requirePassword(services, signIn, password, 'password');
-  await whileSignedIn(services.db, signIn, async (transaction, account) => {
+  await whileSignedIn(services, signIn, async (transaction, account) => {
     await forgetAttempts(transaction, account.email);
     // The foreign keys take the rest of the account's rows with it.
     await transaction.deleteFrom('accounts').where('id', '=', account.id).execute();
@@ -80,11 +80,11 @@ async function requirePassword(
 
 /** Hashing takes a while, and a reset in the meantime must win over the sign-in that it ended. */
 function whileSignedIn(
-  db: Db,
+  { transact }: Services,
   signIn: TokenRow,
   work: (transaction: Db, account: AccountRow) => Promise<void>,
 ): Promise<void> {
-  return withAccountLocked(db, signIn.account_id, async (transaction, account) => {
+  return withAccountLocked(transact, signIn.account_id, async (transaction, account) => {
     await transaction
       .selectFrom('tokens')
       .select('digest')

@@ -18,7 +18,7 @@ const writeHeaders = z.object({
   'acted-at': momentSchema.describe("When the user acted, with the device's offset").optional(),
 });
 
-export function addCommandRoutes(api: Api, { db, clock }: Services): void {
+export function addCommandRoutes(api: Api, services: Services): void {
   for (const type of Object.keys(COMMAND_ROUTES) as CommandType[]) {
     const { method, path, subject } = COMMAND_ROUTES[type];
     const fields: z.ZodObject = BODY_SCHEMAS[type];
@@ -39,12 +39,13 @@ export function addCommandRoutes(api: Api, { db, clock }: Services): void {
       handler: async (request, reply) => {
         const { id, ...body } = { ...request.body, ...(request.params as { id?: string }) };
         const { 'idempotency-key': idempotencyKey, 'acted-at': actedAt } = request.headers;
-        const written = await write(
-          db,
-          accountIdOf(request),
-          { type, id, body, idempotencyKey, actedAt },
-          clock(),
-        );
+        const written = await write(services, accountIdOf(request), {
+          type,
+          id,
+          body,
+          idempotencyKey,
+          actedAt,
+        });
         return reply.code(status).send(written);
       },
     });

@@ -67,9 +67,12 @@ export function addReadRoutes(api: Api, { db }: Services): void {
       summary: 'What changed after a cursor',
       tags: ['sync'],
       querystring: feedQuery,
-      response: { 200: changesPageSchema },
+      response: { 200: changesPageSchema as z.ZodType },
     },
-    handler: (request) => readChanges(db, accountIdOf(request), request.query),
+    handler: async (request, reply) =>
+      reply
+        .type('application/json; charset=utf-8')
+        .send(await readChanges(db, accountIdOf(request), request.query)),
   });
 
   const csv = { description: 'UTF-8, with a header row', content: { 'text/csv': { schema: z.string() } } };

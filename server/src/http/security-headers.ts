@@ -1,11 +1,12 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 
 import type { Settings } from '../settings';
 import type { Api } from './api';
 
-export async function addSecurityHeaders(app: Api, { publicUrl }: Settings): Promise<void> {
+/** Helmet itself, set up once: its Fastify plugin sets it up again for every request. */
+export function addSecurityHeaders(app: Api, { publicUrl }: Settings): void {
   const isHttps = publicUrl?.startsWith('https:') ?? false;
-  await app.register(helmet, {
+  const setHeaders = helmet({
     strictTransportSecurity: isHttps && { includeSubDomains: false },
     contentSecurityPolicy: {
       useDefaults: false,
@@ -22,4 +23,5 @@ export async function addSecurityHeaders(app: Api, { publicUrl }: Settings): Pro
       },
     },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }

@@ -1,13 +1,16 @@
-import { changesOf, type Changes } from '@tracker/core/changes';
+import type { Changes } from '@tracker/core/changes';
 import { COLLECTIONS, jobDate, type Collection, type RecordOf } from '@tracker/core/records';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
-import type { SelectQueryBuilder } from 'kysely';
+import type { InsertQueryBuilder, InsertResult, SelectQueryBuilder } from 'kysely';
 
 import { batchesOf } from '../batches';
+import { prepared } from '../database/prepared';
 import type { Db, RecordRow, Tables } from '../database/tables';
 
 // Keeps a statement's parameters within both engines' limits.
 const BATCH = 500;
+// A job and its two entries. Up to here, a prepared statement for each row beats building one for all.
+const FEW_ROWS = 3;
 
 type SearchColumns = Partial<Pick<RecordRow, 'day' | 'job_type_id'>>;
 
@@ -39,6 +42,11 @@ export function recordsIn<C extends Collection>(rows: readonly { body: string }[
   return rows.map(({ body }) => JSON.parse(body) as RecordOf[C]);
 }
 
+const findOne = prepared(
+  (db, { accountId, collection, id }: { accountId: string; collection: Collection; id: string }) =>
+    liveRowsOf(db, accountId, collection).where('id', '=', id),
+);
+
 /** Those of the ids that exist, in the order given. */
 export async function findRecords<C extends Collection>(
   db: Db,
@@ -46,6 +54,8 @@ export async function findRecords<C extends Collection>(
   collection: C,
   ids: readonly string[],
 ): Promise<RecordOf[C][]> {
+  const [id] = ids;
+  if (id && ids.length === 1) return recordsIn<C>(await findOne(db, { accountId, collection, id }));
   const found = new Map<string, RecordOf[C]>();
   for (const batch of batchesOf(ids, BATCH)) {
     const rows = await liveRowsOf(db, accountId, collection).where('id', 'in', batch).execute();
@@ -73,14 +83,24 @@ export async function allJobTypes(db: Db, accountId: string): Promise<RecordOf['
   return recordsIn<'jobTypes'>(await liveRowsOf(db, accountId, 'jobTypes').execute());
 }
 
-export function changesIn(rows: readonly Pick<RecordRow, 'collection' | 'id' | 'body'>[]): Changes {
-  const changes = changesOf();
-  for (const { collection, id, body } of rows) {
-    if (body === null) changes.deleted[collection].push(id);
-    else (changes[collection] as unknown[]).push(JSON.parse(body));
-  }
-  return changes;
+function upsert(db: Db, rows: RecordRow[]): InsertQueryBuilder<Tables, 'records', InsertResult> {
+  return db
+    .insertInto('records')
+    .values(rows)
+    .onConflict((clash) =>
+      clash.columns(['account_id', 'collection', 'id']).doUpdateSet((row) => ({
+        sequence: row.ref('excluded.sequence'),
+        body: row.ref('excluded.body'),
+        day: row.ref('excluded.day'),
+        job_type_id: row.ref('excluded.job_type_id'),
+      })),
+    );
 }
+
+const upsertOne = prepared(
+  (db, { account_id, collection, id, sequence, body, day, job_type_id, is_derived }: RecordRow) =>
+    upsert(db, [{ account_id, collection, id, sequence, body, day, job_type_id, is_derived }]),
+);
 
 /** Numbers the changed records from `lastSequence + 1`, and gives the last number used. */
 export async function putRecords(
@@ -107,19 +127,7 @@ export async function putRecords(
     ),
     ...COLLECTIONS.flatMap((collection) => changes.deleted[collection].map((id) => rowOf(collection, id))),
   ];
-  for (const batch of batchesOf(rows, BATCH)) {
-    await db
-      .insertInto('records')
-      .values(batch)
-      .onConflict((clash) =>
-        clash.columns(['account_id', 'collection', 'id']).doUpdateSet((row) => ({
-          sequence: row.ref('excluded.sequence'),
-          body: row.ref('excluded.body'),
-          day: row.ref('excluded.day'),
-          job_type_id: row.ref('excluded.job_type_id'),
-        })),
-      )
-      .execute();
-  }
+  if (rows.length <= FEW_ROWS) for (const row of rows) await upsertOne(db, row);
+  else for (const batch of batchesOf(rows, BATCH)) await upsert(db, batch).execute();
   return sequence;
 }

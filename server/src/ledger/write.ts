@@ -8,8 +8,10 @@ import { COLLECTIONS, type Collection, type Profile, type RecordOf } from '@trac
 import { Refusal } from '@tracker/core/refusal';
 
 import { profileOf, withAccountLocked } from '../accounts/accounts';
-import type { AccountRow, Db } from '../database/tables';
+import { prepared } from '../database/prepared';
+import type { AccountRow, Db, IdempotencyKeyRow } from '../database/tables';
 import { digestOf } from '../digest';
+import type { Services } from '../services';
 import { applyCommand } from './apply-command';
 import { findRecords } from './records';
 
@@ -32,11 +34,28 @@ export interface WriteReply {
 /** Which records a command touched. It holds none of their content, so deleting a record leaves no copy. */
 type Receipt = { id: string } & { [C in Collection]?: string[] };
 
+const findKey = prepared((db, { accountId, key }: { accountId: string; key: string }) =>
+  db
+    .selectFrom('idempotency_keys')
+    .select(['fingerprint', 'receipt'])
+    .where('account_id', '=', accountId)
+    .where('key', '=', key),
+);
+
+const insertKey = prepared((db, { account_id, key, fingerprint, receipt, created_at }: IdempotencyKeyRow) =>
+  db.insertInto('idempotency_keys').values({ account_id, key, fingerprint, receipt, created_at }),
+);
+
 /** Runs one command in one transaction, at most once for its idempotency key. */
-export function write(db: Db, accountId: string, request: WriteRequest, now: Date): Promise<WriteReply> {
+export function write(
+  { transact, clock }: Services,
+  accountId: string,
+  request: WriteRequest,
+): Promise<WriteReply> {
+  const now = clock();
   const { type, body, idempotencyKey: key } = request;
   const fingerprint = digestOf(JSON.stringify([type, request.id, body]));
-  return withAccountLocked(db, accountId, async (transaction, account) => {
+  return withAccountLocked(transact, accountId, async (transaction, account) => {
     const earlier = key && (await findReceipt(transaction, accountId, key, fingerprint));
     if (earlier) return replyOf(type, earlier.id, await currentState(transaction, account, type, earlier));
 
@@ -45,10 +64,13 @@ export function write(db: Db, accountId: string, request: WriteRequest, now: Dat
     const changes = await applyCommand(transaction, account, command, request.actedAt ?? now.toISOString());
     if (key) {
       const receipt = JSON.stringify(receiptOf(id, changes));
-      await transaction
-        .insertInto('idempotency_keys')
-        .values({ account_id: accountId, key, fingerprint, receipt, created_at: now.getTime() })
-        .execute();
+      await insertKey(transaction, {
+        account_id: accountId,
+        key,
+        fingerprint,
+        receipt,
+        created_at: now.getTime(),
+      });
     }
     return replyOf(type, id, changes);
   });
@@ -75,12 +97,7 @@ async function findReceipt(
   key: string,
   fingerprint: string,
 ): Promise<Receipt | undefined> {
-  const found = await db
-    .selectFrom('idempotency_keys')
-    .select(['fingerprint', 'receipt'])
-    .where('account_id', '=', accountId)
-    .where('key', '=', key)
-    .executeTakeFirst();
+  const [found] = await findKey(db, { accountId, key });
   if (!found) return undefined;
   if (found.fingerprint === fingerprint) return JSON.parse(found.receipt) as Receipt;
   const message = 'That Idempotency-Key was already used for a different request';
