@@ -2,8 +2,19 @@ import { addCompletedJob, addEntry } from '../testing/commands';
 import { blankLedger, ledgerWith, run } from '../testing/ledgers';
 import { inTimeZone, TIME_ZONES } from '../testing/time-zone';
 import { balanceIn, loggedDays } from './daily-log';
-import { dayNumber, dayOf, describeDay, describeRange, formatDay, momentOf } from './days';
-import { monthRange, monthsThrough, shiftDay, toLocalDate, weekRange } from './days';
+import {
+  dayNumber,
+  dayOf,
+  describeDay,
+  describeRange,
+  formatDay,
+  momentOf,
+  monthRange,
+  monthsThrough,
+  shiftDay,
+  toLocalDate,
+  weekRange,
+} from './days';
 import { monthFigures } from './figures';
 import { chartPeriods, daysIn, PERIOD_UNITS, periodOf, stepPeriod } from './periods';
 import { momentSchema } from './schemas';

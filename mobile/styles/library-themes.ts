@@ -1,13 +1,23 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { useMemo } from 'react';
+import { useTheme } from 'react-native-paper';
 
 import type { Palette } from './tokens';
 
-export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+// Importing Paper's themes, or even their type, would bring the whole library into the first script.
+type PaperTheme = import('react-native-paper').MD3Theme;
+
+/** Call it outside any Paper provider, where `useTheme` gives Paper's default to build on. */
+export function usePaperTheme(palette: Palette): PaperTheme {
+  const base = useTheme();
+  return useMemo(() => paperTheme(base, palette), [base, palette]);
+}
+
+function paperTheme(base: PaperTheme, palette: Palette): PaperTheme {
   const { card, ink, tint } = palette;
   return {
     ...base,
+    dark: palette.isDark,
     roundness: 2,
     colors: {
       ...base.colors,

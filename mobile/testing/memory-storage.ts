@@ -1,3 +1,4 @@
+import { ANDROID_STORAGE_MB } from '../plugins/storage-limit';
 import type { KeyValueStorage } from '../services/ports';
 
 export const ANDROID_ROW_BYTES = 2 * 2 ** 20;
@@ -15,7 +16,7 @@ function sizeOf(key: string, value: string | undefined): number {
 /** AsyncStorage as Android has it: an overlong row is written without complaint and can never be read. */
 export class MemoryStorage implements KeyValueStorage {
   /** In bytes: what the app's Android build allows. */
-  totalLimit = 256 * 2 ** 20;
+  totalLimit = ANDROID_STORAGE_MB * 2 ** 20;
   /** Refuses every write. Removing still works. */
   isFull = false;
   usedBytes = 0;

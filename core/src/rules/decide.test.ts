@@ -1,5 +1,13 @@
-import { addCompletedJob, addEntry, addJob, addJobType, editProfile } from '../../testing/commands';
-import { pay, remove, testId } from '../../testing/commands';
+import {
+  addCompletedJob,
+  addEntry,
+  addJob,
+  addJobType,
+  editProfile,
+  pay,
+  remove,
+  testId,
+} from '../../testing/commands';
 import { brokenInvariants } from '../../testing/invariants';
 import {
   blankLedger,

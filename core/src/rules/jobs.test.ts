@@ -1,5 +1,13 @@
-import { addCompletedJob, addJob, addJobType, editJob, editProfile } from '../../testing/commands';
-import { pay, remove, testId } from '../../testing/commands';
+import {
+  addCompletedJob,
+  addJob,
+  addJobType,
+  editJob,
+  editProfile,
+  pay,
+  remove,
+  testId,
+} from '../../testing/commands';
 import { ledgerWith, recordsOf, run } from '../../testing/ledgers';
 
 const after = (...commands) => recordsOf(ledgerWith(...commands));

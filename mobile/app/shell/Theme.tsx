@@ -1,11 +1,11 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { tellSystem } from '@/services/system-look';
 import { useAppearance } from '@/store/appearance';
-import { paperTheme } from '@/styles/library-themes';
+import { usePaperTheme } from '@/styles/library-themes';
 import { PaletteContext, themed } from '@/styles/theme';
 import { DAY_PALETTE, NIGHT_PALETTE, SIZE } from '@/styles/tokens';
 
@@ -13,7 +13,7 @@ export function Theme({ children }: { children: ReactNode }): ReactNode {
   const appearance = useAppearance();
   const system = useColorScheme();
   const palette = (appearance === 'system' ? system : appearance) === 'dark' ? NIGHT_PALETTE : DAY_PALETTE;
-  const paper = useMemo(() => paperTheme(palette), [palette]);
+  const paper = usePaperTheme(palette);
   useEffect(() => tellSystem(appearance, palette.page), [appearance, palette]);
   return (
     <PaletteContext value={palette}>
