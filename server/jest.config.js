@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../jest.node'),
+  displayName: 'server, SQLite',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+};

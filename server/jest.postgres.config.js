@@ -1,0 +1,8 @@
+module.exports = {
+  ...require('./jest.config'),
+  displayName: 'server, PostgreSQL',
+  roots: ['<rootDir>/test/engines'],
+  globals: { ENGINE: 'postgres' },
+  globalSetup: '<rootDir>/test/start-postgres.ts',
+  globalTeardown: '<rootDir>/test/stop-postgres.ts',
+};
