@@ -5,7 +5,7 @@ const typescript = require('typescript-eslint');
 // Each of the app's folders may import only from those after it.
 const LAYERS = ['app', 'features', 'store', 'components', 'services', 'styles'];
 const WORKSPACES = ['core', 'server', 'mobile'];
-const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
+const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts', 'server/test/**'];
 
 const importZones = [
   ...LAYERS.slice(1).map((layer, index) => ({

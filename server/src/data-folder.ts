@@ -1,4 +1,4 @@
-import { chmodSync, mkdirSync } from 'node:fs';
+import { chmodSync, mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { HostError, reasonOf } from './faults';
@@ -17,7 +17,8 @@ export function outboxIn(dataDir: string): string {
 export function makePrivateFolder(folder: string): void {
   try {
     mkdirSync(folder, { recursive: true, mode: PRIVATE_FOLDER });
-    chmodSync(folder, PRIVATE_FOLDER);
+    // A folder that holds other things, such as /tmp, isn't ours to close. Our files in it are private anyway.
+    if (readdirSync(folder).length === 0) chmodSync(folder, PRIVATE_FOLDER);
   } catch (error) {
     throw new HostError(`Can't use ${folder} for data (${reasonOf(error)}). Set DATA_DIR to another folder`);
   }

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sqliteFileIn } from '../../src/data-folder';
@@ -70,4 +70,15 @@ test('data and backups are private, and a backup overwrites nothing', async () =
   const paths = [file, env.DATA_DIR, ...readdirSync(env.DATA_DIR).map((name) => join(env.DATA_DIR, name))];
   expect(paths.filter((path) => statSync(path).mode & 0o077)).toEqual([]);
   expect((await runCli(['backup', file], { env })).stderr).toContain('already exists');
+});
+
+test.each([
+  ['an empty data folder is closed to others', [], 0o700],
+  ['a folder that holds other things is left as it is', ['notes.txt'], 0o755],
+])('%s', async (_name, files, mode) => {
+  const folder = tempFolder();
+  chmodSync(folder, 0o755);
+  for (const name of files) writeFileSync(join(folder, name), '');
+  await serverFor({ DATA_DIR: folder });
+  expect([folder, sqliteFileIn(folder)].map((path) => statSync(path).mode & 0o777)).toEqual([mode, 0o600]);
 });
