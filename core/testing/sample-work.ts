@@ -85,9 +85,11 @@ const PARTS_TERMS = { commissionRate: 45, commissionBasis: 'profit' } as const;
 
 function randomClient(random: Random): { client: string; address: string } {
   const family = random.pick(FAMILY_NAMES);
+  const second = random.pick(FAMILY_NAMES);
+  const surname = second !== family && random.chance(0.3) ? `${family}-${second}` : family;
   const client = random.chance(0.2)
     ? `${family} ${random.pick(BUSINESS_KINDS)}`
-    : `${random.pick(GIVEN_NAMES)} ${random.chance(0.5) ? `${random.pick(FAMILY_NAMES)}-` : ''}${family}`;
+    : `${random.pick(GIVEN_NAMES)} ${surname}`;
   return { client, address: `${random.between(1, 2400)} ${random.pick(STREETS)}` };
 }
 
