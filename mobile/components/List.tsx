@@ -26,6 +26,8 @@ interface ListProps<Row extends ListRow> {
 }
 
 const PAGE_ROWS = 40;
+// Rows out of sight cost as much on every search or step as those in view.
+const DRAW_AHEAD = 150;
 const keyOf = (row: ListRow): string => row.key;
 const typeOf = (row: ListRow): string => row.type;
 
@@ -48,6 +50,7 @@ export function List<Row extends ListRow>({
     <FlashList
       ref={list}
       data={rows}
+      drawDistance={DRAW_AHEAD}
       renderItem={({ item }) => renderRow(item)}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -1,5 +1,4 @@
 import { moneyFormat } from '@tracker/core/money';
-import { getLocales } from 'expo-localization';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,6 +11,7 @@ import { Toast } from '@/components/Toast';
 import { FirstLoad } from '@/features/sync/FirstLoad';
 import { afterPaint } from '@/services/idle';
 import { keepAvailableOffline } from '@/services/installed-app';
+import { deviceLocale } from '@/services/locale';
 import { loadAppearance } from '@/store/appearance';
 import { useDevice } from '@/store/hooks';
 import { keepRemindersPlanned } from '@/store/reminders';
@@ -19,7 +19,7 @@ import { device } from '@/store/this-device';
 
 import { startAccountWork } from './background-work';
 import { Navigation } from './Navigation';
-import { loadScreens } from './on-demand';
+import { loadScreens, warmUpScreens } from './on-demand';
 import { Theme } from './Theme';
 
 type Start = 'starting' | 'ready' | 'failed';
@@ -37,6 +37,7 @@ function useStart(): Start {
       .then(afterPaint)
       .then(hideSplash)
       .then(loadScreens)
+      .then(warmUpScreens)
       .then(keepAvailableOffline);
     return keepRemindersPlanned();
   }, []);
@@ -47,7 +48,7 @@ function Screens(): ReactNode {
   const uid = useDevice((state) => (state.phase === 'signedIn' ? state.ledger.profile.uid : null));
   const currency = useDevice((state) => state.ledger.profile.currency);
   const isFirstLoad = useDevice((state) => state.isFirstLoad);
-  const money = useMemo(() => moneyFormat(getLocales()[0].languageTag, currency), [currency]);
+  const money = useMemo(() => moneyFormat(deviceLocale(), currency), [currency]);
   const [skippedBy, setSkippedBy] = useState<string | null>(null);
   useEffect(() => (uid ? startAccountWork() : undefined), [uid]);
 

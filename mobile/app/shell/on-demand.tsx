@@ -3,6 +3,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { create } from 'zustand';
 
 import { ErrorScreen } from '@/components/ErrorScreen';
+import { runWhenIdle } from '@/services/idle';
 import { layout } from '@/styles/theme';
 
 import { importScreens } from './import-screens';
@@ -21,7 +22,12 @@ export async function loadScreens(): Promise<void> {
   }
 }
 
-export function onDemand(name: keyof Screens): ComponentType<object> {
+export function warmUpScreens(): void {
+  const { screens } = useScreens.getState();
+  if (screens) runWhenIdle(screens.warmUp(), 0);
+}
+
+export function onDemand(name: Exclude<keyof Screens, 'warmUp'>): ComponentType<object> {
   return function OnDemandScreen(props: object): ReactNode {
     const { screens, hasFailed } = useScreens();
     useEffect(() => void loadScreens(), []);

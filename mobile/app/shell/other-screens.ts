@@ -12,3 +12,4 @@ export { ResetPasswordScreen as resetPassword } from '../reset-password';
 export { SettingsScreen as settings } from '../settings';
 export { SignInScreen as signIn } from '../sign-in';
 export { TrackerScreen as tracker } from '../tracker';
+export { warmUp } from './warm-up';

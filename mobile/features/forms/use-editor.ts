@@ -2,6 +2,7 @@ import { changedFields } from '@tracker/core/commands';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 
 import { useLatest } from '@/components/use-latest';
+import { afterPaint } from '@/services/idle';
 import { newId } from '@/services/ids';
 import { device } from '@/store/this-device';
 
@@ -97,7 +98,8 @@ export function useEditor<V extends FormValues>({
     },
     close() {
       finish();
-      navigation.goBack();
+      // The confirmation shows first; bringing the list up to date can wait a frame.
+      void afterPaint().then(() => navigation.isFocused() && navigation.goBack());
     },
   };
 }
