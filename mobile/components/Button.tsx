@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, type GestureResponderEvent, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
 
 import { controlSurface, themed, usePalette } from '@/styles/theme';
 import { SIZE, type Tone } from '@/styles/tokens';
@@ -34,15 +33,6 @@ const TONES: Record<ButtonKind, Tone> = {
   dangerOutline: 'bad',
 };
 
-let lastPressed: unknown;
-
-/** A browser sends the second half of a double tap to whichever button the first half brought up. */
-function isStrayTap({ nativeEvent, currentTarget }: GestureResponderEvent): boolean {
-  const isStray = 'detail' in nativeEvent && Number(nativeEvent.detail) > 1 && currentTarget !== lastPressed;
-  lastPressed = currentTarget;
-  return isStray;
-}
-
 export function Button({
   label,
   kind = 'solid',
@@ -61,9 +51,7 @@ export function Button({
       aria-label={props.spokenLabel ?? label}
       aria-busy={busy}
       disabled={props.disabled}
-      onPress={(event) => {
-        if (!busy && !(event && isStrayTap(event))) props.onPress();
-      }}
+      onPress={() => busy || props.onPress()}
       style={({ pressed }) => [
         styles.button,
         styles[kind],
@@ -74,7 +62,7 @@ export function Button({
         props.disabled && styles.disabled,
       ]}
     >
-      {busy && <ActivityIndicator aria-label="Working" size={18} color={palette.ink[tone]} />}
+      {busy && <ActivityIndicator aria-label="Working" color={palette.ink[tone]} />}
       {icon && !busy && <Icon name={icon} size={iconOnly ? 22 : 18} tone={tone} />}
       {!iconOnly && (
         <AppText variant={small ? 'label' : 'strong'} tone={tone} style={styles.label}>

@@ -24,8 +24,13 @@ const ABOVE_BARS = 132;
 
 const useMessage = create<Message | null>(() => null);
 
-export function dismissToast(): void {
+function dismissToast(): void {
   useMessage.setState(null, true);
+}
+
+/** Undo belongs to the screen where it was offered; on any other it would only cover controls. */
+export function withdrawUndo(): void {
+  if (useMessage.getState()?.undo) dismissToast();
 }
 
 function show(message: Message): void {

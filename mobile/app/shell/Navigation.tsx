@@ -5,6 +5,8 @@ import { TAB_LABELS } from '@tracker/core/labels';
 import { TABS } from '@tracker/core/records';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 
+import { dismissQuestion } from '@/components/ConfirmDialog';
+import { withdrawUndo } from '@/components/Toast';
 import type { StackRoutes, TabRoutes } from '@/features/routes';
 import { currentLedger } from '@/store/hooks';
 import { navigationTheme } from '@/styles/library-themes';
@@ -64,7 +66,10 @@ export function Navigation({ uid }: { uid: string | null }): ReactNode {
   return (
     <NavigationContainer
       theme={theme}
+      onStateChange={withdrawUndo}
       linking={linking}
+      // A question is about the screen that asked it.
+      onStateChange={dismissQuestion}
       documentTitle={{
         formatter: (options) => [options?.title, 'Commission Tracker'].filter(Boolean).join(' · '),
       }}

@@ -49,10 +49,12 @@ export const WeekRow = memo(function WeekRow({ week, today, state, onToggle }: W
       onPress={() => onToggle(week.jobs)}
     >
       <Tick state={state} />
-      <AppText variant="strong" style={layout.grow}>
-        {name}
-        <AppText variant="secondary" tone="quiet">{` · ${count}`}</AppText>
-      </AppText>
+      <View style={layout.grow}>
+        <AppText variant="strong">{name}</AppText>
+        <AppText variant="caption" tone="quiet">
+          {count}
+        </AppText>
+      </View>
       <AppText variant="strong">{amount}</AppText>
     </Tap>
   );
