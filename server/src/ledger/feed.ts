@@ -44,7 +44,7 @@ export function readChanges(
   });
 }
 
-/** The records go out as they are stored. Parsing a first sync only to print it again fills the heap. */
+/** The records go out as they are stored. A first sync would otherwise be parsed only to be printed. */
 function pageAsJson(
   rows: Pick<RecordRow, 'collection' | 'id' | 'body'>[],
   rest: Omit<ChangesPage, Collection | 'deleted'>,
