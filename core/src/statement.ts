@@ -17,7 +17,7 @@ export interface Statement {
 }
 
 const STYLE = `
-  @page { margin: 16mm 14mm; }
+  @page { margin: 16mm 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 9pt Arial, sans-serif; } }
   body { margin: 0; font: 10pt/1.35 -apple-system, Roboto, 'Segoe UI', Arial, sans-serif; color: #1f2937; }
   header { border-bottom: 3px solid #2563eb; padding-bottom: 10pt; overflow-wrap: anywhere; }
   h1 { margin: 0 0 4pt; font-size: 20pt; color: #2563eb; }

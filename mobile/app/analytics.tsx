@@ -26,7 +26,7 @@ export function AnalyticsScreen({ navigation }: ScreenProps<'analytics'>): React
     analyticsOf(ledger);
   return (
     <Screen title="Analytics" onBack={navigation.goBack}>
-      <Page>
+      <Page isReadOnly>
         <FigureGrid
           figures={[
             { label: 'Average job total', value: money.format(averageTotal) },

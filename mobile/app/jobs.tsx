@@ -18,6 +18,9 @@ export function JobsScreen(): ReactNode {
   const hasJobs = useWhileFocused((state) => state.ledger.jobs.size > 0);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<JobFilter>({});
+  const jobTypes = useWhileFocused((state) => state.ledger.jobTypes);
+  // A deleted type would go on filtering under the name "Untyped", and match nothing.
+  if (filter.jobTypeId && !jobTypes.has(filter.jobTypeId)) setFilter({ ...filter, jobTypeId: undefined });
   const [isFiltering, setIsFiltering] = useState(false);
   const show = useCallback((wanted: JobFilter = {}) => {
     setQuery('');

@@ -74,7 +74,12 @@ export function PayoutsScreen(): ReactNode {
   return (
     <Screen isTab title="Payouts" actions={statement}>
       <PayoutLists {...{ ledger, today, list, month, selection, header }} />
-      {isSelecting && !paying && <SelectionBar jobs={selection.jobs} onMarkPaid={() => setPaying({})} />}
+      {/* It stays under the sheet, so that the keyboard's focus has somewhere to return to. */}
+      {isSelecting && (
+        <View aria-hidden={paying !== null}>
+          <SelectionBar jobs={selection.jobs} onMarkPaid={() => setPaying({})} />
+        </View>
+      )}
       {paying && (
         <MarkPaidSheet {...{ ledger, today, selection }} fix={paying.fix} onClose={() => setPaying(null)} />
       )}

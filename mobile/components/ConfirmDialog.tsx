@@ -18,10 +18,14 @@ interface Question {
 
 const useOpenQuestion = create<(Question & { answer(isYes: boolean): void }) | null>(() => null);
 
+export function dismissQuestion(): void {
+  useOpenQuestion.getState()?.answer(false);
+}
+
 /** Asks before something is lost. Close any Sheet first: on a phone it would cover the question. */
 export function confirm(question: Question): Promise<boolean> {
   Keyboard.dismiss();
-  useOpenQuestion.getState()?.answer(false);
+  dismissQuestion();
   return new Promise((resolve) => {
     const answer = (isYes: boolean): void => {
       useOpenQuestion.setState(null, true);
@@ -49,10 +53,16 @@ export function ConfirmDialog(): ReactNode {
       </View>
     </Dialog>
   );
-  // The web's Modal keeps the keyboard's focus inside. iOS can't open one while a Sheet is closing.
-  if (Platform.OS !== 'web') return dialog;
+  // A Modal keeps the keyboard's and TalkBack's focus inside. iOS can't open one while a Sheet is closing.
+  if (Platform.OS === 'ios') return dialog;
   return (
-    <Modal transparent aria-label={title} onRequestClose={() => answer(false)}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
       {dialog}
     </Modal>
   );

@@ -18,7 +18,13 @@ export function InputBox({ label, isInvalid, before, after, inputRef, ...input }
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        isInvalid && styles.invalid,
+        isFocused && (isInvalid ? styles.focusedInvalid : styles.focused),
+      ]}
+    >
       {before && <View style={styles.before}>{before}</View>}
       <TextInput
         {...input}
@@ -45,6 +51,7 @@ export function InputBox({ label, isInvalid, before, after, inputRef, ...input }
 const useStyles = themed((palette) => ({
   box: { ...controlSurface(palette), flexDirection: 'row', alignItems: 'center' },
   focused: { borderColor: palette.mark.brand, boxShadow: `0px 0px 0px 1px ${palette.mark.brand}` },
+  focusedInvalid: { boxShadow: `0px 0px 0px 1px ${palette.mark.bad}` },
   invalid: { borderColor: palette.mark.bad },
   before: { paddingLeft: 12 },
   input: {

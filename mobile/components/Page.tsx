@@ -7,23 +7,28 @@ import { usePullToRefresh } from './pull-to-refresh';
 
 interface PageProps {
   onRefresh?(): Promise<void>;
+  /** With no control to move to, a keyboard can scroll the page only if the page itself takes the focus. */
+  isReadOnly?: boolean;
   children: ReactNode;
 }
 
+type Measurable = Pick<View, 'measureLayout'>;
+
 /** Scrolls the page that holds a view until that view is near the top. */
-export const RevealContext = createContext<(view: View) => void>(() => undefined);
+export const RevealContext = createContext<(view: Measurable) => void>(() => undefined);
 
 /** A scrolling column of cards or fields between the gutters. */
-export function Page({ onRefresh, children }: PageProps): ReactNode {
+export function Page({ onRefresh, isReadOnly, children }: PageProps): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
-  const reveal = useCallback((view: View) => {
+  const reveal = useCallback((view: Measurable) => {
     if (!content.current) return;
     view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SIZE.gutter }));
   }, []);
   return (
     <ScrollView
       ref={scroller}
+      tabIndex={isReadOnly ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToRefresh(onRefresh)}
     >

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,6 +24,9 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, holdsTyping, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
+  // A link or the browser's Back can change the screen under it.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal
       transparent
@@ -32,7 +36,12 @@ export function Sheet({ title, onClose, footer, holdsTyping, children }: SheetPr
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top + SIZE.gutter }]}>
+      {/* If a phone flattened this view, the area that closes the sheet would sink beneath it. */}
+      <KeyboardAvoidingView
+        collapsable={false}
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: top + SIZE.gutter }]}
+      >
         <View style={[styles.sheet, { paddingBottom: bottom }]}>
           <View style={styles.header}>
             <AppText role="heading" aria-level={2} variant="section" numberOfLines={2} style={layout.grow}>

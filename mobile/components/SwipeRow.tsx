@@ -18,8 +18,7 @@ interface SwipeRowProps {
 
 const TRIGGER_DISTANCE = 80;
 const MOST_TRAVEL = 120;
-// A mouse's swipe ends in a click, which must not open the row.
-const CLICK_AFTER_SWIPE_MS = 100;
+const SPRING_BACK_MS = 100;
 
 /** The row springs back once released, so a list can reuse it for another record with nothing left open. */
 export function SwipeRow({ onDelete, onComplete, children }: SwipeRowProps): ReactNode {
@@ -43,7 +42,7 @@ export function SwipeRow({ onDelete, onComplete, children }: SwipeRowProps): Rea
         })
         .onEnd(({ translationX }, isFinished) => {
           travel.set(withSpring(0, { overshootClamping: true }));
-          setTimeout(() => setDirection(null), CLICK_AFTER_SWIPE_MS);
+          setTimeout(() => setDirection(null), SPRING_BACK_MS);
           if (isFinished) release(translationX);
         }),
     [canComplete, release, travel],
@@ -64,7 +63,6 @@ export function SwipeRow({ onDelete, onComplete, children }: SwipeRowProps): Rea
           </View>
         )}
         <Animated.View style={slide}>{children}</Animated.View>
-        {direction && <View style={StyleSheet.absoluteFill} />}
       </View>
     </GestureDetector>
   );

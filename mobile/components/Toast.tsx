@@ -19,8 +19,8 @@ interface Message {
 
 const GLANCE_MS = 2_500;
 const READ_MS = 7_000;
-// Clear of the tab bar and of a bar of actions above it.
-const ABOVE_BARS = 132;
+// Clear of the tab bar, the offline banner and a bar of actions above them.
+const ABOVE_BARS = 176;
 
 const useMessage = create<Message | null>(() => null);
 

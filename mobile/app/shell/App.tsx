@@ -18,6 +18,7 @@ import { keepRemindersPlanned } from '@/store/reminders';
 import { device } from '@/store/this-device';
 
 import { startAccountWork } from './background-work';
+import { launchLinkOnce } from './linking';
 import { Navigation } from './Navigation';
 import { loadScreens, warmUpScreens } from './on-demand';
 import { Theme } from './Theme';
@@ -50,12 +51,13 @@ function Screens(): ReactNode {
   const isFirstLoad = useDevice((state) => state.isFirstLoad);
   const money = useMemo(() => moneyFormat(deviceLocale(), currency), [currency]);
   const [skippedBy, setSkippedBy] = useState<string | null>(null);
+  const [takeLaunchLink] = useState(launchLinkOnce);
   useEffect(() => (uid ? startAccountWork() : undefined), [uid]);
 
   if (uid && isFirstLoad && skippedBy !== uid) return <FirstLoad onSkip={() => setSkippedBy(uid)} />;
   return (
     <MoneyContext value={money}>
-      <Navigation uid={uid} />
+      <Navigation uid={uid} takeLaunchLink={takeLaunchLink} />
     </MoneyContext>
   );
 }

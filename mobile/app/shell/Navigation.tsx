@@ -13,7 +13,7 @@ import { navigationTheme } from '@/styles/library-themes';
 import { usePalette } from '@/styles/theme';
 
 import { DashboardScreen } from '../dashboard';
-import { linkingFor } from './linking';
+import { linkingFor, type TakeLink } from './linking';
 import { onDemand } from './on-demand';
 import { screenLayer, STACK_PRESENTATION } from './ScreenLayer';
 import { shownTabs, TabBar } from './TabBar';
@@ -59,17 +59,27 @@ const SIGNED_IN: StackScreen[] = [
   ...RECOVERY,
 ];
 
-export function Navigation({ uid }: { uid: string | null }): ReactNode {
+/** Over another screen, a question or an Undo would seem to be about that one. */
+function dismissOffers(): void {
+  dismissQuestion();
+  withdrawUndo();
+}
+
+export function Navigation({
+  uid,
+  takeLaunchLink,
+}: {
+  uid: string | null;
+  takeLaunchLink: TakeLink;
+}): ReactNode {
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
-  const linking = useMemo(() => linkingFor(uid ? 'tabs' : 'signIn'), [uid]);
+  const linking = useMemo(() => linkingFor(uid ? 'tabs' : 'signIn', takeLaunchLink), [uid, takeLaunchLink]);
   return (
     <NavigationContainer
       theme={theme}
-      onStateChange={withdrawUndo}
       linking={linking}
-      // A question is about the screen that asked it.
-      onStateChange={dismissQuestion}
+      onStateChange={dismissOffers}
       documentTitle={{
         formatter: (options) => [options?.title, 'Commission Tracker'].filter(Boolean).join(' · '),
       }}

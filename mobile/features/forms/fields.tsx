@@ -138,5 +138,8 @@ export function FormDate<V extends FormValues>({
   latest,
   ...bound
 }: Bound<V> & Pick<DateFieldProps, 'label' | 'latest'>): ReactNode {
-  return <DateField {...{ label, latest }} {...useBinding(bound)} />;
+  const { error, ...binding } = useBinding(bound);
+  // The API's complaint names a format, which a picker never shows.
+  const complaint = error && binding.value === '' ? 'Choose a date' : error;
+  return <DateField {...{ label, latest }} {...binding} error={complaint} />;
 }

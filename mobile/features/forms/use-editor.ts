@@ -15,7 +15,7 @@ interface EditorOptions<V extends FormValues> {
   draftName: string;
   /** The record as it is stored, or a blank one. */
   stored: V;
-  /** Typing to start from, in place of any draft: a copied record, or a refused write. */
+  /** Typing to start from, unless there is a draft: a copied record, or a refused write. */
   prefill?: Partial<V>;
   /** Whether a record with this id exists. */
   exists(id: string): boolean;
@@ -46,11 +46,11 @@ export function useEditor<V extends FormValues>({
   const navigation = useStack();
   const [drafts] = useState(() => device.account.drafts);
   const [draft, setDraft] = useState(() => {
-    const found = prefill ? undefined : drafts.get(draftName);
+    const found = drafts.get(draftName);
     // The app was closed between saving the record and dropping its draft.
     return found && exists(found.id) ? undefined : found;
   });
-  const form = useTextForm(stored, prefill ?? (draft?.values as Partial<V> | undefined));
+  const form = useTextForm(stored, (draft?.values as Partial<V> | undefined) ?? prefill);
   const [firstId] = useState(() => draft?.id ?? newId());
   const id = useRef(firstId);
   const isFinished = useRef(false);

@@ -1,6 +1,7 @@
 import { Refusal } from '@tracker/core/refusal';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type Path, type PathValue, type UseFormReturn } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 
 import { messageOf } from '@/components/Toast';
 import { useLatest } from '@/components/use-latest';
@@ -49,7 +50,9 @@ export function useSubmit<V extends FormValues, Args extends unknown[] = []>(
 ): Submission<Args> {
   const [failure, setFailure] = useState<string | null>(null);
   const [isBusy, setIsBusy] = useState(false);
-  const isLocked = useRef(false);
+  const isRunning = useRef(false);
+  // The form as the last success left it. With nothing typed since, another tap is a double tap.
+  const justSubmitted = useRef<string>(undefined);
 
   function explain(error: unknown): void {
     const fields = (error instanceof Refusal && error.fields) || {};
@@ -59,23 +62,26 @@ export function useSubmit<V extends FormValues, Args extends unknown[] = []>(
       form.setError(name as Path<V>, { message: fields[name] }, { shouldFocus: index === 0 }),
     );
     setFailure(names.length > 0 ? null : messageOf(error));
+    // A phone's screen reader says nothing when an alert appears.
+    AccessibilityInfo.announceForAccessibility(fields[names[0] ?? ''] ?? messageOf(error));
   }
 
   const submit = useLatest((...args: Args): void => {
-    if (isLocked.current) return;
-    isLocked.current = true;
     const values = form.getValues();
+    if (isRunning.current || JSON.stringify(values) === justSubmitted.current) return;
+    isRunning.current = true;
     if (Object.keys(values).some((name) => form.getFieldState(name as Path<V>).invalid)) form.clearErrors();
     if (showsProgress) setIsBusy(true);
     if (failure) setFailure(null);
     void (async () => {
       try {
         await action(values, ...args);
-        setTimeout(() => (isLocked.current = false), DOUBLE_TAP_MS);
+        justSubmitted.current = JSON.stringify(form.getValues());
+        setTimeout(() => (justSubmitted.current = undefined), DOUBLE_TAP_MS);
       } catch (error) {
         explain(error);
-        isLocked.current = false;
       }
+      isRunning.current = false;
       if (showsProgress) setIsBusy(false);
     })();
   });

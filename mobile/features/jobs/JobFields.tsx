@@ -60,10 +60,22 @@ export function JobFields({ form, terms, isNew }: FieldsProps & { isNew: boolean
       />
       <View style={layout.pair}>
         <View style={layout.grow}>
-          <FormNumber form={form} name="materialCost" label={NUMBER_LABELS.materialCost} next="otherCost" />
+          <FormNumber
+            form={form}
+            name="materialCost"
+            label={NUMBER_LABELS.materialCost}
+            next="otherCost"
+            onFocus={hideSuggestions}
+          />
         </View>
         <View style={layout.grow}>
-          <FormNumber form={form} name="otherCost" label={NUMBER_LABELS.otherCost} next="address" />
+          <FormNumber
+            form={form}
+            name="otherCost"
+            label={NUMBER_LABELS.otherCost}
+            next="address"
+            onFocus={hideSuggestions}
+          />
         </View>
       </View>
       <StatusFields form={form} />
@@ -73,6 +85,7 @@ export function JobFields({ form, terms, isNew }: FieldsProps & { isNew: boolean
         name="address"
         label="Address"
         next="commissionRate"
+        onFocus={hideSuggestions}
         autoComplete="off"
         autoCapitalize="words"
       />

@@ -43,7 +43,7 @@ export function JobForm({ job, isDeleted, copyOf, fix }: JobFormProps): ReactNod
     return original ? copiedValues(valuesOf(original)) : refusedTyping(fix, 'job', job, valuesOf);
   });
   const editor = useEditor({
-    draftName: `job/${job?.id ?? copyOf ?? fix ?? NEW}`,
+    draftName: copyOf ? `job/copy/${copyOf}` : `job/${fix ?? job?.id ?? NEW}`,
     stored,
     prefill,
     exists: (id) => findJob(id) !== undefined,

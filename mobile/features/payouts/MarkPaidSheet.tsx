@@ -5,7 +5,7 @@ import type { Job } from '@tracker/core/records';
 import { commissionSum } from '@tracker/core/rules/payouts';
 import { findAllOnShelf } from '@tracker/core/shelf';
 import { counted } from '@tracker/core/text';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -47,6 +47,11 @@ export function MarkPaidSheet({ ledger, today, selection, fix, onClose }: MarkPa
       : {},
   );
   const received = money.readAmount(useDeferredValue(useWatch({ control: form.control, name: 'received' })));
+  const isChecking = received.ok && received.value !== null;
+  useEffect(() => {
+    // Scrolls the field up, or the verdict under it would be behind the keyboard.
+    if (isChecking) form.setFocus('received');
+  }, [form, isChecking]);
   const adjust = useLatest((adjusted: readonly Job[]) => {
     setJobIds(adjusted.map(({ id }) => id));
     selection.replace(adjusted);

@@ -37,7 +37,7 @@ export function EntryForm({ entry, isDeleted, date, fix }: EntryFormProps): Reac
     refusedTyping(fix, 'entry', entry, (typed) => entryValues(typed, day, money)),
   );
   const editor = useEditor({
-    draftName: `entry/${entry?.id ?? fix ?? NEW}`,
+    draftName: `entry/${fix ?? entry?.id ?? NEW}`,
     stored,
     prefill,
     exists: (id) => findOnShelf(currentLedger().entries, id) !== undefined,
