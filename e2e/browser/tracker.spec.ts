@@ -1,0 +1,204 @@
+import { addCompletedJob, addEntry } from '@tracker/core/testing/commands';
+
+import { expect, test } from './fixtures';
+import { barsOf, boxOf, logExpense } from './steps';
+
+const LOG = [
+  addCompletedJob(1, { client: 'Ana', materialCost: 2_000 }),
+  addEntry(2, { date: '2026-03-09', amount: 4_000 }),
+  addEntry(3, { date: '2026-03-08', kind: 'income', category: 'Tip', amount: 1_500 }),
+  addEntry(4, { date: '2026-01-31', amount: 700 }),
+];
+
+test('a fuel expense takes at most 4 taps', async ({ app, page, start }) => {
+  const account = await start([], 'Tracker');
+  await app.tap('Add entry');
+  await expect(app.field('Amount')).toBeFocused();
+  await page.keyboard.type('42,5');
+  await app.tick('Fuel');
+  await app.tap('Save');
+  expect(app.taps).toBeLessThanOrEqual(4);
+  await app.expectLabels('Expense: $42.50');
+  await account.expectRecords('entries', [{ kind: 'expense', category: 'Fuel', amount: 4_250 }]);
+});
+
+test('segments, arrows and bars choose the period, and its name returns to today', async ({ app, start }) => {
+  await start(LOG, 'Tracker');
+  const bars = app.labelled('Income and expense').getByRole('radio');
+  await expect(bars).toHaveCount(7);
+  await app.expectLabels('Income: $50.00', 'Expense: $20.00', 'Net: $30.00');
+  await app.expectText('Net is $70.00 more than the day before');
+  await app.pick('Week');
+  await expect(bars).toHaveCount(8);
+  await app.expectText('Net +$30.00', /^Net .\$40\.00$/, 'Net is $25.00 less than the week before');
+  await app.pick('Mar 2 – 8: Income $15.00, Expense $0.00');
+  await expect(bars.nth(6)).toBeChecked();
+  await expect(app.button(/, (income|expense) /)).toHaveText([/Tip/]);
+  await app.tap('Next week');
+  await app.pick('Month');
+  await expect(bars).toHaveCount(6);
+  await app.tap('Previous month', 'Previous month');
+  await app.expectLabels('Expense: $7.00');
+  await app.tap('January 2026. Go to today');
+  await app.expectLabels('Income: $65.00');
+});
+
+test('an entry starts on the day being viewed', async ({ app, start }) => {
+  await start(LOG, 'Tracker');
+  await app.tap('Previous day', 'Add entry');
+  await app.expectFields({ Date: '2026-03-09' });
+});
+
+test('a category, income or expense filters the list', async ({ app, start }) => {
+  await start(LOG, 'Tracker');
+  await app.pick('Month');
+  const rows = app.button(/, (income|expense) /);
+  await app.tick('Tip +$15.00');
+  await expect(rows).toHaveText([/Tip/]);
+  await app.tick('Expense: $60.00');
+  await expect(rows).toHaveCount(2);
+  await app.tap('Previous month', 'Show all entries');
+  await app.expectText('Nothing logged');
+});
+
+test("the calendar shows each day's net, Monday first, and opens a day", async ({ app, start }) => {
+  await start(LOG, 'Tracker');
+  await app.pick('Month');
+  await app.tap('Calendar');
+  const sunday = await boxOf(app.button('Sunday, March 1: nothing logged'));
+  const monday = await boxOf(app.button('Monday, March 2: nothing logged'));
+  expect(monday.x).toBeLessThan(sunday.x);
+  await expect(app.button(/^Monday, March 2:/)).toHaveCSS('border-top-style', 'dashed');
+  await app.tap('Sunday, March 8: net $15.00');
+  await expect(app.find('radio', 'Day')).toBeChecked();
+  await app.expectLabels('Tip, income $15.00');
+});
+
+test('automatic entries open their job and follow it, offline too', async ({ app, start }) => {
+  await start(LOG, 'Tracker');
+  await app.goOffline();
+  const automatic = app.button(/From job, Ana/);
+  await app.tap(/^Materials, .*From job/);
+  await app.fill({ 'Material cost': '', 'Job total': '600' });
+  await app.tap('Save');
+  await expect(automatic).toHaveText([/Commission.*\+\$60\.00/]);
+  await app.tap(/From job/);
+  await app.fill({ 'Completed on': '2026-03-09' });
+  await app.tap('Save');
+  await app.expectText('Nothing logged');
+  await app.tap('Previous day', /From job/);
+  await app.choose({ Status: 'In progress' });
+  await app.tap('Save');
+  await app.expectLabels('Income: $0.00');
+  await expect(automatic).toHaveCount(0);
+});
+
+test('categories follow the kind, and a typed one joins its twin', async ({ app, start }) => {
+  const account = await start([addEntry(1, { category: 'Van wash' })], 'Tracker');
+  await app.tap('Add entry');
+  await expect(app.find('checkbox')).toHaveText(['Van wash', 'Fuel', 'Tools', 'Parking', 'Tolls', 'Meals']);
+  await app.pick('Income');
+  await expect(app.find('checkbox')).toHaveText(['Tip', 'Bonus', 'Reimbursement']);
+  await app.tap('Save');
+  await expect(app.find('alert')).toHaveText(['Enter an amount', /required/i]);
+  await app.pick('Expense');
+  await app.fill({ Amount: '5', Category: 'fuel ' });
+  await app.tap('Save');
+  await account.expectRecords('entries', [{ category: 'Van wash' }, { category: 'Fuel' }]);
+});
+
+test('typing what a job already logged is pointed out', async ({ app, start }) => {
+  await start(LOG, 'Tracker');
+  await app.tap('Add entry');
+  await app.fill({ Amount: '20', Category: 'materials' });
+  await app.expectText('The job for Ana already logged $20.00 as Materials on this day.');
+  await app.fill({ Amount: '21' });
+  await expect(app.text(/already logged/)).toBeHidden();
+});
+
+test('an entry is edited, and deleted after asking', async ({ app, start }) => {
+  const account = await start([addEntry(1)], 'Tracker');
+  await app.tap(/^Fuel,/);
+  await app.fill({ Amount: '41', Note: 'Diesel' });
+  await app.tap('Save');
+  await account.expectRecords('entries', [{ amount: 4_100, note: 'Diesel' }]);
+  await app.tap(/^Fuel,/, 'Delete entry', 'Delete');
+  await app.expectText('Nothing logged');
+  await account.expectRecords('entries', []);
+});
+
+for (const [amount, axisLabel] of [
+  [1, '$0.01'],
+  [12_345, '$150'],
+  [1_000_000_000, '$10M'],
+] as const) {
+  test(`columns sit over their bars when the axis reads ${axisLabel}`, async ({ app, start }) => {
+    const week = Array.from({ length: 7 }, (_, index) => `2026-03-${String(9 + index).padStart(2, '0')}`);
+    const entries = week.flatMap((date, index) => [
+      addEntry(index, { date, amount }),
+      addEntry(10 + index, { date, amount, kind: 'income' }),
+    ]);
+    await start(entries, 'Tracker');
+    await app.expectText(axisLabel);
+    const bars = await barsOf(app);
+    expect(bars).toHaveLength(14);
+    for (const index of week.keys()) {
+      const column = await boxOf(app.labelled('Income and expense').getByRole('radio').nth(index));
+      const middle = (bars[2 * index].left + bars[2 * index + 1].right) / 2;
+      expect(Math.abs(column.x + column.width / 2 - middle)).toBeLessThan(2);
+    }
+  });
+}
+
+test('six months of zeros draw a calm chart', async ({ app, start }) => {
+  await start([], 'Tracker');
+  await app.pick('Month');
+  await app.expectText('Nothing logged yet', '$0');
+  await expect(app.labelled('Income and expense')).not.toContainText(/NaN|[-−]/);
+});
+
+for (const [timezoneId, now] of [
+  ['Pacific/Pago_Pago', '2026-03-08T23:30:00-11:00'],
+  ['America/New_York', '2026-03-08T23:30:00-04:00'],
+  ['Asia/Kolkata', '2026-03-08T00:10:00+05:30'],
+  ['Pacific/Kiritimati', '2026-03-08T00:10:00+14:00'],
+]) {
+  test.describe(`in ${timezoneId}`, () => {
+    test.use({ timezoneId, now });
+
+    test("Sunday's work stays on Sunday, in the week of March 2 to 8", async ({ app, start }) => {
+      const account = await start([addEntry(1, { date: '2026-03-02' })]);
+      await app.tap('Add job', 'Mark completed');
+      await app.fill({ Client: 'Ana', 'Job total': '100' });
+      await app.tap('Save');
+      await app.tab('Tracker');
+      await logExpense(app, 'Tolls', '3');
+      await app.expectLabels('Sunday, March 8: Income $10.00, Expense $3.00');
+      await app.expectLabels('Monday, March 2: Income $0.00, Expense $40.00');
+      await app.pick('Week');
+      await expect(app.find('radio', 'Mar 2 – 8: Income $10.00, Expense $43.00')).toBeChecked();
+      await account.expectRecords('jobs', [{ completedDate: '2026-03-08' }]);
+    });
+  });
+}
+
+test.describe('on the last evening of January in Los Angeles', () => {
+  test.use({ timezoneId: 'America/Los_Angeles', now: '2026-01-31T21:30:00-08:00' });
+
+  test('today moves on at midnight, and a late sync moves no job', async ({ app, page, start }) => {
+    const account = await start();
+    await app.goOffline();
+    await app.tap('Add job', 'Mark completed');
+    await app.fill({ Client: 'Ana', 'Job total': '100' });
+    await app.tap('Save');
+    await app.tab('Tracker');
+    await app.expectText('Saturday, Jan 31');
+    await page.clock.fastForward('03:00:00');
+    await app.expectText('Sunday, Feb 1', 'Nothing logged');
+    await page.clock.fastForward(3 * 86_400_000);
+    await app.goOnline();
+    await account.expectRecords('entries', [{ date: '2026-01-31' }]);
+    await app.pick('Month');
+    await app.expectLabels('January 2026: Income $10.00, Expense $0.00');
+  });
+});
