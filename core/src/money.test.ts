@@ -157,6 +157,18 @@ test('a region that Intl rejects still gets a format', () => {
   expect(moneyFormat('en-US@posix', 'USD').format(125_000)).toBe('$1,250.00');
 });
 
+test('an engine that ignores the numbering system still gives Latin digits and a symbol', () => {
+  const { NumberFormat } = Intl;
+  const hermesOnIos = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation(
+      (locale, options) => new NumberFormat(locale, { ...options, numberingSystem: undefined }),
+    );
+  const money = moneyFormat('ar-EG', 'USD');
+  hermesOnIos.mockRestore();
+  expect([money.symbol, money.format(125_000)]).toEqual(['$', '$1,250.00']);
+});
+
 test('every currency has two decimals, and a sign shows where it is asked for', () => {
   expect(moneyFormat('en-US', 'JPY').format(125_050)).toBe('¥1,250.50');
   expect([4_000, -1_500, 0].map(dollars.signed)).toEqual(['+$40.00', '−$15.00', '$0.00']);

@@ -55,11 +55,13 @@ function currencyFormatOf(locale: string, currency: string): Intl.NumberFormat {
     maximumFractionDigits: 2,
   };
   try {
-    return new Intl.NumberFormat(locale, options);
+    const format = new Intl.NumberFormat(locale, options);
+    // Hermes on iOS ignores `numberingSystem`, and other digits would hide the region's marks.
+    if (format.format(0).includes('0')) return format;
   } catch {
     // Some systems report a tag that Intl rejects, such as "en-US@posix".
-    return new Intl.NumberFormat('en-US', options);
   }
+  return new Intl.NumberFormat('en-US', options);
 }
 
 export function moneyFormat(locale: string, currency: string): MoneyFormat {
