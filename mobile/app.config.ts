@@ -6,9 +6,10 @@ import { version } from './package.json';
 const APP_ID = process.env.APP_ID ?? 'com.example.commissiontracker';
 const BRAND = '#2563eb';
 
-// Notifee, the file system and the app template ask for these, and the app uses none of them.
+// Libraries and the app template ask for these, and the app uses none of them.
 const NEEDLESS_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
   'BROADCAST_CLOSE_SYSTEM_DIALOGS',
   'FOREGROUND_SERVICE',
   'FOREGROUND_SERVICE_DATA_SYNC',
@@ -50,6 +51,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/icon-192.png' },
   plugins: [
     './plugins/storage-limit',
+    './plugins/notification-icon',
     ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepository] } }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],

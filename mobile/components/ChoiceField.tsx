@@ -9,6 +9,7 @@ import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { PickerButton } from './PickerButton';
 import { Sheet } from './Sheet';
+import { spokenName } from './spoken-name';
 
 /** Values are strings because the web's picker gives back nothing else. */
 export type Choices = readonly (readonly [value: string, label: string])[];
@@ -24,10 +25,12 @@ export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldP
   const { ink } = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
+  const isDialog = Platform.OS === 'android';
+  const chosenLabel = choices.find(([choice]) => choice === value)?.[1] ?? '';
   const picker = (
     <Picker
-      aria-label={field.label}
-      accessibilityLabel={Platform.OS === 'web' ? undefined : field.label}
+      // TalkBack reads the name in place of the choice.
+      {...spokenName(isDialog ? `${field.label}, ${chosenLabel}` : field.label)}
       prompt={field.label}
       selectedValue={value}
       onValueChange={(chosen) => chosen !== value && onChange(chosen)}
@@ -36,7 +39,12 @@ export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldP
       itemStyle={styles.wheelItem}
     >
       {choices.map(([choice, label]) => (
-        <Picker.Item key={choice} value={choice} label={label} />
+        <Picker.Item
+          key={choice}
+          value={choice}
+          label={label}
+          style={isDialog ? styles.dialogItem : undefined}
+        />
       ))}
     </Picker>
   );
@@ -53,7 +61,7 @@ export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldP
     <Field {...field}>
       <PickerButton
         label={field.label}
-        text={choices.find(([choice]) => choice === value)?.[1] ?? ''}
+        text={chosenLabel}
         icon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
@@ -67,7 +75,11 @@ export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldP
 }
 
 const useStyles = themed((palette) => ({
-  box: { ...controlSurface(palette), justifyContent: 'center', paddingRight: Platform.OS === 'web' ? 8 : 0 },
+  box: {
+    ...controlSurface(palette),
+    justifyContent: 'center',
+    ...Platform.select({ web: { paddingRight: 8 }, android: { overflow: 'hidden' as const } }),
+  },
   picker: {
     ...inputText(palette),
     ...Platform.select({
@@ -82,5 +94,7 @@ const useStyles = themed((palette) => ({
       },
     }),
   },
+  // Android would take the rows' colours from the theme that the app started in.
+  dialogItem: { ...inputText(palette), backgroundColor: palette.card },
   wheelItem: { color: palette.ink.plain },
 }));

@@ -6,6 +6,7 @@ import { layout } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
 
 import { AppText } from './AppText';
+import { spokenName } from './spoken-name';
 
 interface SwitchRowProps {
   label: string;
@@ -28,7 +29,12 @@ export function SwitchRow({ label, spokenLabel, isOn, disabled, onChange }: Swit
       >
         <AppText>{label}</AppText>
       </Pressable>
-      <Switch aria-label={spokenLabel ?? label} value={isOn} disabled={disabled} onValueChange={onChange} />
+      <Switch
+        {...spokenName(spokenLabel ?? label)}
+        value={isOn}
+        disabled={disabled}
+        onValueChange={onChange}
+      />
     </View>
   );
 }

@@ -22,12 +22,18 @@ export const notifier: Notifier = {
   async schedule(reminders) {
     if (!isAvailable) return;
     const { default: notifee, TriggerType } = library();
-    await notifee.cancelTriggerNotifications();
+    // Not "cancel all": Android answers that before it has finished, and may delete what is added next.
+    const wanted = new Set(reminders.map(({ id }) => id));
+    const stale = (await notifee.getTriggerNotificationIds()).filter((id) => !wanted.has(id));
+    if (stale.length > 0) await notifee.cancelTriggerNotifications(stale);
     if (reminders.length === 0) return;
-    const channelId = await notifee.createChannel({ id: 'reminders', name: 'Reminders' });
+
+    const channelId = await notifee.createChannel({ id: 'reminders', name: 'Reminders', sound: 'default' });
+    const android = { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } };
+    // One with the same id is replaced, which moves it after a change of time zone.
     for (const { id, at, title, body } of reminders) {
       await notifee.createTriggerNotification(
-        { id, title, body, android: { channelId, pressAction: { id: 'default' } } },
+        { id, title, body, android, ios: { sound: 'default' } },
         { type: TriggerType.TIMESTAMP, timestamp: at },
       );
     }

@@ -4,9 +4,13 @@ import * as SecureStore from 'expo-secure-store';
 import type { SessionVault } from './ports';
 
 const KEY = 'session';
+// By default iOS withholds it while the phone is locked, and copies it to another phone with a backup.
+const ACCESS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const vault: SessionVault = {
   read: async () => JSON.parse((await SecureStore.getItemAsync(KEY)) ?? 'null') as Session | null,
   write: (session) =>
-    session ? SecureStore.setItemAsync(KEY, JSON.stringify(session)) : SecureStore.deleteItemAsync(KEY),
+    session
+      ? SecureStore.setItemAsync(KEY, JSON.stringify(session), ACCESS)
+      : SecureStore.deleteItemAsync(KEY),
 };

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { TAB_LABELS } from '@tracker/core/labels';
 import type { Profile, Tab } from '@tracker/core/records';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
@@ -38,7 +38,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           return (
             <Tap
               key={tab}
-              role="tab"
+              // iOS has no such role, and VoiceOver wouldn't say that a tab can be tapped.
+              role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isCurrent}
               aria-label={TAB_LABELS[tab]}
               style={styles.tab}
