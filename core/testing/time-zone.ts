@@ -18,18 +18,28 @@ export const TIME_ZONES = [
   'Pacific/Kiritimati',
 ];
 
-/** Runs `check` with the whole process in that zone. */
-export function inTimeZone<T>(zone: string, check: () => T): T {
+/** Moves the whole process to that zone. Gives the function that moves it back. */
+export function enterTimeZone(zone: string): () => void {
   // Jest hands tests a copy of `process`; only the real one tells Date about a new TZ.
   const { env } = runInThisContext('process') as NodeJS.Process;
   const original = env.TZ;
-  env.TZ = zone;
-  try {
-    const actual = new Intl.DateTimeFormat().resolvedOptions().timeZone;
-    if (actual !== zone) throw new Error(`Asked for the zone ${zone}, but the process is in ${actual}`);
-    return check();
-  } finally {
+  const leave = (): void => {
     if (original === undefined) delete env.TZ;
     else env.TZ = original;
+  };
+  env.TZ = zone;
+  const actual = new Intl.DateTimeFormat().resolvedOptions().timeZone;
+  if (actual === zone) return leave;
+  leave();
+  throw new Error(`Asked for the zone ${zone}, but the process is in ${actual}`);
+}
+
+/** Runs `check` with the whole process in that zone. */
+export function inTimeZone<T>(zone: string, check: () => T): T {
+  const leave = enterTimeZone(zone);
+  try {
+    return check();
+  } finally {
+    leave();
   }
 }
