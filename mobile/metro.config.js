@@ -19,7 +19,7 @@ config.cacheVersion += API_URL;
 
 config.resolver.resolveRequest = (context, name, platform) => {
   const isPhoneRelease = !context.dev && (platform === 'ios' || platform === 'android');
-  if (isPhoneRelease && !/^https:\/\/[^/\s]\S*$/.test(API_URL)) {
+  if (isPhoneRelease && name.endsWith('/api-address') && !/^https:\/\/[^/\s]\S*$/.test(API_URL)) {
     throw new Error(
       "A release build needs its server's https:// address in EXPO_PUBLIC_API_URL. See mobile/.env.example.",
     );
