@@ -37,3 +37,16 @@ export function notFound(noun: string, field?: string): Refusal {
 export function conflict(code: string, message: string, field?: string): Refusal {
   return new Refusal(409, { code, message, fields: field ? { [field]: message } : undefined });
 }
+
+export function keyReused(): Refusal {
+  const message = 'That Idempotency-Key was already used for a different request';
+  return new Refusal(422, { code: 'idempotency_key_reused', message });
+}
+
+/** For a repeat of a refused request that the rules would now allow. The user has been told that it failed. */
+export function refusedEarlier(): Refusal {
+  return conflict(
+    'refused_earlier',
+    'This was refused when it first arrived. It would go through now, so try again',
+  );
+}

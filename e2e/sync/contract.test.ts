@@ -137,6 +137,16 @@ describe.each([
     await refused(send(addJob(2), 'first'), 422, 'idempotency_key_reused');
   });
 
+  test('a refused request stays refused when a late copy arrives, but its key can be corrected', async () => {
+    await refused(send(editJob(1, { total: 7 }), 'early'), 404, 'not_found');
+    await refused(send(editJob(1, { total: 7 }), 'early'), 404, 'not_found');
+    await send(addJob(1, { total: 1 }));
+    await refused(send(editJob(1, { total: 7 }), 'early'), 409, 'refused_earlier');
+    expect((await api.changes(token, null)).jobs).toMatchObject([{ total: 1 }]);
+    await send(editJob(1, { total: 8 }), 'early');
+    expect((await api.changes(token, null)).jobs).toMatchObject([{ total: 8 }]);
+  });
+
   test('refusals carry a message, and a field where there is one', async () => {
     await send(addCompletedJob(1));
     await send(pay(2, [1]));

@@ -2,7 +2,7 @@ import { ERROR_CODES, type ChangesPage } from '@tracker/core/api';
 import { changesOf, type Changes } from '@tracker/core/changes';
 import { applyChanges, decideOnLedger, emptyLedger, type Ledger } from '@tracker/core/ledger';
 import { COLLECTIONS, type Collection, type Profile } from '@tracker/core/records';
-import { Refusal } from '@tracker/core/refusal';
+import { keyReused, Refusal, refusedEarlier } from '@tracker/core/refusal';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
 import type { TimedCommand } from '@tracker/core/testing/ledgers';
 import { validateCommand } from '@tracker/core/validation';
@@ -28,6 +28,7 @@ export class StandInAccount {
   /** Each record's last change, oldest first. */
   private feed = new Map<string, FeedRow>();
   private receipts = new Map<string, string>();
+  private attempts = new Set<string>();
 
   constructor(profile: Profile, password: string) {
     this.ledger = emptyLedger(profile);
@@ -50,9 +51,14 @@ export class StandInAccount {
     const fingerprint = JSON.stringify(delivery.command);
     const earlier = this.receipts.get(delivery.key);
     if (earlier === fingerprint) return;
-    if (earlier) {
-      const message = 'That Idempotency-Key was already used for a different request';
-      throw new Refusal(422, { code: 'idempotency_key_reused', message });
+    if (earlier) throw keyReused();
+    const { command, actedAt, key } = delivery;
+    const attempt = key + fingerprint;
+    const wasRefused = this.attempts.has(attempt);
+    this.attempts.add(attempt);
+    if (wasRefused) {
+      decideOnLedger(this.ledger, validateCommand(command), { actedAt, revision: 0 });
+      throw refusedEarlier();
     }
     this.apply(delivery);
     this.receipts.set(delivery.key, fingerprint);
@@ -89,6 +95,7 @@ export class StandInAccount {
       profileSequence,
       feed: new Map(this.feed),
       receipts: new Map(this.receipts),
+      attempts: new Set(this.attempts),
     };
     return () => void Object.assign(this, copy, { epoch: this.epoch + 1 });
   }

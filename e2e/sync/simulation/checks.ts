@@ -15,7 +15,7 @@ export interface OnServer {
   records: AccountRecords;
 }
 
-export type Fate = 'applied' | 'listed' | 'already done' | 'listed, then applied by a late request';
+export type Fate = 'applied' | 'listed' | 'already done';
 
 export function deviceFaults(state: DeviceState, { profile, records }: OnServer): string[] {
   const holds = {
@@ -34,11 +34,7 @@ export function fateOf(write: Write, state: DeviceState, server: WatchedServer):
   const [effect, ...repeats] = server.effects.filter(({ key }) => key === write.key);
   const isListed = state.refused.some(({ key, command }) => key === write.key && command.type === type);
   if (repeats.length > 0) return { fault: `${type} was applied more than once` };
-  if (effect && isListed) {
-    return effect.isStraggler
-      ? 'listed, then applied by a late request'
-      : { fault: `${type} was applied, yet is listed as not synced` };
-  }
+  if (effect && isListed) return { fault: `${type} was applied, yet is listed as not synced` };
   if (effect) return 'applied';
   if (isListed) return 'listed';
   const nothingToDo = type === 'job.revertPayout' ? 'job_not_paid' : type.endsWith('.delete') && 'not_found';
@@ -53,11 +49,9 @@ export function serverFaults(
   { records }: OnServer,
 ): string[] {
   const faults = brokenInvariants(records);
-  const promptKeys = [
-    ...new Set(server.effects.filter((effect) => !effect.isStraggler).map(({ key }) => key)),
-  ];
+  const appliedKeys = [...new Set(server.effects.map(({ key }) => key))];
   for (const writes of saved) {
-    const places = writes.map(({ key }) => promptKeys.indexOf(key)).filter((place) => place >= 0);
+    const places = writes.map(({ key }) => appliedKeys.indexOf(key)).filter((place) => place >= 0);
     if (places.some((place, index) => place < (places[index - 1] ?? 0)))
       faults.push('writes arrived out of order');
   }

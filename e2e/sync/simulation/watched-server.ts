@@ -16,8 +16,6 @@ export interface Reply {
 /** One write that changed the account. */
 export interface Effect {
   key: string;
-  /** It came from a request that the network held back after its device had given up on it. */
-  isStraggler: boolean;
 }
 
 /** Passes requests to the real server, and sees from the database, not from replies, which had an effect. */
@@ -34,12 +32,13 @@ export class WatchedServer {
     this.accountId = accountId;
   }
 
+  /** A straggler is a request that the network held back after its device had given up on it. */
   async handle({ url, method, headers, body }: Request, isStraggler: boolean = false): Promise<Reply> {
     const key = headers['Idempotency-Key'];
     const before = key && (await this.changeCount());
     const reply = await this.server.fastify.inject({ url, method, headers, payload: body });
     if (reply.statusCode >= 500) throw new Error(`The server failed on ${method} ${url}`);
-    if (key && before !== (await this.changeCount())) this.effects.push({ key, isStraggler });
+    if (key && before !== (await this.changeCount())) this.effects.push({ key });
     if (key && reply.statusCode >= 400 && reply.statusCode !== 401 && !isStraggler) {
       this.refusalCodes.set(key, reply.json<{ code: string }>().code);
     }

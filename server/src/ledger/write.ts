@@ -5,7 +5,7 @@ import { changesOf, type Changes } from '@tracker/core/changes';
 import type { Command, CommandType } from '@tracker/core/commands';
 import type { Moment } from '@tracker/core/days';
 import { COLLECTIONS, type Collection, type Profile, type RecordOf } from '@tracker/core/records';
-import { Refusal } from '@tracker/core/refusal';
+import { keyReused, Refusal, refusedEarlier } from '@tracker/core/refusal';
 
 import { profileOf, withAccountLocked } from '../accounts/accounts';
 import { prepared } from '../database/prepared';
@@ -34,6 +34,9 @@ export interface WriteReply {
 /** Which records a command touched. It holds none of their content, so deleting a record leaves no copy. */
 type Receipt = { id: string } & { [C in Collection]?: string[] };
 
+/** The receipt of a request that the rules refused. A corrected request may take over its key. */
+const REFUSED = 'refused';
+
 const findKey = prepared((db, { accountId, key }: { accountId: string; key: string }) =>
   db
     .selectFrom('idempotency_keys')
@@ -42,12 +45,17 @@ const findKey = prepared((db, { accountId, key }: { accountId: string; key: stri
     .where('key', '=', key),
 );
 
-const insertKey = prepared((db, { account_id, key, fingerprint, receipt, created_at }: IdempotencyKeyRow) =>
-  db.insertInto('idempotency_keys').values({ account_id, key, fingerprint, receipt, created_at }),
+const putKey = prepared((db, { account_id, key, fingerprint, receipt, created_at }: IdempotencyKeyRow) =>
+  db
+    .insertInto('idempotency_keys')
+    .values({ account_id, key, fingerprint, receipt, created_at })
+    .onConflict((clash) =>
+      clash.columns(['account_id', 'key']).doUpdateSet({ fingerprint, receipt, created_at }),
+    ),
 );
 
 /** Runs one command in one transaction, at most once for its idempotency key. */
-export function write(
+export async function write(
   { transact, clock }: Services,
   accountId: string,
   request: WriteRequest,
@@ -55,16 +63,29 @@ export function write(
   const now = clock();
   const { type, body, idempotencyKey: key } = request;
   const fingerprint = digestOf(JSON.stringify([type, request.id, body]));
-  return withAccountLocked(transact, accountId, async (transaction, account) => {
-    const earlier = key && (await findReceipt(transaction, accountId, key, fingerprint));
-    if (earlier) return replyOf(type, earlier.id, await currentState(transaction, account, type, earlier));
+  const outcome = await withAccountLocked(transact, accountId, async (transaction, account) => {
+    const [earlier] = key ? await findKey(transaction, { accountId, key }) : [];
+    const isRepeat = earlier?.fingerprint === fingerprint;
+    if (earlier && earlier.receipt !== REFUSED) {
+      if (!isRepeat) throw keyReused();
+      const receipt = JSON.parse(earlier.receipt) as Receipt;
+      return replyOf(type, receipt.id, await currentState(transaction, account, type, receipt));
+    }
 
     const id = request.id ?? randomUUID();
     const command = { type, id, body } as Command;
-    const changes = await applyCommand(transaction, account, command, request.actedAt ?? now.toISOString());
+    // The rules refuse before anything is written, so the transaction can go on to record that.
+    const result = await applyCommand(
+      transaction,
+      account,
+      command,
+      request.actedAt ?? now.toISOString(),
+    ).catch(keepRefusal);
+    // Throwing undoes it. Applied late, it would stand beside whatever the user did in its place.
+    if (isRepeat) throw result instanceof Refusal ? result : refusedEarlier();
     if (key) {
-      const receipt = JSON.stringify(receiptOf(id, changes));
-      await insertKey(transaction, {
+      const receipt = result instanceof Refusal ? REFUSED : JSON.stringify(receiptOf(id, result));
+      await putKey(transaction, {
         account_id: accountId,
         key,
         fingerprint,
@@ -72,8 +93,15 @@ export function write(
         created_at: now.getTime(),
       });
     }
-    return replyOf(type, id, changes);
+    return result instanceof Refusal ? result : replyOf(type, id, result);
   });
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
+}
+
+function keepRefusal(error: unknown): Refusal {
+  if (error instanceof Refusal) return error;
+  throw error;
 }
 
 function replyOf(type: CommandType, id: string, changes: Changes): WriteReply {
@@ -89,19 +117,6 @@ function receiptOf(id: string, changes: Changes): Receipt {
     if (ids.length > 0) receipt[collection] = ids;
   }
   return receipt;
-}
-
-async function findReceipt(
-  db: Db,
-  accountId: string,
-  key: string,
-  fingerprint: string,
-): Promise<Receipt | undefined> {
-  const [found] = await findKey(db, { accountId, key });
-  if (!found) return undefined;
-  if (found.fingerprint === fingerprint) return JSON.parse(found.receipt) as Receipt;
-  const message = 'That Idempotency-Key was already used for a different request';
-  throw new Refusal(422, { code: 'idempotency_key_reused', message });
 }
 
 /** A repeat gets the records as they are now: the first answer could undo later changes on the device. */
