@@ -17,6 +17,8 @@ export default defineConfig({
     ...PHONE,
     launchOptions: chromiumOptions(),
     actionTimeout: 10_000,
+    // Each test downloads the app afresh, and compressing it every time is slow.
+    extraHTTPHeaders: { 'Accept-Encoding': 'identity' },
     screenshot: 'only-on-failure',
     // A worker would hide requests from the tests that delay or drop them. Its own tests allow it.
     serviceWorkers: 'block',

@@ -67,6 +67,12 @@ export class App {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(value);
   }
 
+  /** Types into a field that the app has put the cursor in by itself. */
+  async type(label: string, text: string): Promise<void> {
+    await expect(this.field(label)).toBeFocused();
+    await this.page.keyboard.type(text);
+  }
+
   async choose(choices: Record<string, string>): Promise<void> {
     for (const [name, label] of Object.entries(choices)) await this.field(name).selectOption({ label });
   }

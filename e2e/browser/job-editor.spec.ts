@@ -13,14 +13,13 @@ import { ABOVE_KEYBOARD } from './steps';
 const REKEY = addJobType(9, { name: 'Rekey', commissionRate: 40, commissionBasis: 'profit' });
 const REGULAR = { client: 'François Dubois', address: '12 Main St', jobTypeId: testId(9) };
 
-test('a completed job for a repeat client takes at most 5 taps', async ({ app, page, start }) => {
+test('a completed job for a repeat client takes at most 5 taps', async ({ app, start }) => {
   const past = [addJob(1, { ...REGULAR, scheduledDate: '2026-03-02' }), addJob(2, REGULAR)];
   const account = await start([REKEY, ...past]);
   await app.tap('Add job');
-  await expect(app.field('Client')).toBeFocused();
-  await page.keyboard.type('franc');
+  await app.type('Client', 'franc');
   await app.tap('François Dubois, 2 jobs · Today');
-  await page.keyboard.type('200');
+  await app.type('Job total', '200');
   await expect(app.button('Mark completed')).toBeInViewport({ ratio: 1 });
   await app.tap('Mark completed', 'Save');
   expect(app.taps).toBeLessThanOrEqual(5);
@@ -104,9 +103,9 @@ test('Next moves on, and Save explains each bad field and goes to the first', as
   await start();
   await app.tap('Add job');
   for (const label of ['Client', 'Job total', 'Material cost', 'Other cost', 'Address', 'Commission rate']) {
-    await expect(app.field(label)).toBeFocused();
-    await page.keyboard.press('Enter');
+    await app.type(label, '\n');
   }
+  await expect(app.field('Notes')).toBeFocused();
   await app.fill({ 'Other cost': '12abc', 'Commission rate': '101', Notes: 'kept' });
   await app.tap('Save');
   await expect(app.find('alert')).toHaveText([/required/i, /digits only/, /100/]);
@@ -167,8 +166,7 @@ test('Save and add another gives a blank form, ready to type in', async ({ app, 
   await app.fill({ Client: 'Ana', 'Job total': '100', 'Commission rate': '50' });
   await app.tap('Save and add another');
   await app.expectFields({ Client: '', 'Job total': '', 'Commission rate': '10' });
-  await expect(app.field('Client')).toBeFocused();
-  await app.fill({ Client: 'Ben' });
+  await app.type('Client', 'Ben');
   await app.tap('Save');
   await account.expectRecords('jobs', [
     { client: 'Ana', commissionAmount: 5_000 },

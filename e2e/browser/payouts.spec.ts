@@ -2,7 +2,7 @@ import { addCompletedJob, editProfile, pay } from '@tracker/core/testing/command
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './fixtures';
-import { ABOVE_KEYBOARD } from './steps';
+import { ABOVE_KEYBOARD, slowDoubleTap } from './steps';
 
 const job = (number: number, client: string, dollars: number, completedDate: string) =>
   addCompletedJob(number, { client, total: dollars * 1_000, completedDate });
@@ -75,7 +75,7 @@ test('a payout takes a date and a note, offline too, and a double tap makes one'
   await app.tap('Mark paid');
   await expect(app.find('alert')).toHaveText("Can't be in the future");
   await app.fill({ 'Paid on': '2026-03-09' });
-  await app.button('Mark paid').dblclick({ delay: 60 });
+  await slowDoubleTap(app, 'Mark paid');
   await app.expectText('Nothing is owed');
   await app.goOnline();
   await account.expectRecords('payouts', [{ amount: 10_700, paidDate: '2026-03-09', note: 'Check 1042' }]);

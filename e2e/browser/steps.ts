@@ -47,6 +47,14 @@ export async function boxOf(target: Locator): Promise<Record<'x' | 'y' | 'width'
   return box;
 }
 
+/** A double tap whose second half lands on whatever the first brought up. */
+export async function slowDoubleTap(app: App, button: string): Promise<void> {
+  await app.tap(button);
+  await app.button(button).waitFor({ state: 'hidden' });
+  await app.page.mouse.down({ clickCount: 2 });
+  await app.page.mouse.up({ clickCount: 2 });
+}
+
 /** Drags a row sideways: to the right by a positive distance. */
 export async function swipe(row: Locator, distance: number, pointer: 'touch' | 'mouse'): Promise<void> {
   const page = row.page();

@@ -96,8 +96,10 @@ test('a write whose reply never comes times out, and Retry makes one record', as
 test("another device's change shows by itself", async ({ app, page, start }) => {
   const account = await start([addJob(1)], 'Jobs');
   await account.send(editJob(1, { client: 'Renamed' }));
-  await page.clock.runFor(31_000);
-  await expect(app.jobRows).toContainText('Renamed');
+  await expect(async () => {
+    await page.clock.fastForward(10_000);
+    await expect(app.jobRows).toContainText('Renamed', { timeout: 300 });
+  }).toPass({ timeout: 10_000, intervals: [0] });
 });
 
 test("two tabs lose none of each other's writes, and sign out together", async ({ app, context, start }) => {

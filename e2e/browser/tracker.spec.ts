@@ -10,11 +10,10 @@ const LOG = [
   addEntry(4, { date: '2026-01-31', amount: 700 }),
 ];
 
-test('a fuel expense takes at most 4 taps', async ({ app, page, start }) => {
+test('a fuel expense takes at most 4 taps', async ({ app, start }) => {
   const account = await start([], 'Tracker');
   await app.tap('Add entry');
-  await expect(app.field('Amount')).toBeFocused();
-  await page.keyboard.type('42,5');
+  await app.type('Amount', '42,5');
   await app.tick('Fuel');
   await app.tap('Save');
   expect(app.taps).toBeLessThanOrEqual(4);

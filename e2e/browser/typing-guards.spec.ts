@@ -1,6 +1,7 @@
 import { addEntry, addJob, editJob, remove } from '@tracker/core/testing/commands';
 
 import { expect, test } from './fixtures';
+import { slowDoubleTap } from './steps';
 
 const EDITORS = [
   { tab: 'Jobs', add: 'Add job', collection: 'jobs', typed: { Client: 'Half typed', 'Job total': '85.' } },
@@ -18,9 +19,13 @@ for (const { tab, add, collection, typed } of EDITORS) {
       const account = await start([], tab);
       await app.tap(add);
       await app.fill(typed);
-      await app.button('Save').dblclick({ delay: 60 });
-      await expect(app.button(/^Half typed,(?!.*not synced)/)).toHaveCount(1);
-      await account.expectRecords(collection, [{}]);
+      await app.button('Save').dblclick();
+      await app.expectScreen(tab);
+      await app.tap(add);
+      await app.fill(typed);
+      await slowDoubleTap(app, 'Save');
+      await expect(app.button(/^Half typed,(?!.*not synced)/)).toHaveCount(2);
+      await account.expectRecords(collection, [{}, {}]);
     });
 
     test("leaving asks first, by the screen's Back and by the browser's", async ({ app, page, start }) => {

@@ -69,4 +69,4 @@ export function JobMenu({ job, onClose }: { job: Job; onClose(): void }): ReactN
   );
 }
 
-const styles = StyleSheet.create({ menuButton: { alignSelf: 'stretch', marginLeft: -4, marginRight: -4 } });
+const styles = StyleSheet.create({ menuButton: { alignSelf: 'stretch', marginLeft: -8 } });
