@@ -36,3 +36,14 @@ test('a statement is printed and shared under its title, and a failure is shown'
   expect(app.shows('printToFileAsync failed')).toBe(true);
   expect(handset.haptics).toEqual(['error']);
 });
+
+test('signing out removes the files that were shared', async () => {
+  const { app } = await launchSignedIn([addCompletedJob(1)]);
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- each launch has modules of its own
+  const { Directory, Paths } = require('expo-file-system');
+  const folder = new Directory(Paths.cache, 'shared');
+  await app.tap('Payouts', 'Statement', 'Settings', 'Export jobs');
+  expect(folder.list()).toHaveLength(2);
+  await app.tap('Sign out');
+  expect(folder.exists).toBe(false);
+});

@@ -11,7 +11,7 @@ export async function offerCsv(name: string, csv: string): Promise<void> {
 
 /** expo-print would print the app itself, so the page goes into a frame of its own. */
 export async function offerPdf(name: string, html: string): Promise<void> {
-  document.getElementById('printed-page')?.remove();
+  forgetDocuments();
   const frame = document.createElement('iframe');
   frame.id = 'printed-page';
   frame.title = name;
@@ -22,4 +22,8 @@ export async function offerPdf(name: string, html: string): Promise<void> {
     document.body.append(frame);
   });
   frame.contentWindow?.print();
+}
+
+export function forgetDocuments(): void {
+  document.getElementById('printed-page')?.remove();
 }

@@ -9,6 +9,7 @@ import { loadIcons } from '@/components/Icon';
 import { MoneyContext } from '@/components/money-context';
 import { Toast } from '@/components/Toast';
 import { FirstLoad } from '@/features/sync/FirstLoad';
+import { forgetDocuments } from '@/services/documents';
 import { afterPaint } from '@/services/idle';
 import { keepAvailableOffline } from '@/services/installed-app';
 import { deviceLocale } from '@/services/locale';
@@ -52,7 +53,7 @@ function Screens(): ReactNode {
   const money = useMemo(() => moneyFormat(deviceLocale(), currency), [currency]);
   const [skippedBy, setSkippedBy] = useState<string | null>(null);
   const [takeLaunchLink] = useState(launchLinkOnce);
-  useEffect(() => (uid ? startAccountWork() : undefined), [uid]);
+  useEffect(() => (uid ? startAccountWork() : forgetDocuments()), [uid]);
 
   if (uid && isFirstLoad && skippedBy !== uid) return <FirstLoad onSkip={() => setSkippedBy(uid)} />;
   return (
