@@ -46,6 +46,11 @@ test('a new release is picked up without losing the queue', async ({ app, page }
 
     edit(join(releaseFolder, 'index.html'), '<html', '<html data-release="next"');
     edit(join(releaseFolder, 'sw.js'), /(url:"index\.html",revision:")/, '$1next');
+    // One start fetches the release. Reloading again before it has would cut the fetch short.
+    await page.reload();
+    const cachedPage = () =>
+      page.evaluate(async () => (await caches.match('/index.html', { ignoreSearch: true }))?.text());
+    await expect.poll(cachedPage, { timeout: 30_000 }).toContain('data-release');
     await expect(async () => {
       await page.reload();
       await app.expectText('1 waiting');
