@@ -8,6 +8,7 @@ import { Chart } from '@/components/Chart';
 import { FigureGrid } from '@/components/Figure';
 import { useMoney } from '@/components/money-context';
 import { monthColumn } from '@/components/month-column';
+import { NextFrame } from '@/components/NextFrame';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { ValueRows } from '@/components/ValueRows';
@@ -37,23 +38,25 @@ export function AnalyticsScreen({ navigation }: ScreenProps<'analytics'>): React
             },
           ]}
         />
-        <Card title="Jobs completed per month">
-          <Chart
-            label="Jobs completed per month"
-            isCount
-            series={SERIES}
-            columns={months.map((month) => monthColumn(month, [monthFigures(ledger, month).completed]))}
-            emptyText="No completed jobs in these months"
-          />
-        </Card>
-        <Card
-          title="Revenue by job type"
-          description={completed === 0 ? 'Complete a job to see it here.' : undefined}
-        >
-          <ValueRows
-            rows={revenueByType.map(({ name, revenue }) => ({ label: name, value: money.format(revenue) }))}
-          />
-        </Card>
+        <NextFrame>
+          <Card title="Jobs completed per month">
+            <Chart
+              label="Jobs completed per month"
+              isCount
+              series={SERIES}
+              columns={months.map((month) => monthColumn(month, [monthFigures(ledger, month).completed]))}
+              emptyText="No completed jobs in these months"
+            />
+          </Card>
+          <Card
+            title="Revenue by job type"
+            description={completed === 0 ? 'Complete a job to see it here.' : undefined}
+          >
+            <ValueRows
+              rows={revenueByType.map(({ name, revenue }) => ({ label: name, value: money.format(revenue) }))}
+            />
+          </Card>
+        </NextFrame>
       </Page>
     </Screen>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { NextFrame } from '@/components/NextFrame';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { MonthCards, SummaryCards } from '@/features/dashboard/DashboardFigures';
@@ -48,7 +49,7 @@ export function DashboardScreen(): ReactNode {
         {recent.length === 0 ? (
           <NoJobsYet />
         ) : (
-          <>
+          <NextFrame>
             <MonthCards ledger={ledger} today={today} />
             <AppText role="heading" aria-level={2} variant="section">
               Recent jobs
@@ -58,7 +59,7 @@ export function DashboardScreen(): ReactNode {
                 <JobCard key={job.id} job={job} />
               ))}
             </View>
-          </>
+          </NextFrame>
         )}
       </Page>
     </Screen>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { NextFrame } from '@/components/NextFrame';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { AccountCard } from '@/features/settings/AccountCard';
@@ -18,12 +19,14 @@ export function SettingsScreen(): ReactNode {
       <Page>
         <ProfileCard profile={profile} />
         <DefaultsCard profile={profile} />
-        <JobTypesCard />
-        <RemindersCard profile={profile} />
-        <NavigationCard profile={profile} />
-        <AppearanceCard />
-        <ExportCard />
-        <AccountCard email={profile.email} />
+        <NextFrame>
+          <JobTypesCard />
+          <RemindersCard profile={profile} />
+          <NavigationCard profile={profile} />
+          <AppearanceCard />
+          <ExportCard />
+          <AccountCard email={profile.email} />
+        </NextFrame>
       </Page>
     </Screen>
   );

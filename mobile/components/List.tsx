@@ -27,7 +27,9 @@ interface ListProps<Row extends ListRow> {
 
 const PAGE_ROWS = 40;
 // Rows out of sight cost as much on every search or step as those in view.
-const DRAW_AHEAD = 150;
+const DRAW_AHEAD = 100;
+// By default the first screenful is laid out two rows at a time.
+const FIRST_DRAW = { initialDrawBatchSize: 8 };
 const keyOf = (row: ListRow): string => row.key;
 const typeOf = (row: ListRow): string => row.type;
 
@@ -51,6 +53,7 @@ export function List<Row extends ListRow>({
       ref={list}
       data={rows}
       drawDistance={DRAW_AHEAD}
+      overrideProps={FIRST_DRAW}
       renderItem={({ item }) => renderRow(item)}
       keyExtractor={keyOf}
       getItemType={typeOf}

@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { usePalette } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
@@ -18,13 +17,11 @@ interface SwipeRowProps {
 
 const TRIGGER_DISTANCE = 80;
 const MOST_TRAVEL = 120;
-const SPRING_BACK_MS = 100;
 
-/** The row springs back once released, so a list can reuse it for another record with nothing left open. */
+/** The row goes back once released, so a list can reuse it for another record with nothing left open. */
 export function SwipeRow({ onDelete, onComplete, children }: SwipeRowProps): ReactNode {
   const { solid } = usePalette();
-  const travel = useSharedValue(0);
-  const [direction, setDirection] = useState<'left' | 'right' | null>(null);
+  const [travel, setTravel] = useState(0);
   const canComplete = onComplete !== undefined;
   const release = useLatest((distance: number) => {
     if (distance <= -TRIGGER_DISTANCE) onDelete();
@@ -36,24 +33,21 @@ export function SwipeRow({ onDelete, onComplete, children }: SwipeRowProps): Rea
         .runOnJS(true)
         .activeOffsetX([-12, 12])
         .failOffsetY([-12, 12])
-        .onUpdate(({ translationX }) => {
-          setDirection(translationX < 0 ? 'left' : 'right');
-          travel.set(Math.max(-MOST_TRAVEL, Math.min(translationX, canComplete ? MOST_TRAVEL : 0)));
-        })
+        .onUpdate(({ translationX }) =>
+          setTravel(Math.max(-MOST_TRAVEL, Math.min(translationX, canComplete ? MOST_TRAVEL : 0))),
+        )
         .onEnd(({ translationX }, isFinished) => {
-          travel.set(withSpring(0, { overshootClamping: true }));
-          setTimeout(() => setDirection(null), SPRING_BACK_MS);
+          setTravel(0);
           if (isFinished) release(translationX);
         }),
-    [canComplete, release, travel],
+    [canComplete, release],
   );
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: travel.get() }] }));
 
   return (
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View collapsable={false} style={styles.row}>
-        {direction && (
-          <View style={[styles.under, { backgroundColor: direction === 'left' ? solid.bad : solid.good }]}>
+        {travel !== 0 && (
+          <View style={[styles.under, { backgroundColor: travel < 0 ? solid.bad : solid.good }]}>
             <AppText variant="label" tone="onSolid">
               Complete
             </AppText>
@@ -62,7 +56,9 @@ export function SwipeRow({ onDelete, onComplete, children }: SwipeRowProps): Rea
             </AppText>
           </View>
         )}
-        <Animated.View style={slide}>{children}</Animated.View>
+        <View collapsable={false} style={travel !== 0 && { transform: [{ translateX: travel }] }}>
+          {children}
+        </View>
       </View>
     </GestureDetector>
   );

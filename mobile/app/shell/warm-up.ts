@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { validateCommand } from '@tracker/core/validation';
 import { useForm } from 'react-hook-form';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { List } from '@/components/List';
 import { SwipeRow } from '@/components/SwipeRow';
@@ -17,7 +16,6 @@ export function* warmUp(): Generator<unknown> {
   yield validateCommand({ type: 'job.create', id: '', body: { client: 'Warm-up', total: 1 } });
   yield [JobForm, FormText, typeChoices];
   yield FlashList;
-  yield useSharedValue;
   yield GestureDetector;
   yield [JobList, List, SwipeRow];
 }

@@ -92,7 +92,6 @@ function mockExpo(handset: Handset): void {
 
 function mockViews(handset: Handset): void {
   require('react-native-gesture-handler/jestSetup');
-  jest.doMock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
   jest.doMock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,

@@ -25,6 +25,7 @@ export async function serveWebApp(app: Api, webDir: string): Promise<void> {
     await app.register(serveFiles, {
       root: webDir,
       cacheControl: false,
+      preCompressed: true,
       setHeaders: (reply, file) => {
         const isHashed = HASHED_FILES.test(file.slice(webDir.length).replaceAll('\\', '/'));
         reply.header('cache-control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
