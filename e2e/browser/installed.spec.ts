@@ -33,14 +33,20 @@ test('the app is installable, and starts offline at any address', async ({ app, 
 });
 
 test('a new release is picked up without losing the queue', async ({ app, page }) => {
-  app.faults.allow(/ERR_FAILED/);
+  // In the page, because Playwright's own interception can miss requests while service workers change over.
+  await page.addInitScript(() => {
+    const send = window.fetch;
+    window.fetch = (url, request) =>
+      String(url).endsWith('/entries') && !sessionStorage.getItem('reachable')
+        ? Promise.reject(new TypeError('Failed to fetch'))
+        : send(url, request);
+  });
   const releaseFolder = makeTempFolder();
   cpSync(process.env.E2E_WEB_DIR ?? WEB_BUILD, releaseFolder, { recursive: true });
   const site = await openSite(releaseFolder);
   try {
     await signIn(page, site, await site.seed());
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    await page.context().route('**/api/v1/entries', (route) => route.abort());
     await app.tab('Tracker');
     await logExpense(app, 'Fuel', '40');
 
@@ -57,8 +63,9 @@ test('a new release is picked up without losing the queue', async ({ app, page }
       expect(await page.locator('html').getAttribute('data-release')).toBe('next');
     }).toPass({ timeout: 30_000 });
 
-    await page.context().unroute('**/api/v1/entries');
+    await page.evaluate(() => sessionStorage.setItem('reachable', 'yes'));
     await app.sync();
+    await expect(page.getByText(OFFLINE_BANNER)).toBeHidden();
     await app.expectLabels('Fuel, expense $40.00');
   } finally {
     await page.close();
