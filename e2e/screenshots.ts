@@ -27,6 +27,9 @@ async function tour(page: Page): Promise<void> {
   await field('Job total').fill('500');
   await field('Material cost').fill('100');
   await button('Mark completed').tap();
+  await page
+    .getByText('Client', { exact: true })
+    .evaluate((label) => label.scrollIntoView({ block: 'center' }));
   await shoot('job');
   await button('Save').tap();
   await page.getByText('Job saved').waitFor();
