@@ -45,8 +45,8 @@ export function obtainPostgres(): string | undefined {
 export function startCluster(): Cluster {
   const programs = findPostgres();
   if (!programs) throw new Error('PostgreSQL is not installed');
-  const folder = makeTempFolder();
-  // PostgreSQL won't run as root.
+  // PostgreSQL won't run as root, and root's own temporary folder may be closed to other users.
+  const folder = makeTempFolder(IS_ROOT ? '/tmp' : undefined);
   const nobody = (flag: string): number => Number(execFileSync('id', [flag, 'nobody']));
   const owner = IS_ROOT ? { uid: nobody('-u'), gid: nobody('-g') } : undefined;
   if (owner) chownSync(folder, owner.uid, owner.gid);

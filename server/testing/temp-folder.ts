@@ -2,8 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-export function makeTempFolder(): string {
-  return mkdtempSync(join(tmpdir(), 'commission-tracker-'));
+export function makeTempFolder(parent: string = tmpdir()): string {
+  return mkdtempSync(join(parent, 'commission-tracker-'));
 }
 
 export function removeFolder(folder: string): void {
