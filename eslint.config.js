@@ -18,6 +18,9 @@ const importZones = [
   })),
 ];
 
+// What screens may use of the store. The rest are its objects, which they must not reach through.
+const STORE_EXPORTS = ['hooks', 'actions', '*-actions', 'preferences', 'reminders', 'start', 'today'];
+
 const NOT_IN_HERMES = [
   { property: 'toSorted' },
   { property: 'formatToParts' },
@@ -75,6 +78,36 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: 'Hermes on iOS lacks it.' },
+      ],
+    },
+  },
+  {
+    files: ['mobile/app/**', 'mobile/features/**'],
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/store/*', ...STORE_EXPORTS.map((name) => `!**/store/${name}`)],
+              allowTypeImports: true,
+              message: 'Screens use the store through its hooks and actions.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    ignores: ['core/src/ledger/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            { group: ['**/ledger/buckets'], message: 'Buckets are private to the ledger. Use its tables.' },
+          ],
+        },
       ],
     },
   },

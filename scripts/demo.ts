@@ -1,5 +1,5 @@
-import { dayOf } from '@tracker/core/days';
 import { sampleWork } from '@tracker/core/testing/sample-work';
+import { dayOf } from '@tracker/core/values/days';
 
 import { seedAccount, withDataFolder } from '../server/testing/seed';
 import { makeTempFolder, removeFolder } from '../server/testing/temp-folder';

@@ -1,4 +1,4 @@
-import { formatCount } from '@tracker/core/text';
+import { formatCount } from '@tracker/core/values/text';
 
 import { killRepeatedly } from '../server/testing/kill-rounds';
 import { makeTempFolder, removeFolder } from '../server/testing/temp-folder';

@@ -5,8 +5,8 @@ import { mkdirSync, readdirSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import type { Session } from '@tracker/core/api';
-import type { Job } from '@tracker/core/records';
+import type { Session } from '@tracker/core/api/protocol';
+import type { Job } from '@tracker/core/records/job';
 
 import { name, version } from '../package.json';
 import { Client, succeeded } from '../server/testing/client';

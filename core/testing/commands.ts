@@ -1,5 +1,5 @@
-import type { BodyOf, Command } from '../src/commands';
-import type { Day } from '../src/days';
+import type { BodyOf, Command } from '../src/rules/commands';
+import type { Day } from '../src/values/days';
 
 /** A UUID that is easy to recognize in a failing test. */
 export function testId(number: number): string {

@@ -1,14 +1,8 @@
-import type { Entry, Job, JobType, Payout } from '../src/records';
-
-export interface AccountRecords {
-  jobTypes: JobType[];
-  jobs: Job[];
-  entries: Entry[];
-  payouts: Payout[];
-}
+import type { RecordLists } from '../src/records/changes';
+import type { Job } from '../src/records/job';
 
 /** Everything that is wrong with an account's records. Worked out apart from the rules, to check them. */
-export function brokenInvariants({ jobTypes, jobs, entries, payouts }: AccountRecords): string[] {
+export function brokenInvariants({ jobTypes, jobs, entries, payouts }: RecordLists): string[] {
   const broken: string[] = [];
   const check = (holds: boolean, what: string): void => {
     if (!holds) broken.push(what);

@@ -1,10 +1,10 @@
-import type { Command } from '../src/commands';
-import type { Moment } from '../src/days';
-import { allEntries, applyChanges, decideOnLedger, emptyLedger, type Ledger } from '../src/ledger';
-import { newProfile } from '../src/rules/profile';
-import { listShelf } from '../src/shelf';
-import { validateCommand } from '../src/validation';
-import type { AccountRecords } from './invariants';
+import { allEntries, applyChanges, emptyLedger, type Ledger } from '../src/ledger/ledger';
+import type { RecordLists } from '../src/records/changes';
+import { newProfile } from '../src/records/profile';
+import type { Command } from '../src/rules/commands';
+import { decide } from '../src/rules/decide';
+import { validateCommand } from '../src/rules/validation';
+import type { Moment } from '../src/values/days';
 
 export interface TimedCommand {
   command: Command;
@@ -25,7 +25,7 @@ export function blankLedger(): Ledger {
 }
 
 export function run(ledger: Ledger, { command, actedAt }: TimedCommand, revision: number = 1): Ledger {
-  return applyChanges(ledger, decideOnLedger(ledger, validateCommand(command), { actedAt, revision }));
+  return applyChanges(ledger, decide(validateCommand(command), ledger, { actedAt, revision }));
 }
 
 export function ledgerAfter(history: readonly TimedCommand[], start: Ledger = blankLedger()): Ledger {
@@ -37,11 +37,11 @@ export function ledgerWith(...commands: Command[]): Ledger {
   return ledgerAfter(commands.map((command) => ({ command, actedAt: TEST_MOMENT })));
 }
 
-export function recordsOf(ledger: Ledger): AccountRecords {
+export function recordsOf(ledger: Ledger): RecordLists {
   return {
     jobTypes: [...ledger.jobTypes.values()],
-    jobs: listShelf(ledger.jobs),
+    jobs: ledger.jobs.values(),
     entries: allEntries(ledger),
-    payouts: listShelf(ledger.payouts),
+    payouts: ledger.payouts.values(),
   };
 }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Ledger } from '../src/ledger';
+import type { Ledger } from '../src/ledger/ledger';
 import { randomLedgers } from './random-ledger';
 
 /** The seed is fixed, so a failure is the change's fault and not the day's. */

@@ -1,7 +1,8 @@
-import type { BodyOf, Command } from '../src/commands';
-import { shiftDay, type Day } from '../src/days';
-import type { Ledger } from '../src/ledger';
-import { COMMISSION_BASES, ENTRY_KINDS, JOB_STATUSES } from '../src/records';
+import type { Ledger } from '../src/ledger/ledger';
+import { ENTRY_KINDS } from '../src/records/entry';
+import { COMMISSION_BASES, JOB_STATUSES } from '../src/records/job';
+import type { BodyOf, Command } from '../src/rules/commands';
+import { shiftDay, type Day } from '../src/values/days';
 import { recordsOf } from './ledgers';
 import type { Random } from './random';
 

@@ -1,5 +1,5 @@
-import type { Ledger } from '../src/ledger';
-import { Refusal } from '../src/refusal';
+import type { Ledger } from '../src/ledger/ledger';
+import { Refusal } from '../src/values/refusal';
 import { blankLedger, run, TEST_DAY, TEST_MOMENT } from './ledgers';
 import { Random } from './random';
 import { randomCommand } from './random-command';

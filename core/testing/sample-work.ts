@@ -1,5 +1,5 @@
-import type { BodyOf, Command } from '../src/commands';
-import { dayNumber, shiftDay, weekRange, type Day } from '../src/days';
+import type { BodyOf, Command } from '../src/rules/commands';
+import { dayNumber, shiftDay, weekRange, type Day } from '../src/values/days';
 import type { TimedCommand } from './ledgers';
 import { Random } from './random';
 

@@ -1,6 +1,6 @@
 import { test as base, expect, type BrowserContext } from '@playwright/test';
-import type { Command } from '@tracker/core/commands';
-import type { Collection, RecordOf } from '@tracker/core/records';
+import type { Collection, RecordOf } from '@tracker/core/records/collections';
+import type { Command } from '@tracker/core/rules/commands';
 import { TEST_MOMENT, type TimedCommand } from '@tracker/core/testing/ledgers';
 
 import { Client, succeeded } from '../../server/testing/client';

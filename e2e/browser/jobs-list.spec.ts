@@ -1,6 +1,6 @@
-import { shiftDay } from '@tracker/core/days';
 import { addCompletedJob, addJob, addJobType, pay, testId } from '@tracker/core/testing/commands';
 import { TEST_DAY } from '@tracker/core/testing/ledgers';
+import { shiftDay } from '@tracker/core/values/days';
 
 import { expect, test } from './fixtures';
 import { swipe } from './steps';

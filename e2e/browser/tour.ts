@@ -1,4 +1,4 @@
-import type { Command } from '@tracker/core/commands';
+import type { Command } from '@tracker/core/rules/commands';
 import { addCompletedJob, addEntry, addJob, addJobType, pay, testId } from '@tracker/core/testing/commands';
 
 import type { App } from './app';

@@ -1,8 +1,8 @@
-import type { AccountRecords } from '@tracker/core/testing/invariants';
-import { COLLECTIONS } from '@tracker/core/records';
+import type { RecordLists } from '@tracker/core/records/changes';
+import { COLLECTIONS } from '@tracker/core/records/collections';
 
 /** Equal for equal records, in whatever order they and their fields come. */
-export function comparable(records: AccountRecords, ignoredFields: readonly string[] = []): string {
+export function comparable(records: RecordLists, ignoredFields: readonly string[] = []): string {
   const lineOf = (record: object): string =>
     JSON.stringify(
       record,

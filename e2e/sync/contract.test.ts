@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { applyChanges, emptyLedger } from '@tracker/core/ledger';
+import { applyChanges, emptyLedger } from '@tracker/core/ledger/ledger';
 import { addCompletedJob, addJob, editJob, editProfile, pay, remove } from '@tracker/core/testing/commands';
 import { recordsOf, run, TEST_DAY, TEST_MOMENT } from '@tracker/core/testing/ledgers';
 import { Random } from '@tracker/core/testing/random';

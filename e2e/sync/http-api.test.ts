@@ -51,6 +51,6 @@ test.each([
   await phone.restart();
   await phone.save(addJob(1));
   await phone.device.sync();
-  expect(phone.state).toMatchObject({ phase: 'signedIn', trouble: 'offline', waiting: [{}], refused: [] });
+  expect(phone.state).toMatchObject({ phase: 'signedIn', syncError: 'offline', waiting: [{}], refused: [] });
   await expect(phone.signIn(user)).rejects.toThrow('No connection');
 });

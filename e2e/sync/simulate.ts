@@ -2,8 +2,8 @@ import { fork } from 'node:child_process';
 import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 
-import { sumOf } from '@tracker/core/money';
-import { counted, formatCount } from '@tracker/core/text';
+import { sumOf } from '@tracker/core/values/lists';
+import { counted, formatCount } from '@tracker/core/values/text';
 
 import { startTestServer } from '../../server/testing/test-server';
 import { playSeeds, seedsFrom, type Report } from './simulation/seeds';

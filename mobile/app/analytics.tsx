@@ -1,6 +1,7 @@
-import { monthOf, monthsThrough } from '@tracker/core/days';
-import { analyticsOf, monthFigures } from '@tracker/core/figures';
-import { formatCount } from '@tracker/core/text';
+import { analyticsOf } from '@tracker/core/reports/analytics';
+import { monthFigures } from '@tracker/core/reports/job-figures';
+import { monthOf, monthsThrough } from '@tracker/core/values/days';
+import { formatCount } from '@tracker/core/values/text';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';

@@ -1,4 +1,4 @@
-import { recentJobs } from '@tracker/core/figures';
+import { recentJobs } from '@tracker/core/reports/recent-jobs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,8 +11,8 @@ import { MonthCards, SummaryCards } from '@/features/dashboard/DashboardFigures'
 import { JobCard } from '@/features/jobs/JobCard';
 import { NoJobsYet } from '@/features/jobs/NoJobsYet';
 import { NEW, useStack } from '@/features/routes';
+import { syncNow } from '@/store/actions';
 import { useLedger } from '@/store/hooks';
-import { syncNow } from '@/store/this-device';
 import { useToday } from '@/store/today';
 
 export function DashboardScreen(): ReactNode {

@@ -1,39 +1,35 @@
-import { AUTH_SCHEMAS } from '@tracker/core/auth-schemas';
+import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { EmailField } from '@/features/account/account-fields';
 import { AuthScreen } from '@/features/account/AuthScreen';
-import { readForm } from '@/features/forms/read-form';
+import { FormError } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import { useGoHome } from '@/features/routes';
-import { device } from '@/store/this-device';
+import { requestResetLink } from '@/store/auth-actions';
 
 export function ForgotPasswordScreen(): ReactNode {
   const goHome = useGoHome();
-  const form = useTextForm({ email: '' });
+  const form = useTextForm(AUTH_SCHEMAS['forgot-password'], { email: '' });
   const [isSent, setIsSent] = useState(false);
-  const { submit, failure, isBusy } = useSubmit(
-    form,
-    async (values) => {
-      setIsSent(false);
-      await device.api.account('forgot-password', readForm(AUTH_SCHEMAS['forgot-password'], values));
-      setIsSent(true);
-    },
-    { showsProgress: true },
-  );
+  const submit = useSubmit(form, async (body) => {
+    setIsSent(false);
+    await requestResetLink(body);
+    setIsSent(true);
+  });
   return (
     <AuthScreen title="Forgot password" intro="We'll email you a link to set a new one.">
       <EmailField form={form} onSubmit={submit} />
-      <Notice signal="bad" message={failure} />
+      <FormError form={form} />
       {isSent && (
         <Notice
           signal="good"
           message="If that email has an account, a link is on its way. It works once, for 30 minutes."
         />
       )}
-      <Button label="Send reset link" busy={isBusy} onPress={submit} />
+      <Button label="Send reset link" busy={form.formState.isSubmitting} onPress={submit} />
       <Button label="Back" kind="text" onPress={goHome} />
     </AuthScreen>
   );

@@ -1,4 +1,3 @@
-import { findOnShelf } from '@tracker/core/shelf';
 import type { ReactNode } from 'react';
 
 import { MissingRecord } from '@/features/forms/MissingRecord';
@@ -9,7 +8,7 @@ import { useWhileFocused } from '@/store/hooks';
 
 export function JobEditorScreen({ route }: ScreenProps<'jobEditor'>): ReactNode {
   const { id, ...start } = route.params;
-  const stored = useWhileFocused((state) => findOnShelf(state.ledger.jobs, id));
+  const stored = useWhileFocused((state) => state.ledger.jobs.get(id));
   const job = useLastSeen(stored);
   if (id !== NEW && !job) return <MissingRecord noun="Job" />;
   return <JobForm {...start} job={job} isDeleted={job !== stored} />;

@@ -1,4 +1,4 @@
-import type { JobFilter } from '@tracker/core/job-search';
+import type { JobFilter } from '@tracker/core/reports/job-search';
 import { useCallback, useDeferredValue, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 

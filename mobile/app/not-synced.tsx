@@ -1,4 +1,4 @@
-import { counted } from '@tracker/core/text';
+import { counted } from '@tracker/core/values/text';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -8,14 +8,14 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/features/routes';
 import { RefusedCard } from '@/features/sync/RefusedCard';
-import { useDevice } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 
 // They are dealt with oldest first, and each one dealt with brings up the next.
 const MOST_SHOWN = 30;
 
 export function NotSyncedScreen({ navigation }: ScreenProps<'notSynced'>): ReactNode {
-  const refused = useDevice((state) => state.refused);
-  const unreadable = useDevice((state) => state.unreadable);
+  const refused = useAppState((state) => state.refused);
+  const unreadable = useAppState((state) => state.unreadable);
   return (
     <Screen title="Not synced" onBack={navigation.goBack}>
       <Page>

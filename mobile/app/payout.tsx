@@ -1,17 +1,16 @@
-import { formatDay } from '@tracker/core/days';
-import { jobsOfPayout } from '@tracker/core/payout-figures';
-import type { Job } from '@tracker/core/records';
-import { findOnShelf } from '@tracker/core/shelf';
-import { formatCount } from '@tracker/core/text';
+import type { Job } from '@tracker/core/records/job';
+import { jobsOfPayout } from '@tracker/core/reports/payout-figures';
+import { formatDay } from '@tracker/core/values/days';
+import { formatCount } from '@tracker/core/values/text';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { reportFailure } from '@/components/errors';
 import { List } from '@/components/List';
 import { useMoney } from '@/components/money-context';
 import { Screen } from '@/components/Screen';
-import { reportFailure } from '@/components/Toast';
 import { ValueRows } from '@/components/ValueRows';
 import { MissingRecord } from '@/features/forms/MissingRecord';
 import { EditPayoutSheet } from '@/features/payouts/EditPayoutSheet';
@@ -29,7 +28,7 @@ export function PayoutScreen({ route, navigation }: ScreenProps<'payout'>): Reac
   const money = useMoney();
   const today = useToday();
   const [isEditing, setIsEditing] = useState(false);
-  const payout = findOnShelf(ledger.payouts, route.params.id);
+  const payout = ledger.payouts.get(route.params.id);
   const jobs = useMemo(() => (payout ? jobsOfPayout(ledger, payout) : []), [ledger, payout]);
   const rowsUpTo = useCallback(() => jobs.map((job) => ({ type: 'job', key: job.id, job })), [jobs]);
   if (!payout) return <MissingRecord noun="Payout" />;

@@ -1,5 +1,5 @@
-import { formatMonth, type Month } from '@tracker/core/days';
-import { pendingJobs } from '@tracker/core/payout-figures';
+import { pendingJobs } from '@tracker/core/reports/payout-figures';
+import { formatMonth, type Month } from '@tracker/core/values/days';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ import { PayoutSummary } from '@/features/payouts/PayoutSummary';
 import { SelectionBar, SelectionShortcuts } from '@/features/payouts/SelectionTools';
 import { useSelection } from '@/features/payouts/use-selection';
 import { useTabRequest } from '@/features/routes';
-import { findRefused } from '@/features/sync/refused';
+import { findRefused } from '@/store/actions';
 import { useLedger } from '@/store/hooks';
 import { useToday } from '@/store/today';
 import { SIZE } from '@/styles/tokens';
@@ -30,21 +30,21 @@ export function PayoutsScreen(): ReactNode {
   const selection = useSelection(pending);
   const [list, setList] = useState<PayoutList>('pending');
   const [month, setMonth] = useState<Month>();
-  const [paying, setPaying] = useState<{ fix?: string } | null>(null);
+  const [paying, setPaying] = useState<{ refusedKey?: string } | null>(null);
   const isSelecting = list === 'pending' && pending.length > 0;
 
   const showMonth = useCallback((tapped: Month | undefined) => {
     setMonth(tapped);
     setList('paid');
   }, []);
-  useTabRequest<'payouts'>(({ fix }) => {
+  useTabRequest<'payouts'>(({ refusedKey }) => {
     setList('pending');
-    const refused = findRefused(fix)?.command;
+    const refused = findRefused(refusedKey)?.command;
     if (refused?.type !== 'payout.create') return;
     const wanted = new Set(refused.body.jobIds);
     const stillPending = pending.filter(({ id }) => wanted.has(id));
     selection.replace(stillPending);
-    if (stillPending.length > 0) setPaying({ fix });
+    if (stillPending.length > 0) setPaying({ refusedKey });
   });
 
   const header = (
@@ -81,7 +81,11 @@ export function PayoutsScreen(): ReactNode {
         </View>
       )}
       {paying && (
-        <MarkPaidSheet {...{ ledger, today, selection }} fix={paying.fix} onClose={() => setPaying(null)} />
+        <MarkPaidSheet
+          {...{ ledger, today, selection }}
+          refusedKey={paying.refusedKey}
+          onClose={() => setPaying(null)}
+        />
       )}
     </Screen>
   );

@@ -1,23 +1,19 @@
-import { AUTH_SCHEMAS } from '@tracker/core/auth-schemas';
+import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { EmailField, NewPasswordFields, readWithConfirmation } from '@/features/account/account-fields';
+import { EmailField, NewPasswordFields, withConfirmation } from '@/features/account/account-fields';
 import { AuthScreen } from '@/features/account/AuthScreen';
-import { FormText } from '@/features/forms/fields';
+import { FormError, FormText } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import type { ScreenProps } from '@/features/routes';
-import { device } from '@/store/this-device';
+import { register } from '@/store/auth-actions';
+
+const SCHEMA = withConfirmation(AUTH_SCHEMAS.register, 'password');
 
 export function RegisterScreen({ navigation }: ScreenProps<'register'>): ReactNode {
-  const form = useTextForm({ name: '', email: '', password: '', confirmation: '' });
-  const { submit, failure, isBusy } = useSubmit(
-    form,
-    (values) =>
-      device.signIn('register', readWithConfirmation(AUTH_SCHEMAS.register, values, values.password)),
-    { showsProgress: true },
-  );
+  const form = useTextForm(SCHEMA, { name: '', email: '', password: '', confirmation: '' });
+  const submit = useSubmit(form, register);
   return (
     <AuthScreen title="Create your account" intro="Your records then follow you to any device.">
       <FormText
@@ -30,8 +26,8 @@ export function RegisterScreen({ navigation }: ScreenProps<'register'>): ReactNo
       />
       <EmailField form={form} next="password" />
       <NewPasswordFields form={form} name="password" label="Password" onSubmit={submit} />
-      <Notice signal="bad" message={failure} />
-      <Button label="Register" busy={isBusy} onPress={submit} />
+      <FormError form={form} />
+      <Button label="Register" busy={form.formState.isSubmitting} onPress={submit} />
       <Button label="I have an account" kind="text" onPress={() => navigation.popTo('signIn')} />
     </AuthScreen>
   );

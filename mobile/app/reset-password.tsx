@@ -1,44 +1,38 @@
-import { ERROR_CODES } from '@tracker/core/api';
-import { AUTH_SCHEMAS } from '@tracker/core/auth-schemas';
-import { Refusal } from '@tracker/core/refusal';
+import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
+import { ERROR_CODES } from '@tracker/core/api/protocol';
+import { Refusal } from '@tracker/core/values/refusal';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import { toast } from '@/components/Toast';
-import { NewPasswordFields, readWithConfirmation } from '@/features/account/account-fields';
+import { toast } from '@/components/toast-messages';
+import { NewPasswordFields, withConfirmation } from '@/features/account/account-fields';
 import { AuthScreen } from '@/features/account/AuthScreen';
+import { FormError } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import { useGoHome, type ScreenProps } from '@/features/routes';
-import { device } from '@/store/this-device';
+import { syncNow } from '@/store/actions';
+import { resetPassword } from '@/store/auth-actions';
+
+const SCHEMA = withConfirmation(AUTH_SCHEMAS['reset-password'].omit({ token: true }), 'password');
 
 export function ResetPasswordScreen({ route, navigation }: ScreenProps<'resetPassword'>): ReactNode {
   const goHome = useGoHome();
-  const token = route.params?.token;
-  const form = useTextForm({ password: '', confirmation: '' });
+  const token = route.params?.token ?? '';
+  const form = useTextForm(SCHEMA, { password: '', confirmation: '' });
   const [spentToken, setSpentToken] = useState<string>();
-  const { submit, failure, isBusy } = useSubmit(
-    form,
-    async (values) => {
-      const body = readWithConfirmation(
-        AUTH_SCHEMAS['reset-password'],
-        { ...values, token },
-        values.password,
-      );
-      try {
-        await device.api.account('reset-password', body);
-      } catch (error) {
-        if (error instanceof Refusal && error.code === ERROR_CODES.resetLinkInvalid)
-          return setSpentToken(token);
-        throw error;
-      }
-      toast('Password changed');
-      goHome();
-      // If this device was signed in to that account, it finds out now and returns to Sign In.
-      await device.sync();
-    },
-    { showsProgress: true },
-  );
+  const submit = useSubmit(form, async ({ password }) => {
+    try {
+      await resetPassword({ token, password });
+    } catch (error) {
+      if (error instanceof Refusal && error.code === ERROR_CODES.resetLinkInvalid)
+        return setSpentToken(token);
+      throw error;
+    }
+    toast('Password changed');
+    goHome();
+    // If this device was signed in to that account, it finds out now and returns to Sign In.
+    await syncNow();
+  });
 
   if (!token || token === spentToken) {
     return (
@@ -54,8 +48,8 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'resetPas
   return (
     <AuthScreen title="Reset password" intro="Every device will have to sign in again.">
       <NewPasswordFields form={form} name="password" label="New password" onSubmit={submit} />
-      <Notice signal="bad" message={failure} />
-      <Button label="Save password" busy={isBusy} onPress={submit} />
+      <FormError form={form} />
+      <Button label="Save password" busy={form.formState.isSubmitting} onPress={submit} />
       <Button label="Back" kind="text" onPress={goHome} />
     </AuthScreen>
   );

@@ -1,25 +1,20 @@
-import { AUTH_SCHEMAS } from '@tracker/core/auth-schemas';
+import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { EmailField } from '@/features/account/account-fields';
 import { AuthScreen } from '@/features/account/AuthScreen';
-import { FormPassword } from '@/features/forms/fields';
-import { readForm } from '@/features/forms/read-form';
+import { FormError, FormPassword } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import type { ScreenProps } from '@/features/routes';
-import { useDevice } from '@/store/hooks';
-import { device } from '@/store/this-device';
+import { signIn } from '@/store/auth-actions';
+import { useAppState } from '@/store/hooks';
 
 export function SignInScreen({ navigation }: ScreenProps<'signIn'>): ReactNode {
-  const expiredEmail = useDevice((state) => state.expiredEmail);
-  const form = useTextForm({ email: expiredEmail ?? '', password: '' });
-  const { submit, failure, isBusy } = useSubmit(
-    form,
-    (values) => device.signIn('login', readForm(AUTH_SCHEMAS.login, values)),
-    { showsProgress: true },
-  );
+  const expiredEmail = useAppState((state) => state.expiredEmail);
+  const form = useTextForm(AUTH_SCHEMAS.login, { email: expiredEmail ?? '', password: '' });
+  const submit = useSubmit(form, signIn);
   return (
     <AuthScreen title="Sign in" intro="Know to the cent what you're owed.">
       {expiredEmail && (
@@ -36,8 +31,8 @@ export function SignInScreen({ navigation }: ScreenProps<'signIn'>): ReactNode {
         enterKeyHint="go"
         onSubmitEditing={() => submit()}
       />
-      <Notice signal="bad" message={failure} />
-      <Button label="Sign in" busy={isBusy} onPress={submit} />
+      <FormError form={form} />
+      <Button label="Sign in" busy={form.formState.isSubmitting} onPress={submit} />
       <Button label="Register" kind="outline" onPress={() => navigation.navigate('register')} />
       <Button label="Forgot password?" kind="text" onPress={() => navigation.navigate('forgotPassword')} />
     </AuthScreen>

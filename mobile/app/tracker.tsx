@@ -1,6 +1,6 @@
-import type { EntryFilter } from '@tracker/core/daily-log';
-import { isInRange, type Day, type DayRange } from '@tracker/core/days';
-import { periodOf, stepPeriod, type PeriodUnit } from '@tracker/core/periods';
+import type { EntryFilter } from '@tracker/core/reports/daily-log';
+import { isInRange, type Day, type DayRange } from '@tracker/core/values/days';
+import { periodOf, stepPeriod, type PeriodUnit } from '@tracker/core/values/periods';
 import { useState, type ReactNode } from 'react';
 
 import { Band } from '@/components/Band';

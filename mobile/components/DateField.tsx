@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { dayOf, formatDay, toLocalDate } from '@tracker/core/days';
+import { dayOf, formatDay, toLocalDate } from '@tracker/core/values/days';
 import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 

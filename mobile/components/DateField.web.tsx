@@ -1,4 +1,4 @@
-import { LIMITS } from '@tracker/core/limits';
+import { LIMITS } from '@tracker/core/values/limits';
 import type { ReactNode } from 'react';
 
 import { usePalette } from '@/styles/theme';

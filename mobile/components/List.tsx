@@ -21,7 +21,7 @@ interface ListProps<Row extends ListRow> {
   header?: ReactElement;
   empty?: ReactElement;
   /** The list goes back to its top when this changes. */
-  topic?: unknown;
+  resetKey?: unknown;
   onRefresh?(): Promise<void>;
 }
 
@@ -36,17 +36,17 @@ const typeOf = (row: ListRow): string => row.type;
 export function List<Row extends ListRow>({
   rowsUpTo,
   renderRow,
-  topic,
+  resetKey,
   ...props
 }: ListProps<Row>): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
   const isScrolled = useRef(false);
-  const [reach, setReach] = useState({ topic, count: PAGE_ROWS });
-  const count = reach.topic === topic ? reach.count : PAGE_ROWS;
+  const [reach, setReach] = useState({ resetKey, count: PAGE_ROWS });
+  const count = reach.resetKey === resetKey ? reach.count : PAGE_ROWS;
   const rows = useMemo(() => rowsUpTo(count).slice(0, count), [rowsUpTo, count]);
   useLayoutEffect(() => {
     if (isScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [topic]);
+  }, [resetKey]);
 
   return (
     <FlashList
@@ -66,7 +66,7 @@ export function List<Row extends ListRow>({
       refreshControl={usePullToRefresh(props.onRefresh)}
       onScroll={({ nativeEvent }) => (isScrolled.current = nativeEvent.contentOffset.y > 0)}
       onEndReachedThreshold={1}
-      onEndReached={() => rows.length === count && setReach({ topic, count: count * 2 })}
+      onEndReached={() => rows.length === count && setReach({ resetKey, count: count * 2 })}
     />
   );
 }

@@ -1,60 +1,24 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
 
-import { tick } from '@/services/haptics';
 import { layout, themed } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
 
 import { AppText } from './AppText';
+import { reportFailure } from './errors';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
-
-interface Message {
-  text: string;
-  isFailure?: boolean;
-  undo?(): Promise<void>;
-}
+import { dismissToast, useToastMessage } from './toast-messages';
 
 const GLANCE_MS = 2_500;
 const READ_MS = 7_000;
 // Clear of the tab bar, the offline banner and a bar of actions above them.
 const ABOVE_BARS = 176;
 
-const useMessage = create<Message | null>(() => null);
-
-function dismissToast(): void {
-  useMessage.setState(null, true);
-}
-
-/** Undo belongs to the screen where it was offered; on any other it would only cover controls. */
-export function withdrawUndo(): void {
-  if (useMessage.getState()?.undo) dismissToast();
-}
-
-function show(message: Message): void {
-  useMessage.setState(message, true);
-  AccessibilityInfo.announceForAccessibility(message.text);
-  tick(!message.isFailure);
-}
-
-export function toast(text: string, undo?: () => Promise<void>): void {
-  show({ text, undo });
-}
-
-export function messageOf(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
-/** For actions that have no form to show their failure in. */
-export function reportFailure(action: Promise<unknown>): void {
-  action.catch((error: unknown) => show({ text: messageOf(error), isFailure: true }));
-}
-
 export function Toast(): ReactNode {
   const styles = useStyles();
-  const message = useMessage();
+  const message = useToastMessage();
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => {
     if (!message) return undefined;

@@ -1,4 +1,4 @@
-import type { Day } from '@tracker/core/days';
+import type { Day } from '@tracker/core/values/days';
 
 import type { FieldProps } from './Field';
 

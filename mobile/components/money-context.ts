@@ -1,4 +1,4 @@
-import type { MoneyFormat } from '@tracker/core/money';
+import type { MoneyFormat } from '@tracker/core/values/money';
 import { createContext, useContext } from 'react';
 
 export const MoneyContext = createContext<MoneyFormat | null>(null);

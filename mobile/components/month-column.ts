@@ -1,4 +1,4 @@
-import { formatMonth, type Month } from '@tracker/core/days';
+import { formatMonth, type Month } from '@tracker/core/values/days';
 
 import type { ChartColumn } from './Chart';
 

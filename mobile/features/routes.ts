@@ -1,6 +1,6 @@
 import { useNavigation, useRoute, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Day } from '@tracker/core/days';
+import type { Day } from '@tracker/core/values/days';
 import { useEffectEvent, useLayoutEffect } from 'react';
 
 /** The id in an editor's address while its record has none. */
@@ -11,15 +11,15 @@ export type TabRoutes = {
   dashboard: undefined;
   jobs: { show?: 'all' | 'completed' } | undefined;
   tracker: undefined;
-  payouts: { show?: 'pending'; fix?: string } | undefined;
+  payouts: { show?: 'pending'; refusedKey?: string } | undefined;
   settings: undefined;
 };
 
-/** `fix` is the key of a refused write whose typing the screen starts from. */
+/** `refusedKey` is the key of a refused write whose typing the screen starts from. */
 export type StackRoutes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  jobEditor: { id: string; copyOf?: string; fix?: string };
-  entryEditor: { id: string; date?: Day; fix?: string };
+  jobEditor: { id: string; copyOf?: string; refusedKey?: string };
+  entryEditor: { id: string; date?: Day; refusedKey?: string };
   payout: { id: string };
   analytics: undefined;
   notSynced: undefined;

@@ -1,6 +1,6 @@
-import { dayOf } from '@tracker/core/days';
 import { addCompletedJob, addJob, addJobType, testId } from '@tracker/core/testing/commands';
 import { recordsOf } from '@tracker/core/testing/ledgers';
+import { dayOf } from '@tracker/core/values/days';
 
 import { SIZE } from '@/styles/tokens';
 import { Handset, IS_ANDROID } from '@/testing/phone/handset';

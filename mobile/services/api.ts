@@ -1,8 +1,10 @@
-import { API_PREFIX, COMMAND_ROUTES, type ChangesPage, type Session } from '@tracker/core/api';
-import type { AuthAction, AuthBody } from '@tracker/core/auth-schemas';
-import { isCreation, type Command } from '@tracker/core/commands';
-import type { Moment } from '@tracker/core/days';
-import { Refusal, type ErrorBody } from '@tracker/core/refusal';
+import type { AuthAction, AuthBody } from '@tracker/core/api/auth-schemas';
+import { API_PREFIX, type ChangesPage, type Session } from '@tracker/core/api/protocol';
+import { routeOf } from '@tracker/core/api/routes';
+import { upgradeChanges } from '@tracker/core/records/upgrade';
+import { verbOf, type Command } from '@tracker/core/rules/commands';
+import type { Moment } from '@tracker/core/values/days';
+import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
 
 export type SignInAction = 'register' | 'login';
 
@@ -83,14 +85,17 @@ export function httpApi(address: string, fetcher: Fetch = (url, request) => fetc
       await call('POST', `/auth/${action}`, { token, body });
     },
     async send(token, { key, actedAt, command: { type, id, body } }) {
-      const { method, path } = COMMAND_ROUTES[type];
+      const { method, path } = routeOf(type);
       await call(method, path.replace(':id', id), {
         token,
-        body: method === 'DELETE' ? undefined : { ...body, ...(isCreation(type) && { id }) },
+        body: method === 'DELETE' ? undefined : { ...body, ...(verbOf(type) === 'create' && { id }) },
         headers: { 'Idempotency-Key': key, 'Acted-At': actedAt },
       });
     },
-    changes: (token, since) =>
-      call('GET', `/changes?entries=manual${since ? `&since=${encodeURIComponent(since)}` : ''}`, { token }),
+    async changes(token, since) {
+      const path = `/changes?entries=manual${since ? `&since=${encodeURIComponent(since)}` : ''}`;
+      const page = await call<ChangesPage>('GET', path, { token });
+      return { ...page, ...upgradeChanges(page) };
+    },
   };
 }

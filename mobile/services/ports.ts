@@ -1,6 +1,6 @@
 /** What the store and screens ask of the platform. Each has a phone and a web implementation. */
-import type { Session } from '@tracker/core/api';
-import type { Reminder } from '@tracker/core/reminders';
+import type { Session } from '@tracker/core/api/protocol';
+import type { Reminder } from '@tracker/core/reports/reminders';
 
 export interface KeyValueStorage {
   keys(): Promise<readonly string[]>;
@@ -10,17 +10,17 @@ export interface KeyValueStorage {
   remove(keys: readonly string[]): Promise<void>;
 }
 
-export interface SessionVault {
+export interface SessionStore {
   read(): Promise<Session | null>;
   write(session: Session | null): Promise<void>;
 }
 
 /** Other browser tabs that share this storage. A phone has none. */
-export interface Siblings {
+export interface OtherTabs {
   /** Tells them that the stored session, queue or cache changed. */
   announce(): void;
   listen(listener: () => void): void;
-  /** Runs the task while no sibling runs one. */
+  /** Runs the task while no other tab runs one. */
   exclusive(task: () => Promise<void>): Promise<void>;
 }
 

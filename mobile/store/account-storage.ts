@@ -1,6 +1,7 @@
 import type { KeyValueStorage } from '../services/ports';
 
-export type Area = 'cache' | 'queue' | 'drafts';
+export const AREAS = ['cache', 'queue', 'drafts'] as const;
+export type Area = (typeof AREAS)[number];
 
 export class StorageFailure extends Error {
   constructor(cause: unknown) {

@@ -79,7 +79,7 @@ test('in the background it goes on only until the queue is empty', async () => {
 });
 
 test('a new sign-in, as from another tab, is synced at once', async () => {
-  await phone.device.signIn('login', {
+  await phone.auth.signIn('login', {
     email: api.seed({ email: 'kim@example.com' }).email,
     password: user.password,
   });
@@ -91,8 +91,8 @@ test('a slow server is waited for, and one that times out is tried again', async
   api.delayMs = 20_000;
   await phone.save(addJob(1));
   await wait(16_000);
-  expect(phone.state).toMatchObject({ trouble: 'timeout', waiting: [{}] });
+  expect(phone.state).toMatchObject({ syncError: 'timeout', waiting: [{}] });
   api.delayMs = 14_000;
   await wait(30_000);
-  expect(phone.state).toMatchObject({ trouble: null, waiting: [] });
+  expect(phone.state).toMatchObject({ syncError: null, waiting: [] });
 });

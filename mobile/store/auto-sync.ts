@@ -24,11 +24,11 @@ export function keepInSync(device: Device): () => void {
   async function sync(): Promise<void> {
     timer = undefined;
     await device.sync();
-    const { trouble, waiting } = device.state.getState();
-    failures = trouble ? failures + 1 : 0;
+    const { syncError, waiting } = device.state.getState();
+    failures = syncError ? failures + 1 : 0;
     // A timer set meanwhile, by a save or a reconnection, is due sooner than the next would be.
     if (timer !== undefined || (isInBackground() && waiting.length === 0)) return;
-    syncIn(trouble ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) : SYNC_INTERVAL_MS);
+    syncIn(syncError ? Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS) : SYNC_INTERVAL_MS);
   }
 
   function syncAfresh(): void {

@@ -1,9 +1,13 @@
-import type { Ledger } from '@tracker/core/ledger';
-import type { Profile } from '@tracker/core/records';
-import type { Bucket, Shelf } from '@tracker/core/shelf';
+import { buildLedger, newTable, type Ledger } from '@tracker/core/ledger/ledger';
+import { partOf, type Part } from '@tracker/core/ledger/table';
+import { COLLECTIONS, type Collection, type RecordOf } from '@tracker/core/records/collections';
+import type { Profile } from '@tracker/core/records/profile';
+import { RECORDS_OUTLINE, upgradeRecord } from '@tracker/core/records/upgrade';
+import { fromKeys } from '@tracker/core/values/objects';
 
 import type { KeyValueStorage } from '../services/ports';
-import { decodeChunks, encodeChunks } from './chunks';
+import { decodeChunk, encodeChunks } from './chunks';
+import { decode, encode } from './formats';
 
 /** The server's records as far as the change feed has been read. */
 export interface Snapshot {
@@ -15,20 +19,16 @@ export interface Snapshot {
   isFirstLoad: boolean;
 }
 
-type AnyBucket = Bucket<{ id: string }>;
+type AnyPart = Part<RecordOf[Collection]>;
 type ChunkKeys = readonly string[];
-type ShelfKeys = [month: string, keys: ChunkKeys][];
 
 interface Manifest extends Omit<Snapshot, 'ledger'> {
-  format: number;
+  /** The collections and fields known to the release that wrote it. */
+  outline: string;
   profile: Profile;
-  jobTypes: ChunkKeys;
-  jobs: ShelfKeys;
-  entries: ShelfKeys;
-  payouts: ShelfKeys;
+  parts: Partial<Record<Collection, ChunkKeys[]>>;
 }
 
-const FORMAT = 1;
 const MANIFEST = 'manifest';
 
 /**
@@ -38,7 +38,7 @@ const MANIFEST = 'manifest';
 export class Cache {
   private readonly storage: KeyValueStorage;
   private readonly newKey: () => string;
-  private stored = new Map<AnyBucket, ChunkKeys>();
+  private stored = new Map<AnyPart, ChunkKeys>();
   private manifestText: string | null = null;
 
   constructor(storage: KeyValueStorage, newKey: () => string) {
@@ -51,7 +51,7 @@ export class Cache {
     try {
       const [text] = await this.storage.read([MANIFEST]);
       if (!text || text === this.manifestText) return undefined;
-      const snapshot = await this.readSnapshot(JSON.parse(text) as Manifest);
+      const snapshot = await this.readSnapshot(decode<Manifest>('manifest', text));
       this.manifestText = text;
       return snapshot;
     } catch {
@@ -60,80 +60,66 @@ export class Cache {
     }
   }
 
-  /** Writes only the months that changed. */
+  /** Writes only the parts that changed. */
   async write({ ledger, ...position }: Snapshot): Promise<void> {
     const present = new Set(await this.storage.keys());
-    const stored = new Map<AnyBucket, ChunkKeys>();
-    const writes: (() => Promise<void>)[] = [];
-    const keysOf = (bucket: AnyBucket): ChunkKeys => {
-      let keys = this.stored.get(bucket);
+    const stored = new Map<AnyPart, ChunkKeys>();
+    const chunks = new Map<string, string>();
+    const keysOfPart = (part: AnyPart): ChunkKeys => {
+      let keys = this.stored.get(part);
       if (!keys?.every((key) => present.has(key))) {
-        keys = encodeChunks(bucket.values()).map((chunk) => {
+        keys = encodeChunks(part.values()).map((chunk) => {
           const key = this.newKey();
-          writes.push(() => this.storage.write(key, chunk));
+          chunks.set(key, chunk);
           return key;
         });
       }
-      stored.set(bucket, keys);
+      stored.set(part, keys);
       return keys;
     };
-    const keysOfShelf = (shelf: Shelf<{ id: string }>): ShelfKeys =>
-      [...shelf].map(([month, bucket]) => [month, keysOf(bucket)]);
-    const manifest: Manifest = {
-      format: FORMAT,
-      ...position,
-      profile: ledger.profile,
-      jobTypes: keysOf(ledger.jobTypes),
-      jobs: keysOfShelf(ledger.jobs),
-      entries: keysOfShelf(ledger.entries),
-      payouts: keysOfShelf(ledger.payouts),
-    };
+    const parts = fromKeys(COLLECTIONS, (collection) => ledger[collection].parts().map(keysOfPart));
+    const manifest: Manifest = { ...position, outline: RECORDS_OUTLINE, profile: ledger.profile, parts };
 
-    const text = JSON.stringify(manifest);
-    const named = new Set([MANIFEST, ...[...stored.values()].flat()]);
+    const text = encode('manifest', manifest);
     try {
-      for (const write of writes) await write();
+      for (const [key, chunk] of chunks) await this.storage.write(key, chunk);
       await this.storage.write(MANIFEST, text);
     } catch (failure) {
       // Half a snapshot would only take room that the queue needs.
-      await this.storage.remove([...named].filter((key) => !present.has(key)));
+      await this.storage.remove([...chunks.keys()]);
       throw failure;
     }
     this.stored = stored;
     this.manifestText = text;
+    const named = new Set([MANIFEST, ...[...stored.values()].flat()]);
     await this.storage.remove([...present].filter((key) => !named.has(key)));
   }
 
-  private async readSnapshot(manifest: Manifest): Promise<Snapshot> {
-    const { format, profile, jobTypes, jobs, entries, payouts, ...position } = manifest;
-    if (format !== FORMAT) throw new Error(`Unknown cache format ${format}`);
-    const inMemory = new Map([...this.stored].map(([bucket, keys]) => [keys.join(), bucket]));
-    const unread = [jobTypes, ...[...jobs, ...entries, ...payouts].map(([, keys]) => keys)]
+  private async readSnapshot({ outline, profile, parts, ...position }: Manifest): Promise<Snapshot> {
+    const isCurrent = outline === RECORDS_OUTLINE;
+    const inMemory = new Map([...this.stored].map(([part, keys]) => [keys.join(), part]));
+    const unread = Object.values(parts)
+      .flat()
       .filter((keys) => !inMemory.has(keys.join()))
       .flat();
     const texts = new Map((await this.storage.read(unread)).map((text, index) => [unread[index], text]));
-    const textOf = (key: string): string => {
-      const text = texts.get(key);
-      if (!text) throw new Error(`Missing chunk ${key}`);
-      return text;
-    };
 
-    const stored = new Map<AnyBucket, ChunkKeys>();
-    const bucket = <T>(keys: ChunkKeys): Bucket<T> => {
-      const records = inMemory.get(keys.join()) ?? decodeChunks(keys.map(textOf));
-      stored.set(records, keys);
-      return records as Bucket<T>;
+    const stored = new Map<AnyPart, ChunkKeys>();
+    const recordsIn = (keys: ChunkKeys): object[] => keys.flatMap((key) => decodeChunk(texts.get(key) ?? ''));
+    const readPart = (keys: ChunkKeys): AnyPart => {
+      const part = inMemory.get(keys.join()) ?? partOf(recordsIn(keys) as RecordOf[Collection][]);
+      stored.set(part, keys);
+      return part;
     };
-    const shelf = <T>(months: ShelfKeys): Shelf<T> =>
-      new Map(months.map(([month, keys]) => [month, bucket(keys)]));
-    const ledger: Ledger = {
-      profile,
-      jobTypes: bucket(jobTypes),
-      jobs: shelf(jobs),
-      entries: shelf(entries),
-      payouts: shelf(payouts),
-    };
+    const ledger = buildLedger(upgradeRecord('profile', profile), (collection) => {
+      const keys = parts[collection] ?? [];
+      if (isCurrent) return newTable(collection, keys.map(readPart));
+      return newTable(collection).with(
+        recordsIn(keys.flat()).map((record) => upgradeRecord(collection, record)),
+      );
+    });
     this.stored = stored;
-    return { ledger, ...position };
+    // Another release skipped what it didn't know while its cursor moved on, so the feed is read again.
+    return { ledger, ...position, cursor: isCurrent ? position.cursor : null };
   }
 }

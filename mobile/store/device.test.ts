@@ -1,7 +1,7 @@
 import { addJob } from '@tracker/core/testing/commands';
 import { TEST_MOMENT } from '@tracker/core/testing/ledgers';
 
-import { memoryVault } from '../testing/memory-vault';
+import { memorySessionStore } from '../testing/memory-session-store';
 import { clientsIn, holdNextPage, settle, signedIn } from '../testing/signed-in';
 import { StandIn } from '../testing/stand-in';
 import { TestPhone } from '../testing/test-phone';
@@ -33,7 +33,7 @@ test('one unreadable draft costs no other', async () => {
 
 test('a new account never waits for a first load, even if it goes offline at once', async () => {
   const phone = new TestPhone({ api: new StandIn() });
-  await phone.device.signIn('register', {
+  await phone.auth.signIn('register', {
     name: 'Sam',
     email: 'sam@example.com',
     password: 'brass tumbler 42',
@@ -44,7 +44,10 @@ test('a new account never waits for a first load, even if it goes offline at onc
 });
 
 test('a session that the keychain can no longer read starts at Sign In', async () => {
-  const phone = new TestPhone({ api: new StandIn(), vault: { ...memoryVault(), read: broken } });
+  const phone = new TestPhone({
+    api: new StandIn(),
+    sessionStore: { ...memorySessionStore(), read: broken },
+  });
   await phone.restart();
   expect(phone.state.phase).toBe('signedOut');
 });
@@ -60,7 +63,7 @@ test('an expired sign-in returns to Sign In, and its queue waits for that accoun
 
   await phone.signIn(other);
   expect([clientsIn(phone.state), clientsIn(other.account)]).toEqual([[], []]);
-  await phone.device.signOut();
+  await phone.auth.signOut();
   await phone.signIn(user);
   expect(clientsIn(user.account)).toEqual(['Client 1', 'Client 2']);
 });
@@ -77,7 +80,7 @@ test.each([
   const release = holdNextPage(api);
   const lateSync = phone.device.sync();
   await settle();
-  await phone.device.signOut();
+  await phone.auth.signOut();
   await phone.signIn(other);
   const before = phone.state;
   release();
@@ -91,8 +94,8 @@ test('signing out works offline and leaves nothing of the account', async () => 
   api.failure = 'network';
   await phone.save(addJob(2));
   phone.device.account.drafts.set('job', draft);
-  await phone.device.signOut();
-  expect([phone.state.phase, phone.storage.usedBytes, await phone.parts.vault.read()]).toEqual([
+  await phone.auth.signOut();
+  expect([phone.state.phase, phone.storage.usedBytes, await phone.parts.sessionStore.read()]).toEqual([
     'signedOut',
     0,
     null,
@@ -102,8 +105,8 @@ test('signing out works offline and leaves nothing of the account', async () => 
 test('signing out ends the session even if the storage fails', async () => {
   const { phone } = await signedIn({ history });
   phone.storage.remove = broken;
-  await expect(phone.device.signOut()).rejects.toThrow('The disk failed');
-  expect([phone.state.phase, clientsIn(phone.state), await phone.parts.vault.read()]).toEqual([
+  await expect(phone.auth.signOut()).rejects.toThrow('The disk failed');
+  expect([phone.state.phase, clientsIn(phone.state), await phone.parts.sessionStore.read()]).toEqual([
     'signedOut',
     [],
     null,
@@ -114,11 +117,11 @@ test('deleting the account needs a connection and the password, and then wipes t
   const { api, user, phone } = await signedIn({ history });
   await phone.save(addJob(2));
   api.failNext('delete-account', 'network');
-  await expect(phone.device.deleteAccount({ password: user.password })).rejects.toThrow('No connection');
-  await expect(phone.device.deleteAccount({ password: 'guess' })).rejects.toThrow('Wrong password');
+  await expect(phone.auth.deleteAccount({ password: user.password })).rejects.toThrow('No connection');
+  await expect(phone.auth.deleteAccount({ password: 'guess' })).rejects.toThrow('Wrong password');
   expect(phone.state).toMatchObject({ phase: 'signedIn', waiting: [{}] });
 
-  await phone.device.deleteAccount({ password: user.password });
+  await phone.auth.deleteAccount({ password: user.password });
   expect([phone.state.phase, phone.state.expiredEmail, phone.storage.usedBytes]).toEqual([
     'signedOut',
     null,
@@ -129,6 +132,6 @@ test('deleting the account needs a connection and the password, and then wipes t
 test('a password change that meets a 401 returns to Sign In', async () => {
   const { api, user, phone } = await signedIn();
   api.expireSignIns();
-  await expect(phone.device.changePassword({ newPassword: 'steel pins 77' })).rejects.toThrow('Sign in');
+  await expect(phone.auth.changePassword({ newPassword: 'steel pins 77' })).rejects.toThrow('Sign in');
   expect(phone.state).toMatchObject({ phase: 'signedOut', expiredEmail: user.email });
 });

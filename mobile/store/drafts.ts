@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../services/ports';
+import { decode, encode } from './formats';
 
 export interface Draft {
   /** The record being typed. Once it exists, a draft of its creation is spent. */
@@ -20,7 +21,7 @@ export class Drafts {
     const names = await this.storage.keys();
     for (const [index, text] of (await this.storage.read(names)).entries()) {
       try {
-        if (text) this.drafts.set(names[index] as string, JSON.parse(text) as Draft);
+        if (text) this.drafts.set(names[index] as string, decode<Draft>('draft', text));
       } catch {
         // One torn draft is no reason to lose the others.
       }
@@ -34,7 +35,7 @@ export class Drafts {
   set(name: string, draft: Draft | undefined): void {
     if (!draft && !this.drafts.delete(name)) return;
     if (draft) this.drafts.set(name, draft);
-    const change = draft ? this.storage.write(name, JSON.stringify(draft)) : this.storage.remove([name]);
+    const change = draft ? this.storage.write(name, encode('draft', draft)) : this.storage.remove([name]);
     // The form still holds the text, and Save reports a full device.
     change.catch(() => undefined);
   }

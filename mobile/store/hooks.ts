@@ -1,16 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Ledger } from '@tracker/core/ledger';
+import type { Ledger } from '@tracker/core/ledger/ledger';
 import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import type { DeviceState } from './state';
 import { device } from './this-device';
 
-export function useDevice<T>(select: (state: DeviceState) => T): T {
+export function useAppState<T>(select: (state: DeviceState) => T): T {
   return useStore(device.state, select);
 }
 
-/** Like useDevice, but a screen that is out of sight does no work until it is back. */
+/** Like useAppState, but a screen that is out of sight does no work until it is back. */
 export function useWhileFocused<T>(select: (state: DeviceState) => T): T {
   const navigation = useNavigation();
   const subscribe = useCallback(
@@ -29,11 +29,6 @@ export function useWhileFocused<T>(select: (state: DeviceState) => T): T {
 
 export function useLedger(): Ledger {
   return useWhileFocused((state) => state.ledger);
-}
-
-/** For event handlers, which need the ledger as it is then and shouldn't re-render with it. */
-export function currentLedger(): Ledger {
-  return device.state.getState().ledger;
 }
 
 export function useIsUnsynced(id: string): boolean {

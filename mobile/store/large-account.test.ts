@@ -1,7 +1,7 @@
-import { countShelf } from '@tracker/core/shelf';
 import { addJob } from '@tracker/core/testing/commands';
 import { TEST_DAY, TEST_MOMENT } from '@tracker/core/testing/ledgers';
 import { sampleWork } from '@tracker/core/testing/sample-work';
+import { monthRange } from '@tracker/core/values/days';
 
 import { signedIn } from '../testing/signed-in';
 
@@ -23,8 +23,10 @@ async function workOf({ api, phone }, task) {
 test("20,000 jobs fit Android's limits and open from the cache", async () => {
   const { phone, user } = large;
   await phone.restart();
-  expect(countShelf(phone.state.ledger.jobs)).toBe(20_000);
-  expect(phone.state.ledger.jobs.get('2025-06')).toEqual(user.account.ledger.jobs.get('2025-06'));
+  expect(phone.state.ledger.jobs.size).toBe(20_000);
+  expect(phone.state.ledger.jobs.values(monthRange('2025-06'))).toEqual(
+    user.account.ledger.jobs.values(monthRange('2025-06')),
+  );
 });
 
 test('a month too large for one row, in letters of three bytes, still reads back', async () => {

@@ -1,26 +1,24 @@
-import { COMMAND_ROUTES } from '@tracker/core/api';
-import type { Entry, Job } from '@tracker/core/records';
-import type { ErrorBody } from '@tracker/core/refusal';
-import { compareText } from '@tracker/core/text';
+import type { RecordOf, RecordType } from '@tracker/core/records/collections';
+import { momentSchema } from '@tracker/core/records/schemas';
+import { upgradeRecord } from '@tracker/core/records/upgrade';
+import { COMMAND_TYPES, recordTypeOf } from '@tracker/core/rules/commands';
+import { validate, validateCommand } from '@tracker/core/rules/validation';
+import type { ErrorBody } from '@tracker/core/values/refusal';
+import { compareText } from '@tracker/core/values/text';
 
 import type { Delivery } from '../services/api';
 import type { KeyValueStorage } from '../services/ports';
-
-/** What a write was about when it was made, kept in case its record is gone by the time it is refused. */
-export interface Subject {
-  name: string;
-  job?: Job;
-  entry?: Entry;
-}
+import { decode, encode } from './formats';
 
 export interface Write extends Delivery {
   /** A counter and not a time, so a wrong clock can't reorder the queue. */
   order: number;
-  subject: Subject;
+  /** What the user calls its record. */
+  title: string;
+  /** That record as the write left it, kept in case it is gone by the time the write is refused. */
+  record?: RecordOf[RecordType];
   refusal?: ErrorBody;
 }
-
-const FORMAT = 1;
 
 function keyOf(write: Write): string {
   return `${write.refusal ? 'refused' : 'waiting'}/${write.key}`;
@@ -66,7 +64,7 @@ export class Queue {
   }
 
   async add(write: Write): Promise<void> {
-    await this.storage.write(keyOf(write), JSON.stringify({ format: FORMAT, ...write }));
+    await this.storage.write(keyOf(write), encode('write', write));
     this.known.set(keyOf(write), write);
     this.relist();
   }
@@ -100,10 +98,18 @@ export class Queue {
   }
 }
 
+/** It is checked again, since the rules trust what they are given. */
 function parseWrite(text: string): Write | null {
   try {
-    const { format, ...write } = JSON.parse(text) as Write & { format: number };
-    return format === FORMAT && write.command.type in COMMAND_ROUTES ? write : null;
+    const write = decode<Write>('write', text);
+    const { command, actedAt, record } = write;
+    if (!COMMAND_TYPES.includes(command.type)) return null;
+    return {
+      ...write,
+      command: validateCommand(command),
+      actedAt: validate(momentSchema, actedAt),
+      record: record && upgradeRecord(recordTypeOf(command.type), record),
+    };
   } catch {
     return null;
   }

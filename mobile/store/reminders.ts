@@ -1,19 +1,19 @@
-import { planReminders } from '@tracker/core/reminders';
+import { planReminders } from '@tracker/core/reports/reminders';
+import { Mutex } from 'async-mutex';
 
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifier';
 
-import { serial } from './serial';
 import { device } from './this-device';
 
-const inTurn = serial();
+const mutex = new Mutex();
 // Several changes in a row are planned once.
 const SETTLE_MS = 500;
 let scheduled: string | undefined;
 
 /** Makes the phone's reminders match the ledger. With nobody signed in, that is none. */
 export function replanReminders(): Promise<void> {
-  return inTurn(async () => {
+  return mutex.runExclusive(async () => {
     const { phase, ledger } = device.state.getState();
     const plan =
       phase === 'signedIn' && (await notifier.isAllowed()) ? planReminders(ledger, new Date()) : [];

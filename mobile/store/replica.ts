@@ -1,16 +1,18 @@
-import type { Changes } from '@tracker/core/changes';
-import type { Command } from '@tracker/core/commands';
-import type { Moment } from '@tracker/core/days';
-import { applyChanges, decideOnLedger, emptyLedger, type Ledger } from '@tracker/core/ledger';
-import { COLLECTIONS, type Profile } from '@tracker/core/records';
-import { Refusal, type ErrorBody } from '@tracker/core/refusal';
+import { applyChanges, emptyLedger, type Ledger } from '@tracker/core/ledger/ledger';
+import { findChanged, type Changes } from '@tracker/core/records/changes';
+import { COLLECTIONS, definitionOf } from '@tracker/core/records/collections';
+import type { Profile } from '@tracker/core/records/profile';
+import { recordTypeOf, type Command } from '@tracker/core/rules/commands';
+import { findRecord } from '@tracker/core/rules/context';
+import { decide } from '@tracker/core/rules/decide';
+import type { Moment } from '@tracker/core/values/days';
+import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
+import { Mutex } from 'async-mutex';
 
 import type { AccountStorage } from './account-storage';
 import { Cache, type Snapshot } from './cache';
 import { Queue, type Write } from './queue';
-import { serial } from './serial';
 import type { AccountState } from './state';
-import { subjectOf } from './subject';
 
 export interface ReplicaOptions {
   storage: AccountStorage;
@@ -38,7 +40,7 @@ export class Replica {
   private readonly options: ReplicaOptions;
   private readonly cache: Cache;
   private readonly queue: Queue;
-  private readonly inTurn = serial();
+  private readonly mutex = new Mutex();
   private view: Ledger;
   private unsyncedIds = new Set<string>();
 
@@ -54,24 +56,23 @@ export class Replica {
     return this.queue.waiting;
   }
 
-  /** Takes in whatever is stored and not yet in memory: everything at the start, later a sibling's work. */
+  /** Takes in whatever is stored and not yet in memory: everything at the start, later another tab's work. */
   refresh(): Promise<void> {
     // The queue first: a write leaves it only after the cache holds its effect.
-    return this.inTurn(async () => this.readCache(await this.queue.refresh()));
+    return this.mutex.runExclusive(async () => this.readCache(await this.queue.refresh()));
   }
 
   /** Checks a validated command against the rules, stores it, and only then shows it. */
   submit(command: Command): Promise<void> {
-    return this.inTurn(async () => {
-      // A frozen tab misses announcements, and must not number this write below its sibling's earlier ones.
+    return this.mutex.runExclusive(async () => {
+      // A frozen tab misses announcements, and must not number this write below another tab's earlier ones.
       if (await this.queue.refresh()) await this.readCache(true);
       const attempt = { command, actedAt: this.options.now(), order: this.queue.nextOrder() };
       const changes = this.decide(attempt);
-      await this.queue.add({
-        ...attempt,
-        key: this.options.newId(),
-        subject: subjectOf(command, this.view, changes),
-      });
+      const type = recordTypeOf(command.type);
+      const record = findChanged(changes, type, command.id) ?? findRecord(this.view, type, command.id);
+      const title = record ? definitionOf(type).titleOf(record) : '';
+      await this.queue.add({ ...attempt, key: this.options.newId(), title, record });
       this.unsyncedIds = new Set(this.unsyncedIds);
       this.overlay(changes);
       this.publish();
@@ -116,7 +117,7 @@ export class Replica {
   }
 
   private change(task: () => Promise<void>): Promise<void> {
-    return this.inTurn(() =>
+    return this.mutex.runExclusive(() =>
       task().finally(() => {
         this.rebuildView();
         this.options.announce();
@@ -125,7 +126,7 @@ export class Replica {
   }
 
   private decide({ command, actedAt, order }: Pick<Write, 'command' | 'actedAt' | 'order'>): Changes {
-    return decideOnLedger(this.view, command, { actedAt, revision: WAITING_REVISION + order });
+    return decide(command, this.view, { actedAt, revision: WAITING_REVISION + order });
   }
 
   private overlay(changes: Changes): void {

@@ -1,10 +1,10 @@
-import { emptyLedger, type Ledger } from '@tracker/core/ledger';
-import { newProfile } from '@tracker/core/rules/profile';
+import { emptyLedger, type Ledger } from '@tracker/core/ledger/ledger';
+import { newProfile } from '@tracker/core/records/profile';
 
 import type { Write } from './queue';
 
 /** Why the last sync failed. */
-export type Trouble = 'offline' | 'timeout' | 'server' | 'storage';
+export type SyncError = 'offline' | 'timeout' | 'server' | 'storage';
 
 export interface AccountState {
   /** The server's last confirmed records, with the waiting writes applied on top. */
@@ -17,7 +17,7 @@ export interface AccountState {
   unsyncedIds: ReadonlySet<string>;
   progress: number;
   isFirstLoad: boolean;
-  trouble: Trouble | null;
+  syncError: SyncError | null;
 }
 
 export interface DeviceState extends AccountState {
@@ -34,5 +34,5 @@ export const NO_ACCOUNT: AccountState = {
   unsyncedIds: new Set(),
   progress: 1,
   isFirstLoad: false,
-  trouble: null,
+  syncError: null,
 };

@@ -11,7 +11,7 @@ const isManifest = (key) => key.endsWith('/manifest');
 describe('an unreadable cache is reloaded and never costs the queue', () => {
   test.each([
     ['a torn manifest', (text, key) => (isManifest(key) ? text.slice(0, 40) : text)],
-    ['a newer format', (text) => text.replace('"format":1', '"format":2')],
+    ['a newer format', (text) => text.replace(/"format":\d+/, '"format":99')],
     ['torn chunks', (text, key) => (isManifest(key) ? text : text.slice(0, -9))],
     ['missing chunks', (text, key) => (isManifest(key) ? text : '')],
     ['rows too large to read', (text) => text.padEnd(3_000_000)],
@@ -33,8 +33,14 @@ describe('an unreadable cache is reloaded and never costs the queue', () => {
 
 test.each([
   ['torn', (text) => text.slice(0, 30)],
-  ['of a newer format', (text) => text.replace('"format":1', '"format":2')],
+  ['of a newer format', (text) => text.replace(/"format":\d+/, '"format":99')],
   ["a newer release's command", (text) => text.replace('job.create', 'job.archive')],
+  [
+    'against the rules of its fields',
+    (text) => text.replace('"body":{', '"body":{"status":"completed","completedDate":"soon",'),
+  ],
+  ['without a body', (text) => text.replace('"body":', '"gone":')],
+  ['at no real time', (text) => text.replace('"actedAt":"', '"actedAt":"x')],
   ['empty', () => '{"format":1}'],
 ])('a stored write that is %s is counted and kept, and the others sync', async (_what, damage) => {
   const { user, phone } = await signedIn();
@@ -64,11 +70,11 @@ describe('on a full device', () => {
     phone.storage.isFull = true;
     for (let attempt = 0; attempt < 2; attempt++) {
       await phone.device.sync();
-      expect(phone.state).toMatchObject({ trouble: 'storage', waiting: [], ledger: user.account.ledger });
+      expect(phone.state).toMatchObject({ syncError: 'storage', waiting: [], ledger: user.account.ledger });
     }
     phone.storage.isFull = false;
     await phone.device.sync();
-    expect(phone.state.trouble).toBeNull();
+    expect(phone.state.syncError).toBeNull();
     await phone.restart();
     expect(clientsIn(phone.state)).toContain('Client 1');
   });
@@ -91,7 +97,7 @@ describe('on a full device', () => {
     const { usedBytes } = phone.storage;
     phone.storage.totalLimit = usedBytes + 9_000;
     await phone.device.sync();
-    expect([phone.state.trouble, phone.storage.usedBytes]).toEqual(['storage', usedBytes]);
+    expect([phone.state.syncError, phone.storage.usedBytes]).toEqual(['storage', usedBytes]);
     expect(clientsIn(phone.state)).toHaveLength(60);
   });
 });

@@ -24,18 +24,18 @@ test.each([
   [500, 'server'],
 ])(
   'after %s a write stays queued and shown, also across a restart, and then syncs',
-  async (failure, trouble) => {
+  async (failure, syncError) => {
     const { api, user, phone } = await signedIn();
     api.failure = failure;
     await phone.save(addJob(1));
     await phone.restart();
     await phone.device.sync();
-    expect(phone.state).toMatchObject({ trouble, waiting: [{}], unsyncedIds: new Set([testId(1)]) });
+    expect(phone.state).toMatchObject({ syncError, waiting: [{}], unsyncedIds: new Set([testId(1)]) });
     expect(clientsIn(phone.state)).toEqual(['Client 1']);
 
     api.failure = null;
     await phone.device.sync();
-    expect(phone.state).toMatchObject({ trouble: null, waiting: [], unsyncedIds: new Set() });
+    expect(phone.state).toMatchObject({ syncError: null, waiting: [], unsyncedIds: new Set() });
     expect(clientsIn(user.account)).toEqual(['Client 1']);
   },
 );
@@ -63,9 +63,7 @@ test("a refused write keeps what was typed and the server's message, and the res
   expect(clientsIn(phone.state)).toEqual(['Client 2']);
   expect(phone.state).toMatchObject({
     waiting: [],
-    refused: [
-      { refusal: { message: 'That job no longer exists' }, subject: { job: { notes: 'Gate code 4411' } } },
-    ],
+    refused: [{ refusal: { message: 'That job no longer exists' }, record: { notes: 'Gate code 4411' } }],
   });
 
   await phone.device.account.replica.discard(phone.state.refused[0]);
@@ -98,7 +96,7 @@ test("a server that fails on writes still brings other devices' news", async () 
   elsewhere(user, addJob(2));
   api.failNext('send', 500);
   await phone.device.sync();
-  expect([phone.state.trouble, clientsIn(phone.state)]).toEqual(['server', ['Client 1', 'Client 2']]);
+  expect([phone.state.syncError, clientsIn(phone.state)]).toEqual(['server', ['Client 1', 'Client 2']]);
 });
 
 test('a long queue goes in order, whatever the clock does, and is seen to shrink', async () => {
@@ -148,7 +146,12 @@ test('after the server is restored from a backup, the device reloads and its que
   restore();
   await phone.device.sync();
   expect(clientsIn(phone.state)).toEqual(['Ana', 'Client 1']);
-  expect(phone.state).toMatchObject({ trouble: null, waiting: [], refused: [], ledger: user.account.ledger });
+  expect(phone.state).toMatchObject({
+    syncError: null,
+    waiting: [],
+    refused: [],
+    ledger: user.account.ledger,
+  });
 });
 
 test.each([

@@ -1,21 +1,21 @@
-import { ERROR_CODES, type ChangesPage } from '@tracker/core/api';
-import { countChanges } from '@tracker/core/changes';
-import { applyChanges } from '@tracker/core/ledger';
-import { Refusal } from '@tracker/core/refusal';
+import { ERROR_CODES, type ChangesPage } from '@tracker/core/api/protocol';
+import { applyChanges } from '@tracker/core/ledger/ledger';
+import { countChanges } from '@tracker/core/records/changes';
+import { Refusal } from '@tracker/core/values/refusal';
 
 import { Unreachable, type Api } from '../services/api';
-import type { Siblings } from '../services/ports';
+import type { OtherTabs } from '../services/ports';
 import { StorageFailure } from './account-storage';
 import type { Write } from './queue';
 import { emptySnapshot, type Replica } from './replica';
-import type { Trouble } from './state';
+import type { SyncError } from './state';
 
 export interface SyncOptions {
   api: Api;
   token: string;
   replica: Replica;
-  siblings: Siblings;
-  report(trouble: Trouble | null): void;
+  otherTabs: OtherTabs;
+  report(syncError: SyncError | null): void;
   onExpired(): Promise<void>;
 }
 
@@ -30,7 +30,7 @@ function isFinal(error: unknown): error is Refusal {
   return error instanceof Refusal && error.status < 500 && ![401, 408, 429].includes(error.status);
 }
 
-function troubleOf(error: unknown): Trouble {
+function syncErrorOf(error: unknown): SyncError {
   if (error instanceof Unreachable) return error.timedOut ? 'timeout' : 'offline';
   return error instanceof StorageFailure ? 'storage' : 'server';
 }
@@ -64,11 +64,11 @@ export class Sync {
     do {
       this.isWanted = false;
       try {
-        await this.options.siblings.exclusive(() => this.round());
+        await this.options.otherTabs.exclusive(() => this.round());
         this.options.report(null);
       } catch (error) {
         if (isExpiry(error)) await this.options.onExpired().catch(() => this.options.report('storage'));
-        else this.options.report(troubleOf(error));
+        else this.options.report(syncErrorOf(error));
       }
     } while (this.isWanted && !this.isStopped);
     this.running = null;

@@ -40,7 +40,12 @@ test.each([
 
   expect(clientsIn(user.account)).toHaveLength(40);
   for (const tab of [first, second, await first.openTab()]) {
-    expect(tab.state).toMatchObject({ ledger: user.account.ledger, waiting: [], refused: [], trouble: null });
+    expect(tab.state).toMatchObject({
+      ledger: user.account.ledger,
+      waiting: [],
+      refused: [],
+      syncError: null,
+    });
   }
 });
 
@@ -58,7 +63,7 @@ test('the later of two edits wins, even if its tab had missed the earlier', asyn
 test('signing out or in on one tab takes the other along', async () => {
   const { api, first, second } = await twoTabs();
   await first.save(addJob(1));
-  await first.device.signOut();
+  await first.auth.signOut();
   await settle();
   expect([second.state.phase, clientsIn(second.state), first.storage.usedBytes]).toEqual([
     'signedOut',

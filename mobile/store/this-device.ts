@@ -1,23 +1,22 @@
-import { momentOf } from '@tracker/core/days';
+import { momentOf } from '@tracker/core/values/days';
 
 import { httpApi } from '@/services/api';
 import { apiAddress } from '@/services/api-address';
 import { newId } from '@/services/ids';
-import { siblings } from '@/services/siblings';
+import { otherTabs } from '@/services/other-tabs';
+import { sessionStore } from '@/services/session-store';
 import { storage } from '@/services/storage';
-import { vault } from '@/services/vault';
 
+import { Auth } from './auth';
 import { Device } from './device';
 
+export const api = httpApi(apiAddress());
 export const device = new Device({
-  api: httpApi(apiAddress()),
+  api,
   storage,
-  vault,
-  siblings,
+  sessionStore,
+  otherTabs,
   newId,
   now: () => momentOf(new Date()),
 });
-
-export function syncNow(): Promise<void> {
-  return device.sync();
-}
+export const auth = new Auth(api, device);

@@ -1,4 +1,4 @@
-import { dayOf, type Day } from '@tracker/core/days';
+import { dayOf, type Day } from '@tracker/core/values/days';
 import { useSyncExternalStore } from 'react';
 
 import { onForeground } from '@/services/foreground';

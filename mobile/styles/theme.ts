@@ -1,4 +1,4 @@
-import { remembered } from '@tracker/core/shelf';
+import { memoize } from '@tracker/core/values/memoize';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions, type TextStyle, type ViewStyle } from 'react-native';
 
@@ -12,7 +12,7 @@ export function usePalette(): Palette {
 
 /** Gives a hook for styles that depend on the palette. They are built once for each palette. */
 export function themed<T extends StyleSheet.NamedStyles<T>>(build: (palette: Palette) => T): () => T {
-  const stylesFor = remembered((palette: Palette) => StyleSheet.create(build(palette)));
+  const stylesFor = memoize((palette: Palette) => StyleSheet.create(build(palette)));
   return function useThemedStyles() {
     return stylesFor(usePalette());
   };

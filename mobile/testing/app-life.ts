@@ -1,4 +1,4 @@
-import type { KeyValueStorage, SessionVault } from '../services/ports';
+import type { KeyValueStorage, SessionStore } from '../services/ports';
 
 /** One run of the app. Once it is killed its storage calls never answer, so no clean-up code runs either. */
 export class AppLife {
@@ -42,10 +42,10 @@ export class AppLife {
     };
   }
 
-  guardVault(vault: SessionVault): SessionVault {
+  guardSessionStore(sessionStore: SessionStore): SessionStore {
     return {
-      read: () => this.whileAlive(() => vault.read()),
-      write: (session) => this.writing(() => vault.write(session)),
+      read: () => this.whileAlive(() => sessionStore.read()),
+      write: (session) => this.writing(() => sessionStore.write(session)),
     };
   }
 

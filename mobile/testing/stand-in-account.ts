@@ -1,11 +1,13 @@
-import { ERROR_CODES, type ChangesPage } from '@tracker/core/api';
-import { changesOf, type Changes } from '@tracker/core/changes';
-import { applyChanges, decideOnLedger, emptyLedger, type Ledger } from '@tracker/core/ledger';
-import { COLLECTIONS, type Collection, type Profile } from '@tracker/core/records';
-import { keyReused, Refusal, refusedEarlier } from '@tracker/core/refusal';
+import { ERROR_CODES, type ChangesPage } from '@tracker/core/api/protocol';
+import { applyChanges, emptyLedger, type Ledger } from '@tracker/core/ledger/ledger';
+import { changesOf, type Changes } from '@tracker/core/records/changes';
+import { COLLECTIONS, type Collection } from '@tracker/core/records/collections';
+import type { Profile } from '@tracker/core/records/profile';
+import { decide } from '@tracker/core/rules/decide';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
+import { validateCommand } from '@tracker/core/rules/validation';
 import type { TimedCommand } from '@tracker/core/testing/ledgers';
-import { validateCommand } from '@tracker/core/validation';
+import { keyReused, Refusal, refusedEarlier } from '@tracker/core/values/refusal';
 
 import type { Delivery } from '../services/api';
 
@@ -38,7 +40,7 @@ export class StandInAccount {
   /** Runs a command at once, as if another device had sent it. */
   apply({ command, actedAt }: TimedCommand): void {
     const action = { actedAt, revision: this.sequence + 1 };
-    const changes = decideOnLedger(this.ledger, validateCommand(command), action);
+    const changes = decide(validateCommand(command), this.ledger, action);
     this.ledger = applyChanges(this.ledger, changes);
     for (const collection of COLLECTIONS) {
       for (const record of changes[collection]) this.log(collection, record.id, record);
@@ -57,7 +59,7 @@ export class StandInAccount {
     const wasRefused = this.attempts.has(attempt);
     this.attempts.add(attempt);
     if (wasRefused) {
-      decideOnLedger(this.ledger, validateCommand(command), { actedAt, revision: 0 });
+      decide(validateCommand(command), this.ledger, { actedAt, revision: 0 });
       throw refusedEarlier();
     }
     this.apply(delivery);

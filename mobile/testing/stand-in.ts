@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { ERROR_CODES, type ChangesPage, type Session } from '@tracker/core/api';
-import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/auth-schemas';
-import { conflict, Refusal, REVERT_PAYOUT_FIRST } from '@tracker/core/refusal';
-import { newProfile } from '@tracker/core/rules/profile';
+import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/api/auth-schemas';
+import { ERROR_CODES, type ChangesPage, type Session } from '@tracker/core/api/protocol';
+import { newProfile } from '@tracker/core/records/profile';
+import { validate } from '@tracker/core/rules/validation';
 import type { TimedCommand } from '@tracker/core/testing/ledgers';
-import { validate } from '@tracker/core/validation';
+import { conflict, Refusal, REVERT_PAYOUT_FIRST } from '@tracker/core/values/refusal';
 
 import { TIMEOUT_MS, Unreachable, type Api, type Delivery, type SignInAction } from '../services/api';
 import { StandInAccount } from './stand-in-account';

@@ -1,5 +1,6 @@
-import type { Siblings } from '../services/ports';
-import { serial } from '../store/serial';
+import { Mutex } from 'async-mutex';
+
+import type { OtherTabs } from '../services/ports';
 
 /** One browser's tabs. A group of one stands for a phone. */
 export class TabGroup {
@@ -8,18 +9,18 @@ export class TabGroup {
   /** False while the browser has frozen its tabs: they miss what is announced. */
   isHeard = true;
 
-  private readonly listeners = new Map<Siblings, () => void>();
-  private readonly inTurn = serial();
+  private readonly listeners = new Map<OtherTabs, () => void>();
+  private readonly mutex = new Mutex();
 
-  join(): Siblings {
-    const tab: Siblings = {
+  join(): OtherTabs {
+    const tab: OtherTabs = {
       announce: () => {
         for (const [other, listener] of this.listeners) {
           if (other !== tab && this.isHeard) void Promise.resolve().then(listener);
         }
       },
       listen: (listener) => void this.listeners.set(tab, listener),
-      exclusive: (task) => (this.hasLocks ? this.inTurn(task) : task()),
+      exclusive: (task) => (this.hasLocks ? this.mutex.runExclusive(task) : task()),
     };
     return tab;
   }

@@ -1,22 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Command } from '@tracker/core/commands';
-import type { Moment } from '@tracker/core/days';
-import { validateCommand } from '@tracker/core/validation';
+import type { Command } from '@tracker/core/rules/commands';
+import { validateCommand } from '@tracker/core/rules/validation';
+import type { Moment } from '@tracker/core/values/days';
 
 import type { Api } from '../services/api';
-import type { SessionVault } from '../services/ports';
+import type { SessionStore } from '../services/ports';
+import { Auth } from '../store/auth';
 import { Device } from '../store/device';
 import type { DeviceState } from '../store/state';
 import { AppLife } from './app-life';
+import { memorySessionStore } from './memory-session-store';
 import { MemoryStorage } from './memory-storage';
-import { memoryVault } from './memory-vault';
 import { TabGroup } from './tab-group';
 
 export interface PhoneParts {
   api: Api;
   storage: MemoryStorage;
-  vault: SessionVault;
+  sessionStore: SessionStore;
   tabs: TabGroup;
   newId(): string;
 }
@@ -29,7 +30,11 @@ export class TestPhone {
   device: Device;
 
   constructor(parts: Pick<PhoneParts, 'api'> & Partial<PhoneParts>) {
-    const hardware = { storage: new MemoryStorage(), vault: memoryVault(), tabs: new TabGroup() };
+    const hardware = {
+      storage: new MemoryStorage(),
+      sessionStore: memorySessionStore(),
+      tabs: new TabGroup(),
+    };
     this.parts = { ...hardware, newId: randomUUID, ...parts };
     this.device = this.launch();
   }
@@ -38,13 +43,17 @@ export class TestPhone {
     return this.device.state.getState();
   }
 
+  get auth(): Auth {
+    return new Auth(this.guardedApi(), this.device);
+  }
+
   get storage(): MemoryStorage {
     return this.parts.storage;
   }
 
   /** Signs in and syncs. */
   async signIn({ email, password }: { email: string; password: string }): Promise<this> {
-    await this.device.signIn('login', { email, password });
+    await this.auth.signIn('login', { email, password });
     await this.device.sync();
     return this;
   }
@@ -69,19 +78,25 @@ export class TestPhone {
     return tab;
   }
 
+  private guardedApi(): Api {
+    const { life } = this;
+    const { api } = this.parts;
+    return {
+      signIn: (...args) => life.whileAlive(() => api.signIn(...args)),
+      account: (...args) => life.whileAlive(() => api.account(...args)),
+      send: (...args) => life.whileAlive(() => api.send(...args)),
+      changes: (...args) => life.whileAlive(() => api.changes(...args)),
+    };
+  }
+
   private launch(): Device {
     const { life } = this;
-    const { api, storage, vault, tabs, newId } = this.parts;
+    const { storage, sessionStore, tabs, newId } = this.parts;
     return new Device({
-      api: {
-        signIn: (action, body) => life.whileAlive(() => api.signIn(action, body)),
-        account: (action, body, token) => life.whileAlive(() => api.account(action, body, token)),
-        send: (token, delivery) => life.whileAlive(() => api.send(token, delivery)),
-        changes: (token, since) => life.whileAlive(() => api.changes(token, since)),
-      },
+      api: this.guardedApi(),
       storage: life.guardStorage(storage),
-      vault: life.guardVault(vault),
-      siblings: tabs.join(),
+      sessionStore: life.guardSessionStore(sessionStore),
+      otherTabs: tabs.join(),
       newId,
       now: () => this.clock,
     });

@@ -1,7 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import compress from '@fastify/compress';
-import { LIMITS } from '@tracker/core/limits';
+import { LIMITS } from '@tracker/core/values/limits';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 
 import { HASH_COST, type HashCost } from './accounts/passwords';

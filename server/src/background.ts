@@ -1,6 +1,6 @@
 import { setImmediate as afterTheReply } from 'node:timers/promises';
 
-import { Refusal } from '@tracker/core/refusal';
+import { Refusal } from '@tracker/core/values/refusal';
 import type { FastifyBaseLogger } from 'fastify';
 
 import { loggable } from './faults';

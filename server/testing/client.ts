@@ -1,8 +1,9 @@
-import { API_PREFIX, COLLECTION_PATHS, COMMAND_ROUTES, type ChangesPage } from '@tracker/core/api';
-import { isCreation, type Command } from '@tracker/core/commands';
-import { LIMITS } from '@tracker/core/limits';
-import type { Collection, RecordOf } from '@tracker/core/records';
-import type { AccountRecords } from '@tracker/core/testing/invariants';
+import { API_PREFIX, type ChangesPage } from '@tracker/core/api/protocol';
+import { routeOf } from '@tracker/core/api/routes';
+import type { RecordLists } from '@tracker/core/records/changes';
+import { definitionOf, type Collection, type RecordOf } from '@tracker/core/records/collections';
+import { verbOf, type Command } from '@tracker/core/rules/commands';
+import { LIMITS } from '@tracker/core/values/limits';
 
 export interface Answer<T> {
   status: number;
@@ -56,14 +57,19 @@ export class Client {
   }
 
   send<T = unknown>({ type, id, body }: Command, headers?: HeaderValues): Promise<Answer<T>> {
-    const { method, path } = COMMAND_ROUTES[type];
-    return this.call(method, path.replace(':id', id), isCreation(type) ? { id, ...body } : body, headers);
+    const { method, path } = routeOf(type);
+    return this.call(
+      method,
+      path.replace(':id', id),
+      verbOf(type) === 'create' ? { id, ...body } : body,
+      headers,
+    );
   }
 
   async list<C extends Collection>(collection: C): Promise<RecordOf[C][]> {
     const records: RecordOf[C][] = [];
     for (let after: string | null = ''; after !== null;) {
-      const path: string = `${COLLECTION_PATHS[collection]}?limit=${LIMITS.pageSize}${after && `&after=${after}`}`;
+      const path: string = `${definitionOf(collection).path}?limit=${LIMITS.pageSize}${after && `&after=${after}`}`;
       const page = succeeded(await this.get<{ items: RecordOf[C][]; next: string | null }>(path));
       records.push(...page.items);
       after = page.next;
@@ -71,7 +77,7 @@ export class Client {
     return records;
   }
 
-  async records(): Promise<AccountRecords> {
+  async records(): Promise<RecordLists> {
     return {
       jobTypes: await this.list('jobTypes'),
       jobs: await this.list('jobs'),

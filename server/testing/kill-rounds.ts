@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Session } from '@tracker/core/api';
-import type { Command } from '@tracker/core/commands';
+import type { Session } from '@tracker/core/api/protocol';
+import type { Command } from '@tracker/core/rules/commands';
 import { brokenInvariants } from '@tracker/core/testing/invariants';
 import { Random } from '@tracker/core/testing/random';
 

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Session } from '@tracker/core/api';
+import type { Session } from '@tracker/core/api/protocol';
+import { validateCommand } from '@tracker/core/rules/validation';
 import type { TimedCommand } from '@tracker/core/testing/ledgers';
-import { validateCommand } from '@tracker/core/validation';
 
 import { insertAccount, profileOf, readAccount } from '../src/accounts/accounts';
 import { HASH_COST, hashPassword } from '../src/accounts/passwords';

@@ -18,8 +18,14 @@ import {
   TEST_MOMENT,
 } from '../../testing/ledgers';
 import { forAllLedgers } from '../../testing/properties';
+import { Random } from '../../testing/random';
+import { randomCommand } from '../../testing/random-command';
+import { randomLedgers } from '../../testing/random-ledger';
 import { sampleWork } from '../../testing/sample-work';
+import { COMMAND_TYPES } from './commands';
+import { findAll } from './context';
 import { decide } from './decide';
+import { loadRecords } from './queries';
 
 const after = (...commands) => recordsOf(ledgerWith(...commands));
 
@@ -97,13 +103,36 @@ test.each([
   [addEntry(1), '200,000 manual entries'],
   [addJobType(1, { name: 'One more' }), '500 job types'],
 ])('a full account refuses $type', (command, limit) => {
-  const facts = (room) => ({
-    profile: blankLedger().profile,
-    counts: { jobs: 200_000 - room, manualEntries: 200_000 - room },
-    jobs: [],
-    jobTypes: Array.from({ length: 500 - room }, (_, index) => ({ id: `${index}`, name: `${index}` })),
-  });
+  const records = (room) => {
+    const holding = (most) => ({ get: () => undefined, values: () => [], size: most - room });
+    return { ...blankLedger(), jobs: holding(200_000), entries: holding(200_000), jobTypes: holding(500) };
+  };
   const action = { actedAt: TEST_MOMENT, revision: 1 };
-  expect(() => decide(command, facts(1), action)).not.toThrow();
-  expect(() => decide(command, facts(0), action)).toThrow(`An account holds at most ${limit}`);
+  expect(() => decide(command, records(1), action)).not.toThrow();
+  expect(() => decide(command, records(0), action)).toThrow(`An account holds at most ${limit}`);
+});
+
+test('the few records that the server loads for a command decide it as the whole ledger does', async () => {
+  const outcome = (command, records) => {
+    try {
+      return decide(command, records, { actedAt: TEST_MOMENT, revision: 1 });
+    } catch (refusal) {
+      return refusal.code;
+    }
+  };
+  const types = new Set();
+  for (let seed = 1; seed <= 20; seed++) {
+    const random = new Random(seed);
+    for (const ledger of randomLedgers(seed + 100, 100)) {
+      const command = randomCommand(random, ledger, TEST_DAY);
+      const find = async ({ collection, ids, jobTypeId }) =>
+        ids
+          ? findAll(ledger[collection], ids)
+          : ledger[collection].values().filter((record) => !jobTypeId || record.jobTypeId === jobTypeId);
+      const loaded = await loadRecords(command, { profile: ledger.profile, counts: {}, find });
+      expect(outcome(command, loaded)).toEqual(outcome(command, ledger));
+      types.add(command.type);
+    }
+  }
+  expect(types).toEqual(new Set(COMMAND_TYPES));
 });

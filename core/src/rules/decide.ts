@@ -1,42 +1,37 @@
-import type { Changes } from '../changes';
-import type { Command } from '../commands';
+import type { Changes } from '../records/changes';
+import { conflict } from '../values/refusal';
+import { recordTypeOf, verbOf, type Command, type CommandType } from './commands';
+import { findRecord, type Action, type Records } from './context';
 import { createEntry, deleteEntry, updateEntry } from './entries';
-import type { Action, Facts } from './facts';
 import { createJobType, deleteJobType, updateJobType } from './job-types';
 import { createJob, deleteJob, updateJob } from './jobs';
 import { createPayout, deletePayout, revertJob, updatePayout } from './payouts';
 import { updateProfile } from './profile';
 
-/** What a validated command does to the records that it needs. Throws a Refusal if a rule forbids it. */
-export function decide(command: Command, facts: Facts, action: Action): Changes {
-  switch (command.type) {
-    case 'profile.update':
-      return updateProfile(command, facts);
-    case 'jobType.create':
-      return createJobType(command, facts, action);
-    case 'jobType.update':
-      return updateJobType(command, facts);
-    case 'jobType.delete':
-      return deleteJobType(command, facts);
-    case 'job.create':
-      return createJob(command, facts, action);
-    case 'job.update':
-      return updateJob(command, facts, action);
-    case 'job.delete':
-      return deleteJob(facts);
-    case 'job.revertPayout':
-      return revertJob(command, facts);
-    case 'entry.create':
-      return createEntry(command, facts, action);
-    case 'entry.update':
-      return updateEntry(command, facts);
-    case 'entry.delete':
-      return deleteEntry(facts);
-    case 'payout.create':
-      return createPayout(command, facts, action);
-    case 'payout.update':
-      return updatePayout(command, facts, action);
-    case 'payout.delete':
-      return deletePayout(facts);
+type Rule<T extends CommandType> = (command: Command<T>, records: Records, action: Action) => Changes;
+
+const RULES: { [T in CommandType]: Rule<T> } = {
+  'profile.update': updateProfile,
+  'jobType.create': createJobType,
+  'jobType.update': updateJobType,
+  'jobType.delete': deleteJobType,
+  'job.create': createJob,
+  'job.update': updateJob,
+  'job.delete': deleteJob,
+  'job.revertPayout': revertJob,
+  'entry.create': createEntry,
+  'entry.update': updateEntry,
+  'entry.delete': deleteEntry,
+  'payout.create': createPayout,
+  'payout.update': updatePayout,
+  'payout.delete': deletePayout,
+};
+
+/** What a validated command does to the records. Throws a Refusal if a rule forbids it. */
+export function decide(command: Command, records: Records, action: Action): Changes {
+  const { type, id } = command;
+  if (verbOf(type) === 'create' && findRecord(records, recordTypeOf(type), id)) {
+    throw conflict('id_taken', 'That id is already in use', 'id');
   }
+  return (RULES[type] as Rule<CommandType>)(command, records, action);
 }

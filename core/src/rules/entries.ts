@@ -1,37 +1,36 @@
-import { changesOf, type Changes } from '../changes';
-import type { Command } from '../commands';
-import { LIMITS } from '../limits';
-import type { Entry } from '../records';
-import { conflict, notFound } from '../refusal';
-import { nowOf, patched, requireNewId, requireRoom, todayOf, type Action, type Facts } from './facts';
+import { changesOf, type Changes } from '../records/changes';
+import { ENTRY_FIELDS, type Entry } from '../records/entry';
+import { defaultsOf } from '../records/fields';
+import { LIMITS } from '../values/limits';
+import { patched } from '../values/objects';
+import { conflict } from '../values/refusal';
+import type { Command } from './commands';
+import { nowOf, requireRecord, requireRoom, todayOf, type Action, type Records } from './context';
+import { entriesOfJob, jobIdOfEntry } from './job-entries';
 
-export function createEntry({ id, body }: Command<'entry.create'>, facts: Facts, action: Action): Changes {
-  requireNewId(facts.entry);
-  requireRoom(facts.counts.manualEntries, LIMITS.manualEntries, 'manual entries');
-  const entry: Entry = {
-    id,
-    date: body.date ?? todayOf(action),
-    kind: body.kind,
-    category: body.category,
-    amount: body.amount,
-    note: body.note ?? '',
-    source: 'manual',
-    jobId: null,
-    createdAt: nowOf(action),
-  };
-  return changesOf({ entries: [entry] });
+export function createEntry(
+  { id, body }: Command<'entry.create'>,
+  records: Records,
+  action: Action,
+): Changes {
+  requireRoom(records.entries, LIMITS.manualEntries, 'manual entries');
+  const blank: Entry = { ...defaultsOf(ENTRY_FIELDS), id, date: todayOf(action), createdAt: nowOf(action) };
+  return changesOf({ entries: [patched(blank, body)] });
 }
 
-export function updateEntry({ body }: Command<'entry.update'>, facts: Facts): Changes {
-  return changesOf({ entries: [patched(requireManualEntry(facts), body)] });
+export function updateEntry({ id, body }: Command<'entry.update'>, records: Records): Changes {
+  return changesOf({ entries: [patched(requireManualEntry(records, id), body)] });
 }
 
-export function deleteEntry(facts: Facts): Changes {
-  return changesOf({}, { entries: [requireManualEntry(facts).id] });
+export function deleteEntry({ id }: Command<'entry.delete'>, records: Records): Changes {
+  requireManualEntry(records, id);
+  return changesOf({}, { entries: [id] });
 }
 
-function requireManualEntry({ entry }: Facts): Entry {
-  if (!entry) throw notFound('entry');
-  if (entry.source === 'job') throw conflict('entry_read_only', 'This entry comes from a job. Edit the job');
-  return entry;
+function requireManualEntry(records: Records, id: string): Entry {
+  const job = records.jobs.get(jobIdOfEntry(id) ?? '');
+  if (job && entriesOfJob(job).some((entry) => entry.id === id)) {
+    throw conflict('entry_read_only', 'This entry comes from a job. Edit the job');
+  }
+  return requireRecord(records, 'entries', id);
 }

@@ -1,4 +1,5 @@
-import type { Entry, Job } from '../records';
+import type { Entry } from '../records/entry';
+import type { Job } from '../records/job';
 
 export const COMMISSION_CATEGORY = 'Commission';
 export const MATERIALS_CATEGORY = 'Materials';

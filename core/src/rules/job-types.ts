@@ -1,46 +1,36 @@
-import { changesOf, type Changes } from '../changes';
-import type { Command } from '../commands';
-import { LIMITS } from '../limits';
-import type { JobType } from '../records';
-import { conflict, notFound } from '../refusal';
-import { nameKey } from '../text';
-import { nowOf, patched, requireNewId, requireRoom, type Action, type Facts } from './facts';
+import { changesOf, type Changes } from '../records/changes';
+import { defaultsOf } from '../records/fields';
+import { JOB_TYPE_FIELDS, type JobType } from '../records/job-type';
+import { LIMITS } from '../values/limits';
+import { patched } from '../values/objects';
+import { conflict } from '../values/refusal';
+import { nameKey } from '../values/text';
+import type { Command } from './commands';
+import { nowOf, requireRecord, requireRoom, type Action, type Records } from './context';
 
 export function createJobType(
   { id, body }: Command<'jobType.create'>,
-  facts: Facts,
+  records: Records,
   action: Action,
 ): Changes {
-  requireNewId(facts.jobTypes.find((jobType) => jobType.id === id));
-  requireRoom(facts.jobTypes.length, LIMITS.jobTypes, 'job types');
-  const blank: JobType = {
-    id,
-    name: '',
-    commissionRate: null,
-    commissionBasis: null,
-    createdAt: nowOf(action),
-  };
-  return putJobType(patched(blank, body), facts);
+  requireRoom(records.jobTypes, LIMITS.jobTypes, 'job types');
+  const blank: JobType = { ...defaultsOf(JOB_TYPE_FIELDS), id, createdAt: nowOf(action) };
+  return putJobType(patched(blank, body), records);
 }
 
-export function updateJobType({ id, body }: Command<'jobType.update'>, facts: Facts): Changes {
-  return putJobType(patched(requireJobType(id, facts), body), facts);
+export function updateJobType({ id, body }: Command<'jobType.update'>, records: Records): Changes {
+  return putJobType(patched(requireRecord(records, 'jobTypes', id), body), records);
 }
 
-export function deleteJobType({ id }: Command<'jobType.delete'>, facts: Facts): Changes {
-  requireJobType(id, facts);
-  return changesOf({ jobs: facts.jobs.map((job) => ({ ...job, jobTypeId: null })) }, { jobTypes: [id] });
+export function deleteJobType({ id }: Command<'jobType.delete'>, records: Records): Changes {
+  requireRecord(records, 'jobTypes', id);
+  const typed = [...records.jobs.values()].filter((job) => job.jobTypeId === id);
+  return changesOf({ jobs: typed.map((job) => ({ ...job, jobTypeId: null })) }, { jobTypes: [id] });
 }
 
-function requireJobType(id: string, facts: Facts): JobType {
-  const found = facts.jobTypes.find((jobType) => jobType.id === id);
-  if (!found) throw notFound('job type');
-  return found;
-}
-
-function putJobType(jobType: JobType, facts: Facts): Changes {
+function putJobType(jobType: JobType, { jobTypes }: Records): Changes {
   const key = nameKey(jobType.name);
-  const namesake = facts.jobTypes.find(({ id, name }) => id !== jobType.id && nameKey(name) === key);
+  const namesake = [...jobTypes.values()].find(({ id, name }) => id !== jobType.id && nameKey(name) === key);
   if (namesake) throw conflict('name_taken', `You already have a type named “${namesake.name}”`, 'name');
   return changesOf({ jobTypes: [jobType] });
 }

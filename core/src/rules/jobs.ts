@@ -1,62 +1,46 @@
-import { changesOf, type Changes } from '../changes';
-import type { Command } from '../commands';
-import { commissionOf, defaultTerms } from '../commission';
-import { LIMITS } from '../limits';
-import type { Job } from '../records';
-import { conflict, invalid, notFound, REVERT_PAYOUT_FIRST } from '../refusal';
-import { nowOf, patched, requireNewId, requireRoom, todayOf, type Action, type Facts } from './facts';
+import { changesOf, type Changes } from '../records/changes';
+import { defaultsOf } from '../records/fields';
+import { JOB_FIELDS, type Job } from '../records/job';
+import type { JobType } from '../records/job-type';
+import type { Profile } from '../records/profile';
+import type { Day } from '../values/days';
+import { LIMITS } from '../values/limits';
+import { patched } from '../values/objects';
+import { conflict, invalid, REVERT_PAYOUT_FIRST } from '../values/refusal';
+import type { Command } from './commands';
+import { commissionOf, defaultTerms } from './commission';
+import { nowOf, requireRecord, requireRoom, todayOf, type Action, type Records } from './context';
 import { entriesOfJob } from './job-entries';
 
 type JobEdit = Command<'job.update'>['body'];
 
-export function createJob({ id, body }: Command<'job.create'>, facts: Facts, action: Action): Changes {
-  requireNewId(facts.jobs[0]);
-  requireRoom(facts.counts.jobs, LIMITS.jobs, 'jobs');
-  const blank: Job = {
-    id,
-    client: body.client,
-    address: '',
-    jobTypeId: null,
-    status: 'scheduled',
-    scheduledDate: todayOf(action),
-    completedDate: null,
-    completedAt: null,
-    total: 0,
-    materialCost: 0,
-    otherCost: 0,
-    ...defaultTerms(facts.profile, facts.jobTypes[0]),
-    commissionAmount: 0,
-    payoutStatus: 'none',
-    payoutId: null,
-    notes: '',
-    createdAt: nowOf(action),
-    updatedAt: nowOf(action),
-    revision: action.revision,
-  };
-  return editJob(blank, body, facts, action);
+export function createJob({ id, body }: Command<'job.create'>, records: Records, action: Action): Changes {
+  requireRoom(records.jobs, LIMITS.jobs, 'jobs');
+  const blank = newJob(records.profile, todayOf(action), records.jobTypes.get(body.jobTypeId ?? ''));
+  return editJob({ ...blank, id, createdAt: nowOf(action) }, body, records, action);
 }
 
-export function updateJob({ body }: Command<'job.update'>, facts: Facts, action: Action): Changes {
-  return editJob(requireJob(facts), body, facts, action);
+export function updateJob({ id, body }: Command<'job.update'>, records: Records, action: Action): Changes {
+  return editJob(requireRecord(records, 'jobs', id), body, records, action);
 }
 
-export function deleteJob(facts: Facts): Changes {
-  const job = requireJob(facts);
+export function deleteJob({ id }: Command<'job.delete'>, records: Records): Changes {
+  const job = requireRecord(records, 'jobs', id);
   requireUnpaid(job);
-  return changesOf({}, { jobs: [job.id], entries: entriesOfJob(job).map((entry) => entry.id) });
+  return changesOf({}, { jobs: [id], entries: entriesOfJob(job).map((entry) => entry.id) });
 }
 
-export function requireJob({ jobs: [job] }: Facts): Job {
-  if (!job) throw notFound('job');
-  return job;
+/** What a job holds before anything is typed. */
+export function newJob(profile: Profile, today: Day, jobType?: JobType): Job {
+  return { ...defaultsOf(JOB_FIELDS), scheduledDate: today, ...defaultTerms(profile, jobType) };
 }
 
 export function requireUnpaid(job: Job): void {
   if (job.payoutStatus === 'paid') throw conflict('job_paid', REVERT_PAYOUT_FIRST);
 }
 
-function editJob(before: Job, edit: JobEdit, facts: Facts, action: Action): Changes {
-  if (edit.jobTypeId && facts.jobTypes.length === 0) throw notFound('job type', 'jobTypeId');
+function editJob(before: Job, edit: JobEdit, records: Records, action: Action): Changes {
+  if (edit.jobTypeId) requireRecord(records, 'jobTypes', edit.jobTypeId, 'jobTypeId');
   const edited = patched(before, edit);
   const commissionAmount = commissionOf(edited);
   const keepsPayment = edited.status === 'completed' && commissionAmount === before.commissionAmount;

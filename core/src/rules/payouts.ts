@@ -1,51 +1,63 @@
-import { changesOf, type Changes } from '../changes';
-import type { Command } from '../commands';
-import { formatDay, type Day } from '../days';
-import { sumOf } from '../money';
-import { jobDate, type Cents, type Job, type Payout } from '../records';
-import { conflict, invalid, notFound } from '../refusal';
-import { nowOf, patched, requireNewId, todayOf, type Action, type Facts } from './facts';
-import { requireJob } from './jobs';
+import { changesOf, type Changes } from '../records/changes';
+import { defaultsOf } from '../records/fields';
+import { jobDate, type Job } from '../records/job';
+import { PAYOUT_FIELDS, type Payout } from '../records/payout';
+import { formatDay, type Day } from '../values/days';
+import { sumOf } from '../values/lists';
+import type { Cents } from '../values/money';
+import { patched } from '../values/objects';
+import { conflict, invalid, notFound } from '../values/refusal';
+import type { Command } from './commands';
+import { findAll, nowOf, requireRecord, todayOf, type Action, type Records } from './context';
 
 export function commissionSum(jobs: Iterable<Job>): Cents {
   return sumOf(jobs, (job) => job.commissionAmount);
 }
 
-export function createPayout({ id, body }: Command<'payout.create'>, facts: Facts, action: Action): Changes {
-  requireNewId(facts.payout);
+export function createPayout(
+  { id, body }: Command<'payout.create'>,
+  records: Records,
+  action: Action,
+): Changes {
   requireNotFuture(body.paidDate, action);
-  if (facts.jobs.length < body.jobIds.length) throw notFound('job', 'jobIds');
-  const unpayable = facts.jobs.find((job) => job.payoutStatus !== 'pending');
+  const jobs = findAll(records.jobs, body.jobIds);
+  if (jobs.length < body.jobIds.length) throw notFound('job', 'jobIds');
+  const unpayable = jobs.find((job) => job.payoutStatus !== 'pending');
   if (unpayable) {
     const reason = unpayable.payoutStatus === 'paid' ? 'is already paid' : 'is not completed';
     const name = `${unpayable.client} (${formatDay(jobDate(unpayable))})`;
     throw conflict('job_not_payable', `The job for ${name} ${reason}, so no payout was recorded`);
   }
-  const payout: Payout = {
+  const blank: Payout = {
+    ...defaultsOf(PAYOUT_FIELDS),
     id,
-    paidDate: body.paidDate,
-    jobIds: body.jobIds,
-    amount: commissionSum(facts.jobs),
-    note: body.note ?? '',
+    amount: commissionSum(jobs),
     createdAt: nowOf(action),
   };
-  const jobs = facts.jobs.map((job): Job => ({ ...job, payoutStatus: 'paid', payoutId: id }));
-  return changesOf({ payouts: [payout], jobs });
+  return changesOf({
+    payouts: [patched(blank, body)],
+    jobs: jobs.map((job): Job => ({ ...job, payoutStatus: 'paid', payoutId: id })),
+  });
 }
 
-export function updatePayout({ body }: Command<'payout.update'>, facts: Facts, action: Action): Changes {
-  const payout = requirePayout(facts);
+export function updatePayout(
+  { id, body }: Command<'payout.update'>,
+  records: Records,
+  action: Action,
+): Changes {
+  const payout = requireRecord(records, 'payouts', id);
   if (body.paidDate && body.paidDate !== payout.paidDate) requireNotFuture(body.paidDate, action);
   return changesOf({ payouts: [patched(payout, body)] });
 }
 
-export function deletePayout(facts: Facts): Changes {
-  return changesOf({ jobs: facts.jobs.map(unpaid) }, { payouts: [requirePayout(facts).id] });
+export function deletePayout({ id }: Command<'payout.delete'>, records: Records): Changes {
+  const { jobIds } = requireRecord(records, 'payouts', id);
+  return changesOf({ jobs: findAll(records.jobs, jobIds).map(unpaid) }, { payouts: [id] });
 }
 
-export function revertJob({ body }: Command<'job.revertPayout'>, facts: Facts): Changes {
-  const job = requireJob(facts);
-  const { payout } = facts;
+export function revertJob({ id, body }: Command<'job.revertPayout'>, records: Records): Changes {
+  const job = requireRecord(records, 'jobs', id);
+  const payout = records.payouts.get(job.payoutId ?? '');
   if (!payout) throw conflict('job_not_paid', `The job for ${job.client} is not paid`);
   if (body.payoutId && body.payoutId !== payout.id) {
     throw conflict('job_paid_again', `The job for ${job.client} is now in another payout`);
@@ -59,11 +71,6 @@ export function revertJob({ body }: Command<'job.revertPayout'>, facts: Facts): 
 
 function unpaid(job: Job): Job {
   return { ...job, payoutStatus: 'pending', payoutId: null };
-}
-
-function requirePayout({ payout }: Facts): Payout {
-  if (!payout) throw notFound('payout');
-  return payout;
 }
 
 function requireNotFuture(paidDate: Day, action: Action): void {

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Ledger } from '@tracker/core/ledger';
-import type { Profile } from '@tracker/core/records';
-import { brokenInvariants, type AccountRecords } from '@tracker/core/testing/invariants';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import type { RecordLists } from '@tracker/core/records/changes';
+import type { Profile } from '@tracker/core/records/profile';
+import { brokenInvariants } from '@tracker/core/testing/invariants';
 import { ledgerAfter, recordsOf } from '@tracker/core/testing/ledgers';
 
 import type { Write } from '../../../mobile/store/queue';
@@ -12,7 +13,7 @@ import type { WatchedServer } from './watched-server';
 
 export interface OnServer {
   profile: Profile;
-  records: AccountRecords;
+  records: RecordLists;
 }
 
 export type Fate = 'applied' | 'listed' | 'already done';
@@ -20,7 +21,7 @@ export type Fate = 'applied' | 'listed' | 'already done';
 export function deviceFaults(state: DeviceState, { profile, records }: OnServer): string[] {
   const holds = {
     'is not signed in': state.phase === 'signedIn',
-    'has not finished syncing': state.waiting.length === 0 && state.trouble === null && !state.isFirstLoad,
+    'has not finished syncing': state.waiting.length === 0 && state.syncError === null && !state.isFirstLoad,
     'has writes that it cannot read': state.unreadable === 0,
     "differs from the server's profile": isDeepStrictEqual({ ...state.ledger.profile }, { ...profile }),
     "differs from the server's records": comparable(recordsOf(state.ledger)) === comparable(records),

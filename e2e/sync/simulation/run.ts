@@ -1,11 +1,11 @@
-import { API_PREFIX, type Session } from '@tracker/core/api';
-import { shiftDay } from '@tracker/core/days';
-import { emptyLedger } from '@tracker/core/ledger';
-import type { Profile } from '@tracker/core/records';
-import { Refusal } from '@tracker/core/refusal';
+import { API_PREFIX, type Session } from '@tracker/core/api/protocol';
+import { emptyLedger } from '@tracker/core/ledger/ledger';
+import type { Profile } from '@tracker/core/records/profile';
 import { TEST_DAY } from '@tracker/core/testing/ledgers';
 import { Random } from '@tracker/core/testing/random';
 import { randomCommand } from '@tracker/core/testing/random-command';
+import { shiftDay } from '@tracker/core/values/days';
+import { Refusal } from '@tracker/core/values/refusal';
 
 import { httpApi, Unreachable } from '../../../mobile/services/api';
 import { StorageFailure } from '../../../mobile/store/account-storage';
@@ -118,7 +118,7 @@ export class Run {
   private connect(phone: TestPhone): void {
     const login = { email: this.session.profile.email, password: PASSWORD };
     const attempt =
-      phone.state.phase === 'signedIn' ? phone.device.sync() : phone.device.signIn('login', login);
+      phone.state.phase === 'signedIn' ? phone.device.sync() : phone.auth.signIn('login', login);
     attempt.catch((error: unknown) => {
       const isExpected = error instanceof Unreachable || (error instanceof Refusal && error.status === 500);
       if (!isExpected) this.faults.push(String(error));

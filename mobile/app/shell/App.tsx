@@ -1,4 +1,4 @@
-import { moneyFormat } from '@tracker/core/money';
+import { moneyFormat } from '@tracker/core/values/money';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,12 +13,10 @@ import { forgetDocuments } from '@/services/documents';
 import { afterPaint } from '@/services/idle';
 import { keepAvailableOffline } from '@/services/installed-app';
 import { deviceLocale } from '@/services/locale';
-import { loadAppearance } from '@/store/appearance';
-import { useDevice } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 import { keepRemindersPlanned } from '@/store/reminders';
-import { device } from '@/store/this-device';
+import { loadStore, startSyncing } from '@/store/start';
 
-import { startAccountWork } from './background-work';
 import { launchLinkOnce } from './linking';
 import { Navigation } from './Navigation';
 import { loadScreens, warmUpScreens } from './on-demand';
@@ -31,7 +29,7 @@ function useStart(): Start {
   useEffect(() => {
     // Words alone carry the app until the icons arrive, so nothing waits for them.
     loadIcons().catch(() => undefined);
-    void Promise.all([loadAppearance(), device.restore()])
+    void loadStore()
       .then(
         () => setStart('ready'),
         () => setStart('failed'),
@@ -47,13 +45,13 @@ function useStart(): Start {
 }
 
 function Screens(): ReactNode {
-  const uid = useDevice((state) => (state.phase === 'signedIn' ? state.ledger.profile.uid : null));
-  const currency = useDevice((state) => state.ledger.profile.currency);
-  const isFirstLoad = useDevice((state) => state.isFirstLoad);
+  const uid = useAppState((state) => (state.phase === 'signedIn' ? state.ledger.profile.uid : null));
+  const currency = useAppState((state) => state.ledger.profile.currency);
+  const isFirstLoad = useAppState((state) => state.isFirstLoad);
   const money = useMemo(() => moneyFormat(deviceLocale(), currency), [currency]);
   const [skippedBy, setSkippedBy] = useState<string | null>(null);
   const [takeLaunchLink] = useState(launchLinkOnce);
-  useEffect(() => (uid ? startAccountWork() : forgetDocuments()), [uid]);
+  useEffect(() => (uid ? startSyncing() : forgetDocuments()), [uid]);
 
   if (uid && isFirstLoad && skippedBy !== uid) return <FirstLoad onSkip={() => setSkippedBy(uid)} />;
   return (

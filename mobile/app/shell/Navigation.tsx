@@ -1,14 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { TAB_LABELS } from '@tracker/core/labels';
-import { TABS } from '@tracker/core/records';
+import { TAB_LABELS, TABS } from '@tracker/core/records/profile';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 
 import { dismissQuestion } from '@/components/ConfirmDialog';
-import { withdrawUndo } from '@/components/Toast';
+import { withdrawUndo } from '@/components/toast-messages';
 import type { StackRoutes, TabRoutes } from '@/features/routes';
-import { currentLedger } from '@/store/hooks';
+import { currentLedger } from '@/store/actions';
 import { navigationTheme } from '@/styles/library-themes';
 import { usePalette } from '@/styles/theme';
 

@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { TAB_LABELS } from '@tracker/core/labels';
-import type { Profile, Tab } from '@tracker/core/records';
+import { TAB_LABELS, type Profile, type Tab } from '@tracker/core/records/profile';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { SyncBanner } from '@/features/sync/SyncBanner';
-import { useDevice } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 import { themed } from '@/styles/theme';
 
 const ICONS = {
@@ -26,7 +25,7 @@ export function shownTabs({ navOrder, hiddenTabs }: Profile): Tab[] {
 /** A hidden tab is only left out here. Its screen stays registered, so links to it still work. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const profile = useDevice((device) => device.ledger.profile);
+  const profile = useAppState(({ ledger }) => ledger.profile);
   const current = state.routes[state.index]?.name;
   return (
     <View>

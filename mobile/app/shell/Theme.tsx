@@ -4,13 +4,13 @@ import { useColorScheme, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
 import { tellSystem } from '@/services/system-look';
-import { useAppearance } from '@/store/appearance';
+import { usePreference } from '@/store/preferences';
 import { usePaperTheme } from '@/styles/library-themes';
 import { PaletteContext, themed } from '@/styles/theme';
 import { DAY_PALETTE, NIGHT_PALETTE, SIZE } from '@/styles/tokens';
 
 export function Theme({ children }: { children: ReactNode }): ReactNode {
-  const appearance = useAppearance();
+  const appearance = usePreference('appearance');
   const system = useColorScheme();
   const palette = (appearance === 'system' ? system : appearance) === 'dark' ? NIGHT_PALETTE : DAY_PALETTE;
   const paper = usePaperTheme(palette);

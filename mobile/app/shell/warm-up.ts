@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { validateCommand } from '@tracker/core/validation';
+import { validateCommand } from '@tracker/core/rules/validation';
 import { useForm } from 'react-hook-form';
 import { GestureDetector } from 'react-native-gesture-handler';
 

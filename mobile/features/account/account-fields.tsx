@@ -1,11 +1,10 @@
-import { LIMITS } from '@tracker/core/limits';
+import { LIMITS } from '@tracker/core/values/limits';
 import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { FormPassword, FormText } from '../forms/fields';
-import { readForm, type FormValues } from '../forms/read-form';
-import type { Form } from '../forms/use-form';
+import type { Form, FormValues } from '../forms/use-form';
 
 interface AccountFieldProps<V extends FormValues> {
   form: Form<V>;
@@ -59,12 +58,13 @@ export function NewPasswordFields<V extends { confirmation: string }>({
   );
 }
 
-/** Reads a form whose `confirmation` has to repeat the password; only the rest is sent. */
-export function readWithConfirmation<T>(
-  schema: z.ZodType<T>,
-  { confirmation, ...fields }: Record<string, string | undefined>,
-  password: string,
-): T {
-  const mismatch = { ok: false, message: "The passwords don't match" } as const;
-  return readForm(schema, fields, confirmation === password ? {} : { confirmation: mismatch });
+/** For a form whose `confirmation` has to repeat the password in `name`. Only the rest is sent. */
+export function withConfirmation<Body>(schema: z.ZodObject & z.ZodType<Body>, name: string): z.ZodType<Body> {
+  return schema
+    .extend({ confirmation: z.string() })
+    .refine((typed) => typed.confirmation === typed[name], {
+      path: ['confirmation'],
+      error: "The passwords don't match",
+    })
+    .transform(({ confirmation, ...body }) => body as Body);
 }

@@ -1,7 +1,7 @@
-import { formatMonth, monthOf, monthsThrough, type Day } from '@tracker/core/days';
-import { monthFigures, overallFigures } from '@tracker/core/figures';
-import type { Ledger } from '@tracker/core/ledger';
-import { formatCount } from '@tracker/core/text';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import { monthFigures, overallFigures } from '@tracker/core/reports/job-figures';
+import { formatMonth, monthOf, monthsThrough, type Day } from '@tracker/core/values/days';
+import { formatCount } from '@tracker/core/values/text';
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { startTransition, useEffect, useState, type ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { confirm } from '@/components/ConfirmDialog';
@@ -8,16 +9,12 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 
 import { useStack } from '../routes';
-import type { FormValues } from './read-form';
+import { FormError } from './fields';
 import type { Editor } from './use-editor';
+import type { FormValues } from './use-form';
 
 interface EditorScreenProps<V extends FormValues> {
-  title: string;
   editor: Editor<V>;
-  failure: string | null;
-  onSave(): void;
-  /** The record was deleted on another device while it was open here. */
-  isDeleted: boolean;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -27,12 +24,12 @@ export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorS
   const navigation = useStack();
   return (
     <Screen
-      title={props.title}
+      title={editor.title}
       onBack={navigation.goBack}
-      actions={<Button label="Save" icon="checkmark" small onPress={props.onSave} />}
+      actions={<Button label="Save" icon="checkmark" small onPress={() => editor.save()} />}
     >
       <LeaveGuard editor={editor} />
-      <Notice isBanner signal="bad" message={props.failure} />
+      <FormError form={editor.form} isBanner />
       <Page>
         {editor.isRestored && (
           <Notice
@@ -41,7 +38,7 @@ export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorS
             action={{ label: 'Start over', onPress: editor.startOver }}
           />
         )}
-        {props.isDeleted && (
+        {editor.isDeleted && (
           <Notice signal="waiting" message="This was deleted elsewhere. Saving adds it again." />
         )}
         {props.children}
@@ -55,12 +52,7 @@ export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorS
 function LeaveGuard<V extends FormValues>({ editor }: { editor: Editor<V> }): ReactNode {
   const navigation = useStack();
   const { form, hasChanges } = editor;
-  const [isGuarding, setIsGuarding] = useState(false);
-  useEffect(() => {
-    const check = (): void => startTransition(() => setIsGuarding(hasChanges()));
-    check();
-    return form.subscribe({ formState: { values: true }, callback: check });
-  }, [form, hasChanges]);
+  const isGuarding = useDeferredValue(useFormState({ control: form.control }).isDirty);
 
   usePreventRemove(isGuarding, ({ data }) => {
     const leave = (): void => {

@@ -1,5 +1,6 @@
+import { fieldOf, type RecordType } from '@tracker/core/records/collections';
 import { useState, type ReactNode, type Ref } from 'react';
-import { useController, type Path } from 'react-hook-form';
+import { useController, useFormState, type Path } from 'react-hook-form';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -8,40 +9,44 @@ import type { DateFieldProps } from '@/components/date-field-props';
 import { DateField } from '@/components/DateField';
 import type { FieldHandle } from '@/components/Field';
 import { useMoney } from '@/components/money-context';
+import { Notice } from '@/components/Notice';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 
-import type { FormValues } from './read-form';
-import type { Form } from './use-form';
+import type { Form, FormValues } from './use-form';
 
 interface Bound<V extends FormValues> {
   form: Form<V>;
   name: Path<V>;
+  /** By default the label that the field has in `of`. */
+  label?: string;
+  of?: RecordType;
   /** Hears the user's own changes, after the form has. */
   onEdit?(value: string): void;
 }
 
-interface TextProps<V extends FormValues> extends Bound<V>, TextFieldProps {
+interface TextProps<V extends FormValues> extends Bound<V>, Omit<TextFieldProps, 'label'> {
   /** Where the keyboard's Next key goes. */
   next?: Path<V>;
 }
 
 interface Binding {
   ref: Ref<FieldHandle>;
+  label: string;
   value: string;
   error: string | undefined;
   onChange(value: string): void;
 }
 
-function useBinding<V extends FormValues>({ form, name, onEdit }: Bound<V>): Binding {
+function useBinding<V extends FormValues>({ form, name, label, of, onEdit }: Bound<V>): Binding {
   const { field, fieldState } = useController({ control: form.control, name });
   const error = fieldState.error?.message;
   return {
     ref: field.ref,
+    label: label ?? (of ? fieldOf(of, name).label : name),
     value: field.value,
     error,
     onChange(value) {
       field.onChange(value);
-      if (error) form.clearErrors(name);
       onEdit?.(value);
     },
   };
@@ -50,11 +55,13 @@ function useBinding<V extends FormValues>({ form, name, onEdit }: Bound<V>): Bin
 export function FormText<V extends FormValues>({
   form,
   name,
+  label,
+  of,
   onEdit,
   next,
   ...input
 }: TextProps<V>): ReactNode {
-  const { onChange, error, ...binding } = useBinding({ form, name, onEdit });
+  const { onChange, error, ...binding } = useBinding({ form, name, label, of, onEdit });
   const moveOn = next && {
     enterKeyHint: 'next' as const,
     submitBehavior: 'submit' as const,
@@ -102,7 +109,7 @@ export function FormNumber<V extends FormValues>({
 export function FormPassword<V extends FormValues>({
   isNew,
   ...props
-}: TextProps<V> & { isNew?: boolean }): ReactNode {
+}: TextProps<V> & { label: string; isNew?: boolean }): ReactNode {
   const [isShown, setIsShown] = useState(false);
   return (
     <FormText
@@ -125,21 +132,31 @@ export function FormPassword<V extends FormValues>({
 }
 
 export function FormChoice<V extends FormValues>({
-  label,
   hint,
   choices,
   ...bound
-}: Bound<V> & Pick<ChoiceFieldProps, 'label' | 'hint' | 'choices'>): ReactNode {
-  return <ChoiceField {...{ label, hint, choices }} {...useBinding(bound)} />;
+}: Bound<V> & Pick<ChoiceFieldProps, 'hint' | 'choices'>): ReactNode {
+  return <ChoiceField {...{ hint, choices }} {...useBinding(bound)} />;
 }
 
 export function FormDate<V extends FormValues>({
-  label,
   latest,
   ...bound
-}: Bound<V> & Pick<DateFieldProps, 'label' | 'latest'>): ReactNode {
+}: Bound<V> & Pick<DateFieldProps, 'latest'>): ReactNode {
   const { error, ...binding } = useBinding(bound);
   // The API's complaint names a format, which a picker never shows.
   const complaint = error && binding.value === '' ? 'Choose a date' : error;
-  return <DateField {...{ label, latest }} {...binding} error={complaint} />;
+  return <DateField latest={latest} {...binding} error={complaint} />;
+}
+
+/** What went wrong with the last submit, unless it is shown beside a field. */
+export function FormError<V extends FormValues>({
+  form,
+  isBanner,
+}: {
+  form: Form<V>;
+  isBanner?: boolean;
+}): ReactNode {
+  const { errors } = useFormState({ control: form.control });
+  return <Notice signal="bad" isBanner={isBanner} message={errors.root?.message} />;
 }

@@ -1,105 +1,83 @@
-import { changedFields } from '@tracker/core/commands';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import {
+  definitionOf,
+  type Collection,
+  type EditableOf,
+  type RecordOf,
+} from '@tracker/core/records/collections';
+import { capitalized } from '@tracker/core/values/text';
+import { useState } from 'react';
+import type { z } from 'zod';
 
-import { useLatest } from '@/components/use-latest';
+import { toast } from '@/components/toast-messages';
 import { afterPaint } from '@/services/idle';
-import { newId } from '@/services/ids';
-import { device } from '@/store/this-device';
+import { createRecord, currentLedger, discardRefused, findRefused, updateRecord } from '@/store/actions';
 
-import { useStack } from '../routes';
-import type { FormValues } from './read-form';
-import { setFields, useTextForm, type Form } from './use-form';
+import { NEW, useStack } from '../routes';
+import type { Texts } from './record-texts';
+import { useDraftForm, type DraftForm } from './use-draft-form';
+import { useSubmit, type FormValues } from './use-form';
 
-interface EditorOptions<V extends FormValues> {
-  /** Editors with one name share one draft. */
-  draftName: string;
-  /** The record as it is stored, or a blank one. */
-  stored: V;
-  /** Typing to start from, unless there is a draft: a copied record, or a refused write. */
-  prefill?: Partial<V>;
-  /** Whether a record with this id exists. */
-  exists(id: string): boolean;
+interface EditorOptions<C extends Collection> {
+  collection: C;
+  /** Absent for a new one. If it was deleted elsewhere, as it was last seen. */
+  record?: RecordOf[C];
+  isDeleted: boolean;
+  /** Without a record, what a new one starts from. */
+  textsFor(record?: RecordOf[C]): Texts<C>;
+  schema: z.ZodType<Partial<EditableOf<C>>>;
+  /** The refused write whose typing to start from. */
+  refusedKey?: string;
+  copy?: { ofId: string; texts: Partial<Texts<C>> };
 }
 
-export interface Editor<V extends FormValues> {
-  form: Form<V>;
-  /** The id that a new record will get. It is fixed beforehand, so that no retry can make two. */
-  newId: RefObject<string>;
-  isRestored: boolean;
-  hasChanges(): boolean;
-  /** Empties the form and drops its draft. */
-  startOver(): void;
-  /** Drops the draft; from then on nothing holds the user on the screen. */
-  finish(): void;
+export interface Editor<V extends FormValues> extends DraftForm<V, unknown> {
+  title: string;
+  isDeleted: boolean;
+  /** It opened with nothing filled in. */
+  isBlank: boolean;
+  /** `then` runs in place of closing. */
+  save(then?: () => void): void;
   close(): void;
 }
 
-const DRAFT_DELAY_MS = 200;
-
-/** A record's form, whose typing survives the app being closed. */
-export function useEditor<V extends FormValues>({
-  draftName,
-  stored,
-  prefill,
-  exists,
-}: EditorOptions<V>): Editor<V> {
+/** A record's own screen: what it starts from, and how it saves and closes. */
+export function useEditor<C extends Collection>(options: EditorOptions<C>): Editor<Texts<C>> {
+  const { collection, record, isDeleted, textsFor, schema, refusedKey, copy } = options;
+  const { name, noun } = definitionOf(collection);
   const navigation = useStack();
-  const [drafts] = useState(() => device.account.drafts);
-  const [draft, setDraft] = useState(() => {
-    const found = drafts.get(draftName);
-    // The app was closed between saving the record and dropping its draft.
-    return found && exists(found.id) ? undefined : found;
+  const [prefill] = useState(() => {
+    const write = findRefused(refusedKey);
+    if (!write) return copy?.texts;
+    return textsFor(record ? { ...record, ...write.command.body } : (write.record as RecordOf[C]));
   });
-  const form = useTextForm(stored, (draft?.values as Partial<V> | undefined) ?? prefill);
-  const [firstId] = useState(() => draft?.id ?? newId());
-  const id = useRef(firstId);
-  const isFinished = useRef(false);
+  const draft = useDraftForm({
+    name: copy ? `${name}/copy/${copy.ofId}` : `${name}/${refusedKey ?? record?.id ?? NEW}`,
+    schema,
+    stored: textsFor(record),
+    prefill,
+    exists: (id) => currentLedger()[collection].has(id),
+  });
 
-  const typed = useLatest(
-    () => (isFinished.current ? {} : changedFields(stored, form.getValues())) as FormValues,
-  );
-  const hasChanges = useLatest(() => Object.keys(typed()).length > 0);
-  const storeDraft = useLatest(() =>
-    drafts.set(draftName, hasChanges() ? { id: id.current, values: typed() } : undefined),
-  );
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const stop = form.subscribe({
-      formState: { values: true },
-      callback() {
-        timer ??= setTimeout(() => {
-          timer = undefined;
-          storeDraft();
-        }, DRAFT_DELAY_MS);
-      },
-    });
-    return () => {
-      stop();
-      clearTimeout(timer);
-    };
-  }, [form, storeDraft]);
-
-  function finish(): void {
-    isFinished.current = true;
-    storeDraft();
+  function close(): void {
+    draft.finish();
+    // The confirmation shows first; bringing the list up to date can wait a frame.
+    void afterPaint().then(() => navigation.isFocused() && navigation.goBack());
   }
 
+  const save = useSubmit(draft.form, async (edited, then: () => void = close) => {
+    if (!record || isDeleted) await createRecord(collection, draft.newId.current, edited);
+    else if (draft.hasChanges()) await updateRecord(collection, record, edited);
+    await discardRefused(refusedKey);
+    toast(`${capitalized(noun)} saved`);
+    then();
+  });
+
   return {
-    form,
-    newId: id,
-    isRestored: draft !== undefined,
-    hasChanges,
-    finish,
-    startOver() {
-      id.current = newId();
-      setFields(form, stored);
-      setDraft(undefined);
-      storeDraft();
-    },
-    close() {
-      finish();
-      // The confirmation shows first; bringing the list up to date can wait a frame.
-      void afterPaint().then(() => navigation.isFocused() && navigation.goBack());
-    },
+    ...draft,
+    title: `${record ? 'Edit' : 'New'} ${noun}`,
+    isDeleted,
+    isBlank: !record && !prefill,
+    save,
+    close,
   };
 }

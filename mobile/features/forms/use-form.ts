@@ -1,89 +1,105 @@
-import { Refusal } from '@tracker/core/refusal';
-import { useEffect, useRef, useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { keysOf, pick } from '@tracker/core/values/objects';
+import { Refusal } from '@tracker/core/values/refusal';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type Path, type PathValue, type UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
+import type { z } from 'zod';
 
-import { messageOf } from '@/components/Toast';
+import { messageOf } from '@/components/errors';
 import { useLatest } from '@/components/use-latest';
 
-import type { FormValues } from './read-form';
+/** Every value of a form is the text that the user sees or picked. */
+export type FormValues = Record<string, string>;
 
-export type Form<V extends FormValues> = UseFormReturn<V>;
-
-export interface Submission<Args extends unknown[]> {
-  submit(...args: Args): void;
-  /** What went wrong, unless it is shown beside a field. */
-  failure: string | null;
-  isBusy: boolean;
-}
+/** `Output` is what its schema makes of the texts. */
+export type Form<V extends FormValues, Output = unknown> = UseFormReturn<V, unknown, Output>;
 
 // Saving on the device is over before the second half of a double tap lands.
 const DOUBLE_TAP_MS = 400;
 
+/** As if the user had typed them. */
 export function setFields<V extends FormValues>(form: Form<V>, values: Partial<V>): void {
-  for (const [name, value] of Object.entries(values)) {
-    form.setValue(name as Path<V>, value as PathValue<V, Path<V>>);
-    if (form.getFieldState(name as Path<V>).invalid) form.clearErrors(name as Path<V>);
+  for (const [name, value] of Object.entries(values) as [Path<V>, PathValue<V, Path<V>>][]) {
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: form.getFieldState(name).invalid });
   }
 }
 
+/** The fields that differ from what is stored. */
+export function typedFields<V extends FormValues>(form: Form<V>): Partial<V> {
+  const values = form.getValues();
+  return pick(
+    values,
+    keysOf(values).filter((name) => form.getFieldState(name as Path<V>).isDirty),
+  ) as Partial<V>;
+}
+
 /** A form over stored values. When those change, fields that the user hasn't touched follow them. */
-export function useTextForm<V extends FormValues>(stored: V, typed: Partial<V> = {}): Form<V> {
-  const form = useForm<V>({ defaultValues: { ...stored, ...typed } as DefaultValues<V> });
-  const previous = useRef(stored);
+export function useTextForm<V extends FormValues, Output>(
+  schema: z.ZodType<Output>,
+  stored: V,
+  typed?: Partial<V>,
+): Form<V, Output> {
+  const form = useForm<V, unknown, Output>({
+    resolver: zodResolver(schema as z.ZodType<Output, V>),
+    defaultValues: stored as DefaultValues<V>,
+  });
+  const [firstTyped] = useState(typed);
+  useLayoutEffect(() => setFields(form, firstTyped ?? {}), [form, firstTyped]);
+  // The `values` option does this too, but also renders every field a second time on opening.
+  const followed = useRef(stored);
   useEffect(() => {
-    const current = form.getValues();
-    const followed = Object.entries(stored).filter(
-      ([name, value]) => value !== current[name] && current[name] === previous.current[name],
-    );
-    previous.current = stored;
-    setFields(form, Object.fromEntries(followed) as Partial<V>);
+    if (isEqual(stored, followed.current)) return;
+    followed.current = stored;
+    form.reset(stored, {
+      keepDirtyValues: true,
+      keepErrors: true,
+      keepIsSubmitted: true,
+      keepFieldsRef: true,
+    });
   }, [form, stored]);
   return form;
 }
 
-/** Runs `action` once however fast it is tapped, and puts each complaint beside its field. */
-export function useSubmit<V extends FormValues, Args extends unknown[] = []>(
-  form: Form<V>,
-  action: (values: V, ...args: Args) => Promise<void>,
-  { showsProgress = false } = {},
-): Submission<Args> {
-  const [failure, setFailure] = useState<string | null>(null);
-  const [isBusy, setIsBusy] = useState(false);
+/** Puts a refusal beside the fields that it names, or else where FormError shows it. */
+function showError<V extends FormValues>(form: Form<V>, error: unknown): void {
+  const fields = (error instanceof Refusal && error.fields) || {};
+  const shown = Object.entries(fields).filter(([name]) => name in form.getValues());
+  shown.forEach(([name, message], index) =>
+    form.setError(name as Path<V>, { message }, { shouldFocus: index === 0 }),
+  );
+  if (shown.length === 0) form.setError('root', { message: messageOf(error) });
+  announce(shown[0]?.[1] ?? messageOf(error));
+}
+
+/** A phone's screen reader says nothing when an alert appears. */
+function announce(complaint: unknown): void {
+  AccessibilityInfo.announceForAccessibility(String(complaint));
+}
+
+/** Gives the function that checks the form and runs `action`, once however fast it is tapped. */
+export function useSubmit<V extends FormValues, Output, Args extends unknown[] = []>(
+  form: Form<V, Output>,
+  action: (output: Output, ...args: Args) => Promise<void>,
+): (...args: Args) => void {
   const isRunning = useRef(false);
   // The form as the last success left it. With nothing typed since, another tap is a double tap.
-  const justSubmitted = useRef<string>(undefined);
+  const justSubmitted = useRef<V>(undefined);
 
-  function explain(error: unknown): void {
-    const fields = (error instanceof Refusal && error.fields) || {};
-    // The form's values are declared in the order of its fields.
-    const names = Object.keys(form.getValues()).filter((name) => name in fields);
-    names.forEach((name, index) =>
-      form.setError(name as Path<V>, { message: fields[name] }, { shouldFocus: index === 0 }),
-    );
-    setFailure(names.length > 0 ? null : messageOf(error));
-    // A phone's screen reader says nothing when an alert appears.
-    AccessibilityInfo.announceForAccessibility(fields[names[0] ?? ''] ?? messageOf(error));
+  async function run(output: Output, args: Args): Promise<void> {
+    await action(output, ...args);
+    justSubmitted.current = { ...form.getValues() };
+    setTimeout(() => (justSubmitted.current = undefined), DOUBLE_TAP_MS);
   }
 
-  const submit = useLatest((...args: Args): void => {
-    const values = form.getValues();
-    if (isRunning.current || JSON.stringify(values) === justSubmitted.current) return;
+  return useLatest((...args: Args): void => {
+    if (isRunning.current || isEqual(form.getValues(), justSubmitted.current)) return;
     isRunning.current = true;
-    if (Object.keys(values).some((name) => form.getFieldState(name as Path<V>).invalid)) form.clearErrors();
-    if (showsProgress) setIsBusy(true);
-    if (failure) setFailure(null);
-    void (async () => {
-      try {
-        await action(values, ...args);
-        justSubmitted.current = JSON.stringify(form.getValues());
-        setTimeout(() => (justSubmitted.current = undefined), DOUBLE_TAP_MS);
-      } catch (error) {
-        explain(error);
-      }
-      isRunning.current = false;
-      if (showsProgress) setIsBusy(false);
-    })();
+    const submit = form.handleSubmit(
+      (output) => run(output, args).catch((error: unknown) => showError(form, error)),
+      (errors) => announce(Object.values(errors)[0]?.message),
+    );
+    void submit().finally(() => (isRunning.current = false));
   });
-  return { submit, failure, isBusy };
 }

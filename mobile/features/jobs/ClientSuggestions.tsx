@@ -1,13 +1,13 @@
-import { describeDay } from '@tracker/core/days';
-import { suggestClients } from '@tracker/core/past-clients';
-import { jobDate, type Job } from '@tracker/core/records';
-import { counted } from '@tracker/core/text';
+import { jobDate, type Job } from '@tracker/core/records/job';
+import { suggestClients } from '@tracker/core/reports/past-clients';
+import { describeDay } from '@tracker/core/values/days';
+import { counted } from '@tracker/core/values/text';
 import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Tap } from '@/components/Tap';
-import { currentLedger } from '@/store/hooks';
+import { currentLedger } from '@/store/actions';
 import { currentDay } from '@/store/today';
 import { controlSurface, layout, themed } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';

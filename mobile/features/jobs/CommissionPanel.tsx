@@ -1,6 +1,13 @@
-import { commissionOf, profitOf, type CommissionTerms, type JobAmounts } from '@tracker/core/commission';
-import type { MoneyFormat } from '@tracker/core/money';
-import type { CommissionBasis } from '@tracker/core/records';
+import { JOB_FIELDS } from '@tracker/core/records/job';
+import {
+  commissionBase,
+  commissionOf,
+  deductionsOf,
+  profitOf,
+  type CommissionTerms,
+  type JobAmounts,
+} from '@tracker/core/rules/commission';
+import type { MoneyFormat } from '@tracker/core/values/money';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -9,39 +16,37 @@ import { AppText } from '@/components/AppText';
 import { Band } from '@/components/Band';
 import { useMoney } from '@/components/money-context';
 
+import { readText } from '../forms/record-texts';
 import type { Form } from '../forms/use-form';
-import { NUMBER_LABELS, readNumbers, type JobValues, type NumberName } from './job-form';
+import type { JobValues } from './job-form';
 
 type Sum = JobAmounts & CommissionTerms;
 
 const WATCHED = ['total', 'materialCost', 'otherCost', 'commissionRate', 'commissionBasis'] as const;
 
 function arithmetic(job: Sum, money: MoneyFormat): string {
-  const costs = job.commissionBasis === 'profit' ? [job.materialCost, job.otherCost].filter(Boolean) : [];
-  if (costs.length > 0 && profitOf(job) < 0) {
-    return `Costs are ${money.format(-profitOf(job))} more than the total, so there is no profit to take commission from.`;
+  const costs = deductionsOf(job).filter(Boolean);
+  if (commissionBase(job) < 0) {
+    return `Costs are ${money.format(-commissionBase(job))} more than the total, so there is no profit to take commission from.`;
   }
   const base = [job.total, ...costs].map(money.format).join(' − ');
   return `${costs.length > 0 ? `(${base})` : base} × ${money.rateText(job.commissionRate)}% = ${money.format(commissionOf(job))}`;
 }
 
 /** The job's figures as typed so far, or what stands in their way. */
-function readSum(texts: Record<NumberName, string>, basis: string, money: MoneyFormat): Sum | string {
-  const sum = { total: 0, materialCost: 0, otherCost: 0, commissionRate: 0 };
-  for (const [name, reading] of Object.entries(readNumbers(texts, money))) {
-    if (!reading.ok) return `${NUMBER_LABELS[name as NumberName]}: ${reading.message}`;
-    sum[name as NumberName] = reading.value;
+function readSum(texts: readonly string[], money: MoneyFormat): Sum | string {
+  const sum: Record<string, unknown> = {};
+  for (const [index, name] of WATCHED.entries()) {
+    const reading = readText(JOB_FIELDS[name], texts[index] ?? '', money);
+    if (!reading.ok) return `${JOB_FIELDS[name].label}: ${reading.message}`;
+    sum[name] = reading.value;
   }
-  return { ...sum, commissionBasis: basis as CommissionBasis };
+  return sum as Sum;
 }
 
 export function CommissionPanel({ form }: { form: Form<JobValues> }): ReactNode {
   const money = useMoney();
-  const [total, materialCost, otherCost, commissionRate, basis] = useWatch({
-    control: form.control,
-    name: WATCHED,
-  });
-  const sum = readSum({ total, materialCost, otherCost, commissionRate }, basis, money);
+  const sum = readSum(useWatch({ control: form.control, name: WATCHED }), money);
   const job = typeof sum === 'string' ? null : sum;
   return (
     <Band isFooter label="Commission summary">

@@ -1,6 +1,5 @@
-import { jobTypeName } from '@tracker/core/figures';
-import { PAYOUT_LABELS, STATUS_LABELS } from '@tracker/core/labels';
-import type { Job, JobStatus } from '@tracker/core/records';
+import { PAYOUT_LABELS, STATUS_LABELS, type Job, type JobStatus } from '@tracker/core/records/job';
+import { jobTypeName } from '@tracker/core/records/job-type';
 import type { ReactNode } from 'react';
 
 import { Badge } from '@/components/Badge';

@@ -1,18 +1,18 @@
-import { BASIS_LABELS, STATUS_LABELS, UNTYPED } from '@tracker/core/labels';
-import type { Job } from '@tracker/core/records';
+import { BASIS_LABELS, STATUS_LABELS, type Job } from '@tracker/core/records/job';
+import { UNTYPED } from '@tracker/core/records/job-type';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { useDevice } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 import { useToday } from '@/store/today';
 import { layout } from '@/styles/theme';
 
 import { FormChoice, FormDate, FormNumber, FormText } from '../forms/fields';
 import { setFields, type Form } from '../forms/use-form';
 import { ClientSuggestions, type SuggestionsHandle } from './ClientSuggestions';
-import { NUMBER_LABELS, type JobValues } from './job-form';
+import type { JobValues } from './job-form';
 import { typeChoices } from './job-type-choices';
 import { JobTypeSheet } from './JobTypeSheet';
 import type { JobTerms } from './use-job-terms';
@@ -41,8 +41,8 @@ export function JobFields({ form, terms, isNew }: FieldsProps & { isNew: boolean
     <>
       <FormText
         form={form}
+        of="jobs"
         name="client"
-        label="Client"
         next="total"
         autoFocus={isNew}
         autoCapitalize="words"
@@ -51,39 +51,21 @@ export function JobFields({ form, terms, isNew }: FieldsProps & { isNew: boolean
         onEdit={(typed) => suggestions.current?.suggestFor(typed)}
       />
       <ClientSuggestions ref={suggestions} onPick={pickClient} />
-      <FormNumber
-        form={form}
-        name="total"
-        label={NUMBER_LABELS.total}
-        next="materialCost"
-        onFocus={hideSuggestions}
-      />
+      <FormNumber form={form} of="jobs" name="total" next="materialCost" onFocus={hideSuggestions} />
       <View style={layout.pair}>
         <View style={layout.grow}>
-          <FormNumber
-            form={form}
-            name="materialCost"
-            label={NUMBER_LABELS.materialCost}
-            next="otherCost"
-            onFocus={hideSuggestions}
-          />
+          <FormNumber form={form} of="jobs" name="materialCost" next="otherCost" onFocus={hideSuggestions} />
         </View>
         <View style={layout.grow}>
-          <FormNumber
-            form={form}
-            name="otherCost"
-            label={NUMBER_LABELS.otherCost}
-            next="address"
-            onFocus={hideSuggestions}
-          />
+          <FormNumber form={form} of="jobs" name="otherCost" next="address" onFocus={hideSuggestions} />
         </View>
       </View>
       <StatusFields form={form} />
       <TypeField form={form} terms={terms} />
       <FormText
         form={form}
+        of="jobs"
         name="address"
-        label="Address"
         next="commissionRate"
         onFocus={hideSuggestions}
         autoComplete="off"
@@ -93,8 +75,8 @@ export function JobFields({ form, terms, isNew }: FieldsProps & { isNew: boolean
         <View style={layout.grow}>
           <FormChoice
             form={form}
+            of="jobs"
             name="commissionBasis"
-            label="Commission basis"
             choices={BASES}
             onEdit={() => terms.pin('commissionBasis')}
           />
@@ -102,16 +84,16 @@ export function JobFields({ form, terms, isNew }: FieldsProps & { isNew: boolean
         <View style={layout.grow}>
           <FormNumber
             form={form}
+            of="jobs"
             name="commissionRate"
-            label={NUMBER_LABELS.commissionRate}
             isRate
             next="notes"
             onEdit={() => terms.pin('commissionRate')}
           />
         </View>
       </View>
-      <FormDate form={form} name="scheduledDate" label="Scheduled date" />
-      <FormText form={form} name="notes" label="Notes" multiline />
+      <FormDate form={form} of="jobs" name="scheduledDate" />
+      <FormText form={form} of="jobs" name="notes" multiline />
     </>
   );
 }
@@ -122,11 +104,11 @@ function StatusFields({ form }: Pick<FieldsProps, 'form'>): ReactNode {
   return (
     <View style={styles.wrappingPair}>
       <View style={styles.status}>
-        <FormChoice form={form} name="status" label="Status" choices={STATUSES} />
+        <FormChoice form={form} of="jobs" name="status" choices={STATUSES} />
       </View>
       {status === 'completed' ? (
         <View style={styles.completion}>
-          <FormDate form={form} name="completedDate" label="Completed on" latest={today} />
+          <FormDate form={form} of="jobs" name="completedDate" latest={today} />
         </View>
       ) : (
         <Button
@@ -142,7 +124,7 @@ function StatusFields({ form }: Pick<FieldsProps, 'form'>): ReactNode {
 }
 
 function TypeField({ form, terms }: FieldsProps): ReactNode {
-  const jobTypes = useDevice((state) => state.ledger.jobTypes);
+  const jobTypes = useAppState((state) => state.ledger.jobTypes);
   const [isAdding, setIsAdding] = useState(false);
   // A draft's type may have been deleted since; the picker would show "Untyped" and hold something else.
   useEffect(() => {
@@ -154,8 +136,8 @@ function TypeField({ form, terms }: FieldsProps): ReactNode {
       <View style={layout.grow}>
         <FormChoice
           form={form}
+          of="jobs"
           name="jobTypeId"
-          label="Job type"
           choices={[['', UNTYPED], ...typeChoices(jobTypes)]}
           onEdit={terms.chooseType}
         />

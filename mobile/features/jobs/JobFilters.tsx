@@ -1,10 +1,8 @@
-import { describeRange, monthOf, monthRange, type DayRange } from '@tracker/core/days';
-import { jobTypeName } from '@tracker/core/figures';
-import type { DatePreset, JobFilter } from '@tracker/core/job-search';
-import { PAYOUT_LABELS, STATUS_LABELS, UNTYPED } from '@tracker/core/labels';
-import type { JobStatus, PayoutStatus } from '@tracker/core/records';
-import { invalid } from '@tracker/core/refusal';
-import { daySchema } from '@tracker/core/schemas';
+import { PAYOUT_LABELS, STATUS_LABELS, type JobStatus, type PayoutStatus } from '@tracker/core/records/job';
+import { jobTypeName, UNTYPED } from '@tracker/core/records/job-type';
+import { daySchema } from '@tracker/core/records/schemas';
+import type { DatePreset, JobFilter } from '@tracker/core/reports/job-search';
+import { describeRange, monthOf, monthRange } from '@tracker/core/values/days';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -13,12 +11,11 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
-import { useDevice } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 import { useToday } from '@/store/today';
 import { layout } from '@/styles/theme';
 
 import { FormChoice, FormDate } from '../forms/fields';
-import { readForm } from '../forms/read-form';
 import { useSubmit, useTextForm } from '../forms/use-form';
 import { typeChoices } from './job-type-choices';
 
@@ -35,10 +32,9 @@ const PRESET_LABELS: Record<DatePreset, string> = {
 };
 const ANY = ['', 'Any'] as const;
 const CUSTOM = 'custom';
-const rangeSchema = z.object({ from: daySchema, to: daySchema });
 
 export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
-  const jobTypes = useDevice((state) => state.ledger.jobTypes);
+  const jobTypes = useAppState((state) => state.ledger.jobTypes);
   const today = useToday();
   const { status, jobTypeId, payoutStatus, dates } = filter;
   const labels: Record<keyof JobFilter, string | undefined> = {
@@ -57,16 +53,28 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
   return chips.length > 0 && <View style={layout.wrap}>{chips}</View>;
 }
 
-function readRange(from: string, to: string): DayRange {
-  const range = readForm(rangeSchema, { from, to });
-  if (to < from) throw invalid({ to: "Can't be before the first day" });
-  return range;
-}
+const filterSchema = z
+  .record(z.enum(['status', 'payoutStatus', 'jobTypeId', 'dates', 'from', 'to']), z.string())
+  .superRefine(({ dates, from, to }, context) => {
+    if (dates !== CUSTOM) return;
+    const complain = (name: string, message: string): void =>
+      context.addIssue({ code: 'custom', path: [name], message });
+    for (const [name, day] of Object.entries({ from, to })) {
+      for (const { message } of daySchema.safeParse(day).error?.issues ?? []) complain(name, message);
+    }
+    if (to < from) complain('to', "Can't be before the first day");
+  })
+  .transform(({ status, payoutStatus, jobTypeId, dates, from, to }): JobFilter => ({
+    status: (status as JobStatus) || undefined,
+    payoutStatus: (payoutStatus as PayoutStatus) || undefined,
+    jobTypeId: jobTypeId === UNTYPED ? null : jobTypeId || undefined,
+    dates: dates === CUSTOM ? { from, to } : (dates as DatePreset) || undefined,
+  }));
 
 export function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): void }): ReactNode {
-  const jobTypes = useDevice((state) => state.ledger.jobTypes);
+  const jobTypes = useAppState((state) => state.ledger.jobTypes);
   const thisMonth = monthRange(monthOf(useToday()));
-  const form = useTextForm<Record<keyof JobFilter | keyof DayRange, string>>({
+  const form = useTextForm(filterSchema, {
     status: filter.status ?? '',
     payoutStatus: filter.payoutStatus ?? '',
     jobTypeId: filter.jobTypeId === null ? UNTYPED : (filter.jobTypeId ?? ''),
@@ -75,13 +83,8 @@ export function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClo
       : { dates: filter.dates ?? '', ...thisMonth }),
   });
   const isCustom = useWatch({ control: form.control, name: 'dates' }) === CUSTOM;
-  const { submit } = useSubmit(form, async ({ status, payoutStatus, jobTypeId, dates, from, to }) => {
-    onChange({
-      status: (status as JobStatus) || undefined,
-      payoutStatus: (payoutStatus as PayoutStatus) || undefined,
-      jobTypeId: jobTypeId === UNTYPED ? null : jobTypeId || undefined,
-      dates: isCustom ? readRange(from, to) : (dates as DatePreset) || undefined,
-    });
+  const submit = useSubmit(form, async (chosen) => {
+    onChange(chosen);
     onClose();
   });
 

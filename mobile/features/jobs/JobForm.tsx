@@ -1,24 +1,22 @@
-import type { Job } from '@tracker/core/records';
-import { findOnShelf } from '@tracker/core/shelf';
+import type { Job } from '@tracker/core/records/job';
+import { newJob } from '@tracker/core/rules/jobs';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
-import { reportFailure, toast } from '@/components/Toast';
-import { currentLedger, useDevice } from '@/store/hooks';
-import { save } from '@/store/save';
+import { currentLedger } from '@/store/actions';
+import { useAppState } from '@/store/hooks';
 import { useToday } from '@/store/today';
 import { layout } from '@/styles/theme';
 
 import { EditorScreen } from '../forms/EditorScreen';
 import { useEditor } from '../forms/use-editor';
-import { useSubmit } from '../forms/use-form';
 import { NEW, useStack, type StackRoutes } from '../routes';
-import { discardRefused, refusedTyping } from '../sync/refused';
 import { CommissionPanel } from './CommissionPanel';
 import { deleteJob } from './job-actions';
-import { copiedValues, jobUpdate, jobValues, readJob, type JobValues } from './job-form';
+import { copiedValues, jobSchema, jobValues, type JobValues } from './job-form';
 import { JobFields } from './JobFields';
 import { PaidNotice } from './PaidNotice';
 import { useJobTerms } from './use-job-terms';
@@ -29,50 +27,42 @@ interface JobFormProps extends Omit<StackRoutes['jobEditor'], 'id'> {
   isDeleted: boolean;
 }
 
-const findJob = (id?: string): Job | undefined => (id ? findOnShelf(currentLedger().jobs, id) : undefined);
-
-export function JobForm({ job, isDeleted, copyOf, fix }: JobFormProps): ReactNode {
+export function JobForm({ job, isDeleted, copyOf, refusedKey }: JobFormProps): ReactNode {
   const navigation = useStack();
   const money = useMoney();
   const today = useToday();
-  const profile = useDevice((state) => state.ledger.profile);
-  const stored = useMemo(() => jobValues(job, profile, money, today), [job, profile, money, today]);
-  const [prefill] = useState((): Partial<JobValues> | undefined => {
-    const original = findJob(copyOf);
-    const valuesOf = (source: Job): JobValues => jobValues(source, profile, money, today);
-    return original ? copiedValues(valuesOf(original)) : refusedTyping(fix, 'job', job, valuesOf);
+  const profile = useAppState((state) => state.ledger.profile);
+  const schema = useMemo(() => jobSchema(money), [money]);
+  const textsFor = (source: Job = newJob(profile, today)): JobValues => jobValues(source, money, today);
+  const [copy] = useState(() => {
+    const original = currentLedger().jobs.get(copyOf ?? '');
+    return copyOf ? { ofId: copyOf, texts: copiedValues(textsFor(original)) } : undefined;
   });
   const editor = useEditor({
-    draftName: copyOf ? `job/copy/${copyOf}` : `job/${fix ?? job?.id ?? NEW}`,
-    stored,
-    prefill,
-    exists: (id) => findJob(id) !== undefined,
+    collection: 'jobs',
+    record: job,
+    isDeleted,
+    textsFor,
+    schema,
+    refusedKey,
+    copy,
   });
   const { form } = editor;
   const terms = useJobTerms(form, job?.payoutStatus === 'paid');
 
-  const { submit, failure } = useSubmit(form, async (values, addAnother: boolean) => {
-    const body = readJob(values, money);
-    if (!job || isDeleted) await save({ type: 'job.create', id: editor.newId.current, body });
-    else if (editor.hasChanges()) await save(jobUpdate(job, body));
-    await discardRefused(fix);
-    toast('Job saved');
-    if (!addAnother) return editor.close();
+  function startAnother(): void {
     editor.startOver();
     terms.unpinAll();
     form.setFocus('client');
-  });
+  }
 
   return (
-    <EditorScreen
-      title={job ? 'Edit job' : 'New job'}
-      {...{ editor, failure, isDeleted }}
-      onSave={() => submit(false)}
-      footer={<CommissionPanel form={form} />}
-    >
+    <EditorScreen editor={editor} footer={<CommissionPanel form={form} />}>
       {job?.payoutId && <PaidNotice payoutId={job.payoutId} />}
-      <JobFields form={form} terms={terms} isNew={!job && !prefill} />
-      {!job && <Button label="Save and add another" kind="outline" onPress={() => submit(true)} />}
+      <JobFields form={form} terms={terms} isNew={editor.isBlank} />
+      {!job && (
+        <Button label="Save and add another" kind="outline" onPress={() => editor.save(startAnother)} />
+      )}
       {job && !isDeleted && (
         <View style={layout.tightStack}>
           <Button

@@ -1,7 +1,7 @@
-import { describeDay, type Day } from '@tracker/core/days';
-import { searchJobs, type JobFilter } from '@tracker/core/job-search';
-import { jobDate, type Job } from '@tracker/core/records';
-import { formatCount } from '@tracker/core/text';
+import { jobDate, type Job } from '@tracker/core/records/job';
+import { searchJobs, type JobFilter } from '@tracker/core/reports/job-search';
+import { describeDay, type Day } from '@tracker/core/values/days';
+import { formatCount } from '@tracker/core/values/text';
 import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -9,8 +9,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { FigureStrip } from '@/components/Figure';
 import { List, ListHeading } from '@/components/List';
 import { useMoney } from '@/components/money-context';
+import { syncNow } from '@/store/actions';
 import { useLedger } from '@/store/hooks';
-import { syncNow } from '@/store/this-device';
 import { useToday } from '@/store/today';
 import { layout } from '@/styles/theme';
 
@@ -54,7 +54,7 @@ export const JobList = memo(function JobList({ query, filter, onShowAll }: JobLi
         ]}
       />
       <List
-        topic={JSON.stringify([query, filter])}
+        resetKey={JSON.stringify([query, filter])}
         rowsUpTo={rowsUpTo}
         renderRow={(row) =>
           row.type === 'day' ? (

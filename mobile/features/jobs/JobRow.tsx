@@ -1,12 +1,12 @@
-import type { Job } from '@tracker/core/records';
+import type { Job } from '@tracker/core/records/job';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
 import { Sheet } from '@/components/Sheet';
 import { SwipeRow } from '@/components/SwipeRow';
-import { reportFailure } from '@/components/Toast';
 
 import { NEW, useStack } from '../routes';
 import { completeJob, deleteJob, isOpen } from './job-actions';

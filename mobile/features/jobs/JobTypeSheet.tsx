@@ -1,22 +1,18 @@
-import { changedFields, type BodyOf } from '@tracker/core/commands';
-import { BASIS_LABELS } from '@tracker/core/labels';
-import type { JobType } from '@tracker/core/records';
-import { BODY_SCHEMAS } from '@tracker/core/schemas';
+import { BASIS_LABELS } from '@tracker/core/records/job';
+import type { JobType } from '@tracker/core/records/job-type';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { useMoney } from '@/components/money-context';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { newId } from '@/services/ids';
-import { save } from '@/store/save';
+import { createRecord, updateRecord } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
-import { FormChoice, FormNumber, FormText } from '../forms/fields';
-import { readForm } from '../forms/read-form';
-import { useSubmit, useTextForm } from '../forms/use-form';
+import { FormChoice, FormError, FormNumber, FormText } from '../forms/fields';
+import { useSubmit } from '../forms/use-form';
+import { useRecordForm } from '../forms/use-record-form';
 
 interface JobTypeSheetProps {
   /** Absent for a new type. */
@@ -25,28 +21,14 @@ interface JobTypeSheetProps {
   onClose(): void;
 }
 
+const FIELDS = ['name', 'commissionBasis', 'commissionRate'] as const;
 const BASES = [['', 'Default'], ...Object.entries(BASIS_LABELS)] as const;
 
 export function JobTypeSheet({ jobType, onSaved, onClose }: JobTypeSheetProps): ReactNode {
-  const money = useMoney();
-  const rate = jobType?.commissionRate ?? null;
-  const form = useTextForm({
-    name: jobType?.name ?? '',
-    commissionBasis: String(jobType?.commissionBasis ?? ''),
-    commissionRate: rate === null ? '' : money.rateText(rate),
-  });
-  const { submit, failure } = useSubmit(form, async (values) => {
-    const body = readForm(
-      BODY_SCHEMAS['jobType.create'],
-      { name: values.name, commissionBasis: values.commissionBasis || null },
-      { commissionRate: money.readRate(values.commissionRate) },
-    );
+  const form = useRecordForm('jobTypes', FIELDS, jobType ?? {});
+  const submit = useSubmit(form, async (edited) => {
     const id = jobType?.id ?? newId();
-    await save(
-      jobType
-        ? { type: 'jobType.update', id, body: changedFields<BodyOf<'jobType.update'>>(jobType, body) }
-        : { type: 'jobType.create', id, body },
-    );
+    await (jobType ? updateRecord('jobTypes', jobType, edited) : createRecord('jobTypes', id, edited));
     onSaved?.(id);
     onClose();
   });
@@ -58,14 +40,14 @@ export function JobTypeSheet({ jobType, onSaved, onClose }: JobTypeSheetProps): 
       onClose={onClose}
       footer={<Button label="Save type" onPress={submit} />}
     >
-      <Notice signal="bad" message={failure} />
-      <FormText form={form} name="name" label="Type name" autoFocus onSubmitEditing={() => submit()} />
+      <FormError form={form} />
+      <FormText form={form} of="jobTypes" name="name" autoFocus onSubmitEditing={() => submit()} />
       <View style={layout.pair}>
         <View style={layout.grow}>
-          <FormChoice form={form} name="commissionBasis" label="Type's basis" choices={BASES} />
+          <FormChoice form={form} of="jobTypes" name="commissionBasis" choices={BASES} />
         </View>
         <View style={layout.grow}>
-          <FormNumber form={form} name="commissionRate" label="Type's rate" isRate placeholder="Default" />
+          <FormNumber form={form} of="jobTypes" name="commissionRate" isRate placeholder="Default" />
         </View>
       </View>
       <AppText variant="secondary" tone="quiet">

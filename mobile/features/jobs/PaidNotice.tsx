@@ -1,15 +1,14 @@
-import { formatDay } from '@tracker/core/days';
-import { findOnShelf } from '@tracker/core/shelf';
+import { formatDay } from '@tracker/core/values/days';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
-import { useDevice } from '@/store/hooks';
+import { useAppState } from '@/store/hooks';
 
 import { useStack } from '../routes';
 
 export function PaidNotice({ payoutId }: { payoutId: string }): ReactNode {
   const navigation = useStack();
-  const payout = useDevice((state) => findOnShelf(state.ledger.payouts, payoutId));
+  const payout = useAppState((state) => state.ledger.payouts.get(payoutId));
   return (
     <Notice
       signal="good"

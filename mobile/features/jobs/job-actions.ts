@@ -1,10 +1,10 @@
-import type { MoneyFormat } from '@tracker/core/money';
-import type { Job } from '@tracker/core/records';
+import type { Job } from '@tracker/core/records/job';
 import { requireUnpaid } from '@tracker/core/rules/jobs';
+import type { MoneyFormat } from '@tracker/core/values/money';
 
 import { confirm } from '@/components/ConfirmDialog';
-import { toast } from '@/components/Toast';
-import { save } from '@/store/save';
+import { toast } from '@/components/toast-messages';
+import { deleteRecord, save } from '@/store/actions';
 
 export function isOpen(job: Job): boolean {
   return job.status === 'scheduled' || job.status === 'in_progress';
@@ -28,7 +28,7 @@ export async function deleteJob(job: Job): Promise<boolean> {
     confirmLabel: 'Delete',
   });
   if (!isConfirmed) return false;
-  await save({ type: 'job.delete', id: job.id, body: {} });
+  await deleteRecord('jobs', job);
   toast('Job deleted');
   return true;
 }

@@ -1,11 +1,12 @@
-import { defaultTerms } from '@tracker/core/commission';
+import { defaultTerms } from '@tracker/core/rules/commission';
 import { useState } from 'react';
 
 import { useMoney } from '@/components/money-context';
-import { currentLedger } from '@/store/hooks';
+import { currentLedger } from '@/store/actions';
 
+import { textsOf } from '../forms/record-texts';
 import { setFields, type Form } from '../forms/use-form';
-import { termValues, type JobValues, type TermValues } from './job-form';
+import type { JobValues, TermValues } from './job-form';
 
 export interface JobTerms {
   /** The user set this term on this job, so no type may replace it. */
@@ -21,7 +22,7 @@ export function useJobTerms(form: Form<JobValues>, isPaid: boolean): JobTerms {
   const money = useMoney();
   const usualFor = (jobTypeId: string): TermValues => {
     const { profile, jobTypes } = currentLedger();
-    return termValues(defaultTerms(profile, jobTypes.get(jobTypeId)), money);
+    return textsOf('jobs', defaultTerms(profile, jobTypes.get(jobTypeId)), money, TERMS);
   };
   // A saved, copied or restored job whose terms aren't its type's had them set on purpose.
   const [pinned] = useState(() => {

@@ -1,21 +1,20 @@
-import { changedFields } from '@tracker/core/commands';
-import type { Payout } from '@tracker/core/records';
+import type { Payout } from '@tracker/core/records/payout';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import { toast } from '@/components/Toast';
-import { save } from '@/store/save';
+import { toast } from '@/components/toast-messages';
+import { updateRecord } from '@/store/actions';
 
-import { useSubmit, useTextForm } from '../forms/use-form';
-import { PayoutFields, type PayoutValues } from './PayoutFields';
+import { FormError } from '../forms/fields';
+import { useSubmit } from '../forms/use-form';
+import { useRecordForm } from '../forms/use-record-form';
+import { PAYOUT_FORM_FIELDS, PayoutFields } from './PayoutFields';
 
 export function EditPayoutSheet({ payout, onClose }: { payout: Payout; onClose(): void }): ReactNode {
-  const stored: PayoutValues = { paidDate: payout.paidDate, note: payout.note };
-  const form = useTextForm(stored);
-  const { submit, failure } = useSubmit(form, async (values) => {
-    await save({ type: 'payout.update', id: payout.id, body: changedFields(stored, values) });
+  const form = useRecordForm('payouts', PAYOUT_FORM_FIELDS, payout);
+  const submit = useSubmit(form, async (edited) => {
+    await updateRecord('payouts', payout, edited);
     onClose();
     toast('Payout saved');
   });
@@ -26,7 +25,7 @@ export function EditPayoutSheet({ payout, onClose }: { payout: Payout; onClose()
       onClose={onClose}
       footer={<Button label="Save" onPress={submit} />}
     >
-      <Notice signal="bad" message={failure} />
+      <FormError form={form} />
       <PayoutFields form={form} />
     </Sheet>
   );

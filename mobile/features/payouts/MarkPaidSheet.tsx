@@ -1,27 +1,26 @@
-import type { Day } from '@tracker/core/days';
-import type { Ledger } from '@tracker/core/ledger';
-import { pendingJobs } from '@tracker/core/payout-figures';
-import type { Job } from '@tracker/core/records';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import type { Job } from '@tracker/core/records/job';
+import { pendingJobs } from '@tracker/core/reports/payout-figures';
+import { findAll } from '@tracker/core/rules/context';
 import { commissionSum } from '@tracker/core/rules/payouts';
-import { findAllOnShelf } from '@tracker/core/shelf';
-import { counted } from '@tracker/core/text';
+import type { Day } from '@tracker/core/values/days';
+import { counted } from '@tracker/core/values/text';
 import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { useMoney } from '@/components/money-context';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import { toast } from '@/components/Toast';
+import { toast } from '@/components/toast-messages';
 import { useLatest } from '@/components/use-latest';
 import { newId } from '@/services/ids';
-import { save } from '@/store/save';
+import { discardRefused, findRefused, save } from '@/store/actions';
 
-import { FormNumber } from '../forms/fields';
+import { FormError, FormNumber } from '../forms/fields';
+import { textsSchema } from '../forms/record-texts';
 import { useSubmit, useTextForm } from '../forms/use-form';
-import { discardRefused, findRefused } from '../sync/refused';
 import { PayCheckResult } from './PayCheckResult';
-import { PayoutFields } from './PayoutFields';
+import { PAYOUT_FORM_FIELDS, PayoutFields } from './PayoutFields';
 import type { Selection } from './use-selection';
 
 interface MarkPaidSheetProps {
@@ -29,18 +28,26 @@ interface MarkPaidSheetProps {
   today: Day;
   selection: Selection;
   /** The key of a refused payout that this one replaces. */
-  fix?: string;
+  refusedKey?: string;
   onClose(): void;
 }
 
-export function MarkPaidSheet({ ledger, today, selection, fix, onClose }: MarkPaidSheetProps): ReactNode {
+export function MarkPaidSheet({
+  ledger,
+  today,
+  selection,
+  refusedKey,
+  onClose,
+}: MarkPaidSheetProps): ReactNode {
   const money = useMoney();
   // Fixed when the sheet opens: a job paid elsewhere meanwhile is refused by name, not dropped unseen.
   const [jobIds, setJobIds] = useState(() => selection.jobs.map(({ id }) => id));
-  const jobs = useMemo(() => findAllOnShelf(ledger.jobs, jobIds), [ledger.jobs, jobIds]);
+  const jobs = useMemo(() => findAll(ledger.jobs, jobIds), [ledger.jobs, jobIds]);
   const amount = money.format(commissionSum(jobs));
-  const refused = findRefused(fix)?.command;
+  const refused = findRefused(refusedKey)?.command;
+  const schema = useMemo(() => textsSchema('payouts', money, PAYOUT_FORM_FIELDS), [money]);
   const form = useTextForm(
+    schema,
     { paidDate: today, note: '', received: '' },
     refused?.type === 'payout.create'
       ? { paidDate: refused.body.paidDate, note: refused.body.note ?? '' }
@@ -57,10 +64,10 @@ export function MarkPaidSheet({ ledger, today, selection, fix, onClose }: MarkPa
     selection.replace(adjusted);
   });
 
-  const { submit, failure } = useSubmit(form, async ({ paidDate, note }) => {
+  const submit = useSubmit(form, async ({ paidDate, note }) => {
     const id = newId();
     await save({ type: 'payout.create', id, body: { jobIds, paidDate, note } });
-    await discardRefused(fix);
+    await discardRefused(refusedKey);
     selection.replace([]);
     onClose();
     toast(`${amount} marked paid`, () => save({ type: 'payout.delete', id, body: {} }));
@@ -73,7 +80,7 @@ export function MarkPaidSheet({ ledger, today, selection, fix, onClose }: MarkPa
       onClose={onClose}
       footer={
         <>
-          <Notice signal="bad" message={failure} />
+          <FormError form={form} />
           <Button label="Mark paid" onPress={submit} />
         </>
       }

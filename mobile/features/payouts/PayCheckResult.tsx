@@ -1,7 +1,8 @@
-import { describeDay, type Day } from '@tracker/core/days';
-import { checkPay } from '@tracker/core/pay-check';
-import { jobDate, type Cents, type Job } from '@tracker/core/records';
-import { counted } from '@tracker/core/text';
+import { jobDate, type Job } from '@tracker/core/records/job';
+import { checkPay } from '@tracker/core/reports/pay-check';
+import { describeDay, type Day } from '@tracker/core/values/days';
+import type { Cents } from '@tracker/core/values/money';
+import { counted } from '@tracker/core/values/text';
 import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';

@@ -6,16 +6,17 @@ import { useToday } from '@/store/today';
 import { FormDate, FormText } from '../forms/fields';
 import type { Form } from '../forms/use-form';
 
-export type PayoutValues = Record<'paidDate' | 'note', string>;
+export const PAYOUT_FORM_FIELDS = ['paidDate', 'note'] as const;
+type PayoutValues = Record<(typeof PAYOUT_FORM_FIELDS)[number], string>;
 
 export function PayoutFields<V extends PayoutValues>({ form }: { form: Form<V> }): ReactNode {
   return (
     <>
-      <FormDate form={form} name={'paidDate' as Path<V>} label="Paid on" latest={useToday()} />
+      <FormDate form={form} of="payouts" name={'paidDate' as Path<V>} latest={useToday()} />
       <FormText
         form={form}
+        of="payouts"
         name={'note' as Path<V>}
-        label="Note"
         placeholder="Optional, such as a check number"
       />
     </>

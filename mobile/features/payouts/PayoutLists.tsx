@@ -1,12 +1,18 @@
-import { formatMonth, type Day, type Month } from '@tracker/core/days';
-import type { Ledger } from '@tracker/core/ledger';
-import { groupByWeek, newestPayouts, pendingJobs, type PendingWeek } from '@tracker/core/payout-figures';
-import type { Job, Payout } from '@tracker/core/records';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import type { Job } from '@tracker/core/records/job';
+import type { Payout } from '@tracker/core/records/payout';
+import {
+  groupByWeek,
+  newestPayouts,
+  pendingJobs,
+  type PendingWeek,
+} from '@tracker/core/reports/payout-figures';
+import { formatMonth, type Day, type Month } from '@tracker/core/values/days';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
-import { syncNow } from '@/store/this-device';
+import { syncNow } from '@/store/actions';
 
 import { PayoutRow, PendingRow, WeekRow } from './payout-rows';
 import type { Selection } from './use-selection';

@@ -1,8 +1,8 @@
-import { monthOf, monthsThrough, type Day, type Month } from '@tracker/core/days';
-import { monthFigures } from '@tracker/core/figures';
-import type { Ledger } from '@tracker/core/ledger';
-import { paidInMonth, payoutFigures } from '@tracker/core/payout-figures';
-import { counted } from '@tracker/core/text';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import { monthFigures } from '@tracker/core/reports/job-figures';
+import { paidInMonth, payoutFigures } from '@tracker/core/reports/payout-figures';
+import { monthOf, monthsThrough, type Day, type Month } from '@tracker/core/values/days';
+import { counted } from '@tracker/core/values/text';
 import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,7 +1,7 @@
-import { shiftDay, weekRange, type Day } from '@tracker/core/days';
-import { jobDate, type Job } from '@tracker/core/records';
+import { jobDate, type Job } from '@tracker/core/records/job';
 import { commissionSum } from '@tracker/core/rules/payouts';
-import { counted } from '@tracker/core/text';
+import { shiftDay, weekRange, type Day } from '@tracker/core/values/days';
+import { counted } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,10 +1,11 @@
-import type { MoneyFormat } from '@tracker/core/money';
-import type { Job, Payout } from '@tracker/core/records';
-import { statementHtml, statementTitle } from '@tracker/core/statement';
+import { statementHtml, statementTitle } from '@tracker/core/documents/statement';
+import type { Job } from '@tracker/core/records/job';
+import type { Payout } from '@tracker/core/records/payout';
+import type { MoneyFormat } from '@tracker/core/values/money';
 
-import { reportFailure } from '@/components/Toast';
+import { reportFailure } from '@/components/errors';
 import { offerPdf } from '@/services/documents';
-import { currentLedger } from '@/store/hooks';
+import { currentLedger } from '@/store/actions';
 import { currentDay } from '@/store/today';
 
 /** Without a payout, a statement of what is still owed. */

@@ -1,8 +1,15 @@
-import { describeDay, describeRange, formatDay, shiftDay, weekRange, type Day } from '@tracker/core/days';
-import { BASIS_LABELS } from '@tracker/core/labels';
-import type { PendingWeek } from '@tracker/core/payout-figures';
-import { jobDate, type Job, type Payout } from '@tracker/core/records';
-import { counted } from '@tracker/core/text';
+import { BASIS_LABELS, jobDate, type Job } from '@tracker/core/records/job';
+import type { Payout } from '@tracker/core/records/payout';
+import type { PendingWeek } from '@tracker/core/reports/payout-figures';
+import {
+  describeDay,
+  describeRange,
+  formatDay,
+  shiftDay,
+  weekRange,
+  type Day,
+} from '@tracker/core/values/days';
+import { counted } from '@tracker/core/values/text';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,9 +1,10 @@
-import type { Job, Payout } from '@tracker/core/records';
-import { counted } from '@tracker/core/text';
+import type { Job } from '@tracker/core/records/job';
+import type { Payout } from '@tracker/core/records/payout';
+import { counted } from '@tracker/core/values/text';
 
 import { confirm } from '@/components/ConfirmDialog';
-import { toast } from '@/components/Toast';
-import { save } from '@/store/save';
+import { toast } from '@/components/toast-messages';
+import { deleteRecord, save } from '@/store/actions';
 
 /** Reverts one job, or without one all of them. Says whether that was the end of the payout. */
 export async function revert(payout: Payout, job?: Job): Promise<boolean> {
@@ -17,11 +18,8 @@ export async function revert(payout: Payout, job?: Job): Promise<boolean> {
     confirmLabel: 'Revert',
   });
   if (!isConfirmed) return false;
-  await save(
-    job
-      ? { type: 'job.revertPayout', id: job.id, body: { payoutId: payout.id } }
-      : { type: 'payout.delete', id: payout.id, body: {} },
-  );
+  if (job) await save({ type: 'job.revertPayout', id: job.id, body: { payoutId: payout.id } });
+  else await deleteRecord('payouts', payout);
   toast('Back to pending');
   return isLast;
 }

@@ -1,4 +1,4 @@
-import type { Job } from '@tracker/core/records';
+import type { Job } from '@tracker/core/records/job';
 import { useCallback, useMemo, useState } from 'react';
 
 export interface Selection {

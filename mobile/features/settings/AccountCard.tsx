@@ -1,11 +1,12 @@
-import { counted } from '@tracker/core/text';
+import { counted } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/ConfirmDialog';
-import { reportFailure } from '@/components/Toast';
-import { device } from '@/store/this-device';
+import { reportFailure } from '@/components/errors';
+import { countUnsynced, syncNow } from '@/store/actions';
+import { signOut } from '@/store/auth-actions';
 
 import { ChangePasswordSheet } from '../account/ChangePasswordSheet';
 import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
@@ -13,21 +14,16 @@ import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
 // A write made a moment ago is usually on its way; it isn't worth a warning, or a long wait.
 const LAST_SYNC_MS = 1_500;
 
-function countUnsynced(): number {
-  const { waiting, refused, unreadable } = device.state.getState();
-  return waiting.length + refused.length + unreadable;
-}
-
-async function signOut(): Promise<void> {
+async function confirmSignOut(): Promise<void> {
   if (countUnsynced() > 0)
-    await Promise.race([device.sync(), new Promise((done) => setTimeout(done, LAST_SYNC_MS))]);
+    await Promise.race([syncNow(), new Promise((done) => setTimeout(done, LAST_SYNC_MS))]);
   const unsynced = countUnsynced();
   const question = {
     title: 'Sign out and lose changes?',
     message: `The server doesn't have ${counted(unsynced, 'change')} from this device. Signing out deletes what isn't synced.`,
     confirmLabel: 'Sign out anyway',
   };
-  if (unsynced === 0 || (await confirm(question))) await device.signOut();
+  if (unsynced === 0 || (await confirm(question))) await signOut();
 }
 
 export function AccountCard({ email }: { email: string }): ReactNode {
@@ -36,7 +32,7 @@ export function AccountCard({ email }: { email: string }): ReactNode {
   return (
     <Card title="Account" description={email}>
       <Button label="Change password" kind="outline" onPress={() => setSheet('password')} />
-      <Button label="Sign out" kind="outline" onPress={() => reportFailure(signOut())} />
+      <Button label="Sign out" kind="outline" onPress={() => reportFailure(confirmSignOut())} />
       <Button label="Delete account" kind="dangerOutline" onPress={() => setSheet('delete')} />
       {sheet === 'password' && <ChangePasswordSheet onClose={close} />}
       {sheet === 'delete' && <DeleteAccountSheet onClose={close} />}

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/Card';
+import { reportFailure } from '@/components/errors';
 import { Segments } from '@/components/Segments';
-import { reportFailure } from '@/components/Toast';
-import { chooseAppearance, useAppearance, type Appearance } from '@/store/appearance';
+import { setPreferences, usePreference, type Appearance } from '@/store/preferences';
 
 const LABELS: Record<Appearance, string> = { system: 'System', light: 'Light', dark: 'Dark' };
 
@@ -13,8 +13,8 @@ export function AppearanceCard(): ReactNode {
       <Segments
         label="Appearance"
         labels={LABELS}
-        value={useAppearance()}
-        onChange={(appearance) => reportFailure(chooseAppearance(appearance))}
+        value={usePreference('appearance')}
+        onChange={(appearance) => reportFailure(setPreferences({ appearance }))}
       />
     </Card>
   );

@@ -1,12 +1,12 @@
-import { CSV_TABLES } from '@tracker/core/csv';
-import { ledgerCsv } from '@tracker/core/ledger-csv';
+import { CSV_TABLES } from '@tracker/core/documents/csv';
+import { ledgerCsv } from '@tracker/core/documents/ledger-csv';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { reportFailure } from '@/components/Toast';
+import { reportFailure } from '@/components/errors';
 import { offerCsv } from '@/services/documents';
-import { currentLedger } from '@/store/hooks';
+import { currentLedger } from '@/store/actions';
 import { currentDay } from '@/store/today';
 
 export function ExportCard(): ReactNode {

@@ -1,5 +1,6 @@
-import { BASIS_LABELS, UNTYPED } from '@tracker/core/labels';
-import type { JobType } from '@tracker/core/records';
+import { BASIS_LABELS } from '@tracker/core/records/job';
+import { UNTYPED, type JobType } from '@tracker/core/records/job-type';
+import { typesByName } from '@tracker/core/reports/job-types';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,19 +8,19 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/ConfirmDialog';
+import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
-import { reportFailure, toast } from '@/components/Toast';
+import { toast } from '@/components/toast-messages';
+import { deleteRecord } from '@/store/actions';
 import { useWhileFocused } from '@/store/hooks';
-import { save } from '@/store/save';
 import { layout } from '@/styles/theme';
 
-import { typesByName } from '../jobs/job-type-choices';
 import { JobTypeSheet } from '../jobs/JobTypeSheet';
 
-async function deleteType({ id, name }: JobType): Promise<void> {
+async function deleteType(jobType: JobType): Promise<void> {
   const message = `Jobs of this type are kept, and shown as “${UNTYPED}”.`;
-  if (!(await confirm({ title: `Delete “${name}”?`, message, confirmLabel: 'Delete' }))) return;
-  await save({ type: 'jobType.delete', id, body: {} });
+  if (!(await confirm({ title: `Delete “${jobType.name}”?`, message, confirmLabel: 'Delete' }))) return;
+  await deleteRecord('jobTypes', jobType);
   toast('Job type deleted');
 }
 

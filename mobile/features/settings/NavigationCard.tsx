@@ -1,25 +1,26 @@
-import { TAB_LABELS } from '@tracker/core/labels';
-import type { Profile, Tab } from '@tracker/core/records';
+import { TAB_LABELS, type Profile, type Tab } from '@tracker/core/records/profile';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { reportFailure } from '@/components/errors';
 import { SwitchRow } from '@/components/SwitchRow';
-import { reportFailure } from '@/components/Toast';
-import { saveProfile } from '@/store/save';
+import { updateRecord } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
-export function NavigationCard({ profile: { navOrder, hiddenTabs } }: { profile: Profile }): ReactNode {
+export function NavigationCard({ profile }: { profile: Profile }): ReactNode {
+  const { navOrder, hiddenTabs } = profile;
+
   function move(tab: Tab, places: number): void {
     const order = navOrder.filter((other) => other !== tab);
     order.splice(navOrder.indexOf(tab) + places, 0, tab);
-    reportFailure(saveProfile({ navOrder: order }));
+    reportFailure(updateRecord('profile', profile, { navOrder: order }));
   }
 
   function setShown(tab: Tab, isShown: boolean): void {
     const others = hiddenTabs.filter((other) => other !== tab);
-    reportFailure(saveProfile({ hiddenTabs: isShown ? others : [...others, tab] }));
+    reportFailure(updateRecord('profile', profile, { hiddenTabs: isShown ? others : [...others, tab] }));
   }
 
   return (

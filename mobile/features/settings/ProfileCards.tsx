@@ -1,94 +1,64 @@
-import { changedFields, type BodyOf } from '@tracker/core/commands';
-import { CURRENCIES } from '@tracker/core/currencies';
-import { BASIS_LABELS } from '@tracker/core/labels';
-import type { Profile } from '@tracker/core/records';
-import { BODY_SCHEMAS } from '@tracker/core/schemas';
+import { BASIS_LABELS } from '@tracker/core/records/job';
+import type { Profile } from '@tracker/core/records/profile';
+import { CURRENCIES } from '@tracker/core/values/currencies';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import type { Choices } from '@/components/ChoiceField';
-import { useMoney } from '@/components/money-context';
-import { Notice } from '@/components/Notice';
-import { toast } from '@/components/Toast';
-import { saveProfile } from '@/store/save';
+import { toast } from '@/components/toast-messages';
+import { updateRecord } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
-import { FormChoice, FormNumber, FormText } from '../forms/fields';
-import { readForm, required } from '../forms/read-form';
-import { useSubmit, useTextForm } from '../forms/use-form';
+import { FormChoice, FormError, FormNumber, FormText } from '../forms/fields';
+import { useSubmit } from '../forms/use-form';
+import { useRecordForm } from '../forms/use-record-form';
 
 const CURRENCY_CHOICES: Choices = CURRENCIES.map((code) => [code, code]);
-const schema = BODY_SCHEMAS['profile.update'];
-
-async function saveChanges(profile: Profile, edited: BodyOf<'profile.update'>, done: string): Promise<void> {
-  await saveProfile(changedFields<BodyOf<'profile.update'>>(profile, edited));
-  toast(done);
-}
+const PROFILE = ['name', 'businessName', 'currency'] as const;
+const DEFAULTS = ['defaultBasis', 'defaultRate'] as const;
 
 export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
-  const form = useTextForm({
-    name: profile.name,
-    businessName: profile.businessName ?? '',
-    currency: profile.currency,
+  const form = useRecordForm('profile', PROFILE, profile);
+  const submit = useSubmit(form, async (edited) => {
+    await updateRecord('profile', profile, edited);
+    toast('Profile saved');
   });
-  const { submit, failure } = useSubmit(form, (values) =>
-    saveChanges(
-      profile,
-      readForm(schema, { ...values, businessName: values.businessName || null }),
-      'Profile saved',
-    ),
-  );
   return (
     <Card title="Profile" description="Shown on the Dashboard and on statements.">
-      <FormText form={form} name="name" label="Name" next="businessName" autoComplete="name" />
-      <FormText form={form} name="businessName" label="Business name" placeholder="Optional" />
+      <FormText form={form} of="profile" name="name" next="businessName" autoComplete="name" />
+      <FormText form={form} of="profile" name="businessName" placeholder="Optional" />
       <FormChoice
         form={form}
+        of="profile"
         name="currency"
-        label="Currency"
         hint="A label only: nothing is converted."
         choices={CURRENCY_CHOICES}
       />
-      <Notice signal="bad" message={failure} />
+      <FormError form={form} />
       <Button label="Save profile" onPress={submit} />
     </Card>
   );
 }
 
 export function DefaultsCard({ profile }: { profile: Profile }): ReactNode {
-  const money = useMoney();
-  const form = useTextForm({
-    defaultBasis: String(profile.defaultBasis),
-    defaultRate: money.rateText(profile.defaultRate),
-  });
-  const { submit, failure } = useSubmit(form, ({ defaultBasis, defaultRate }) => {
-    const rate = required(money.readRate(defaultRate), 'Enter a rate, such as 10');
-    return saveChanges(profile, readForm(schema, { defaultBasis }, { defaultRate: rate }), 'Defaults saved');
+  const form = useRecordForm('profile', DEFAULTS, profile);
+  const submit = useSubmit(form, async (edited) => {
+    await updateRecord('profile', profile, edited);
+    toast('Defaults saved');
   });
   return (
     <Card title="Commission" description="What a new job starts with. Saved jobs don't change.">
       <View style={layout.pair}>
         <View style={layout.grow}>
-          <FormChoice
-            form={form}
-            name="defaultBasis"
-            label="Default basis"
-            choices={Object.entries(BASIS_LABELS)}
-          />
+          <FormChoice form={form} of="profile" name="defaultBasis" choices={Object.entries(BASIS_LABELS)} />
         </View>
         <View style={layout.grow}>
-          <FormNumber
-            form={form}
-            name="defaultRate"
-            label="Default rate"
-            isRate
-            onSubmitEditing={() => submit()}
-          />
+          <FormNumber form={form} of="profile" name="defaultRate" isRate onSubmitEditing={() => submit()} />
         </View>
       </View>
-      <Notice signal="bad" message={failure} />
+      <FormError form={form} />
       <Button label="Save defaults" onPress={submit} />
     </Card>
   );

@@ -1,20 +1,17 @@
-import type { Profile } from '@tracker/core/records';
+import { PROFILE_FIELDS, type Profile } from '@tracker/core/records/profile';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 
 import { Card } from '@/components/Card';
+import { reportFailure } from '@/components/errors';
 import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
-import { reportFailure } from '@/components/Toast';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifier';
+import { updateRecord } from '@/store/actions';
 import { replanReminders } from '@/store/reminders';
-import { saveProfile } from '@/store/save';
 
-const REMINDERS = [
-  ['notifyDailyLog', 'Log the day, at 18:00'],
-  ['notifyPendingPayouts', 'Pending payouts, on Mondays'],
-] as const;
+const REMINDERS = ['notifyDailyLog', 'notifyPendingPayouts'] as const;
 
 export function RemindersCard({ profile }: { profile: Profile }): ReactNode {
   // The wish is the account's, but the permission is each phone's own.
@@ -27,23 +24,23 @@ export function RemindersCard({ profile }: { profile: Profile }): ReactNode {
     return onForeground(check);
   }, []);
 
-  async function toggle(name: (typeof REMINDERS)[number][0], isOn: boolean): Promise<void> {
+  async function toggle(name: (typeof REMINDERS)[number], isOn: boolean): Promise<void> {
     if (isOn) {
       const isGranted = await notifier.askPermission();
       setIsAllowed(isGranted);
       setWasDenied(!isGranted);
       if (!isGranted) return;
     }
-    await saveProfile({ [name]: isOn });
+    await updateRecord('profile', profile, { [name]: isOn });
     await replanReminders();
   }
 
   return (
     <Card title="Reminders" description="Only when a day has no entry, or commission is owed.">
-      {REMINDERS.map(([name, label]) => (
+      {REMINDERS.map((name) => (
         <SwitchRow
           key={name}
-          label={label}
+          label={PROFILE_FIELDS[name].label}
           isOn={isAllowed && profile[name]}
           disabled={!notifier.isAvailable}
           onChange={(isOn) => reportFailure(toggle(name, isOn))}

@@ -7,13 +7,13 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
-import { useDevice } from '@/store/hooks';
-import { syncNow } from '@/store/this-device';
+import { syncNow } from '@/store/actions';
+import { useAppState } from '@/store/hooks';
 
 /** Stands in for the app while an account's records first arrive, so that no wrong total is shown. */
 export function FirstLoad({ onSkip }: { onSkip(): void }): ReactNode {
-  const progress = useDevice((state) => state.progress);
-  const isStuck = useDevice((state) => state.trouble !== null);
+  const progress = useAppState((state) => state.progress);
+  const isStuck = useAppState((state) => state.syncError !== null);
   return (
     <Screen>
       <Page>

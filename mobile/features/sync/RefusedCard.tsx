@@ -1,22 +1,21 @@
-import { findOnShelf } from '@tracker/core/shelf';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/ConfirmDialog';
+import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
 import { Notice } from '@/components/Notice';
-import { reportFailure, toast } from '@/components/Toast';
+import { toast } from '@/components/toast-messages';
 import { ValueRows } from '@/components/ValueRows';
-import { currentLedger, useDevice } from '@/store/hooks';
+import { currentLedger, discardRefused, save } from '@/store/actions';
+import { useLedger } from '@/store/hooks';
 import type { Write } from '@/store/queue';
-import { save } from '@/store/save';
 import { layout } from '@/styles/theme';
 
 import { NEW, useStack } from '../routes';
 import { typedRows, WRITE_TITLES } from './describe-write';
-import { discardRefused } from './refused';
 
 async function tryAgain(write: Write): Promise<void> {
   await save(write.command);
@@ -36,25 +35,25 @@ async function discard(write: Write): Promise<void> {
 export function RefusedCard({ write }: { write: Write }): ReactNode {
   const navigation = useStack();
   const money = useMoney();
-  const jobTypes = useDevice((state) => state.ledger.jobTypes);
+  const ledger = useLedger();
   const { type, id } = write.command;
-  const fix = write.key;
+  const refusedKey = write.key;
   const editJob = (): void =>
-    navigation.navigate('jobEditor', { id: findOnShelf(currentLedger().jobs, id)?.id ?? NEW, fix });
+    navigation.navigate('jobEditor', { id: currentLedger().jobs.get(id)?.id ?? NEW, refusedKey });
   const editEntry = (): void =>
-    navigation.navigate('entryEditor', { id: findOnShelf(currentLedger().entries, id)?.id ?? NEW, fix });
+    navigation.navigate('entryEditor', { id: currentLedger().entries.get(id)?.id ?? NEW, refusedKey });
   const fixes: Partial<Record<typeof type, () => void>> = {
     'job.create': editJob,
     'job.update': editJob,
     'entry.create': editEntry,
     'entry.update': editEntry,
-    'payout.create': () => navigation.popTo('tabs', { screen: 'payouts', params: { fix } }),
+    'payout.create': () => navigation.popTo('tabs', { screen: 'payouts', params: { refusedKey } }),
   };
   const onFix = fixes[type];
-  const rows = typedRows(write, jobTypes, money);
+  const rows = typedRows(write, ledger, money);
 
   return (
-    <Card title={WRITE_TITLES[type]} description={write.subject.name}>
+    <Card title={WRITE_TITLES[type]} description={write.title}>
       <Notice signal="waiting" message={write.refusal?.message} />
       {rows.length > 0 && <ValueRows rows={rows} />}
       <View style={layout.wrap}>

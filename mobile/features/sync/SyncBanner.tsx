@@ -1,14 +1,14 @@
-import { counted, formatCount } from '@tracker/core/text';
+import { counted, formatCount } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
 
 import { Notice } from '@/components/Notice';
-import { useDevice } from '@/store/hooks';
-import type { Trouble } from '@/store/state';
-import { syncNow } from '@/store/this-device';
+import { syncNow } from '@/store/actions';
+import { useAppState } from '@/store/hooks';
+import type { SyncError } from '@/store/state';
 
 import { useStack } from '../routes';
 
-const TROUBLES: Record<Trouble, string> = {
+const SYNC_ERRORS: Record<SyncError, string> = {
   offline: 'Offline — changes will sync',
   timeout: 'The server is slow to answer — changes will sync',
   server: 'The server has a problem — changes will sync',
@@ -18,10 +18,10 @@ const TROUBLES: Record<Trouble, string> = {
 /** Sits over the tab bar, so it shows on every tab. */
 export function SyncBanner(): ReactNode {
   const navigation = useStack();
-  const trouble = useDevice((state) => state.trouble);
-  const waiting = useDevice((state) => (state.trouble ? state.waiting.length : 0));
-  const refused = useDevice((state) => state.refused.length + state.unreadable);
-  const progress = useDevice((state) => state.progress);
+  const syncError = useAppState((state) => state.syncError);
+  const waiting = useAppState((state) => (state.syncError ? state.waiting.length : 0));
+  const refused = useAppState((state) => state.refused.length + state.unreadable);
+  const progress = useAppState((state) => state.progress);
   const [isRetrying, setIsRetrying] = useState(false);
 
   function retry(): void {
@@ -47,12 +47,12 @@ export function SyncBanner(): ReactNode {
           action={{ label: 'Review', onPress: () => navigation.navigate('notSynced') }}
         />
       )}
-      {trouble && (
+      {syncError && (
         <Notice
           isBanner
           signal="waiting"
           icon="cloud-offline-outline"
-          message={TROUBLES[trouble]}
+          message={SYNC_ERRORS[syncError]}
           detail={waiting > 0 ? `${formatCount(waiting)} waiting` : undefined}
           action={{ label: 'Retry', onPress: retry, busy: isRetrying }}
         />

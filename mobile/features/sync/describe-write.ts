@@ -1,9 +1,8 @@
-import type { CommandType } from '@tracker/core/commands';
-import { formatDay } from '@tracker/core/days';
-import { jobTypeName } from '@tracker/core/figures';
-import { BASIS_LABELS, KIND_LABELS, STATUS_LABELS } from '@tracker/core/labels';
-import type { Ledger } from '@tracker/core/ledger';
-import type { MoneyFormat } from '@tracker/core/money';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import { definitionOf } from '@tracker/core/records/collections';
+import { fieldText } from '@tracker/core/reports/field-text';
+import { recordTypeOf, type CommandType } from '@tracker/core/rules/commands';
+import type { MoneyFormat } from '@tracker/core/values/money';
 
 import type { FigureData } from '@/components/Figure';
 import type { Write } from '@/store/queue';
@@ -26,44 +25,10 @@ export const WRITE_TITLES: Record<CommandType, string> = {
 };
 
 /** What the user typed, as label and value rows. */
-export function typedRows(
-  { command }: Write,
-  jobTypes: Ledger['jobTypes'],
-  money: MoneyFormat,
-): FigureData[] {
-  const text = String;
-  const amount = (value: unknown): string => money.format(Number(value));
-  const day = (value: unknown): string => formatDay(String(value));
-  const rate = (value: unknown): string => `${money.rateText(Number(value))}%`;
-  const oneOf = (labels: Record<string, string>) => (value: unknown) => labels[String(value)] ?? '';
-  const fields: Record<string, [label: string, show: (value: unknown) => string]> = {
-    client: ['Client', text],
-    address: ['Address', text],
-    jobTypeId: ['Job type', (id) => jobTypeName(jobTypes, String(id))],
-    status: ['Status', oneOf(STATUS_LABELS)],
-    scheduledDate: ['Scheduled date', day],
-    completedDate: ['Completed on', day],
-    total: ['Job total', amount],
-    materialCost: ['Material cost', amount],
-    otherCost: ['Other cost', amount],
-    commissionBasis: ['Commission basis', oneOf(BASIS_LABELS)],
-    commissionRate: ['Commission rate', rate],
-    notes: ['Notes', text],
-    date: ['Date', day],
-    kind: ['Kind', oneOf(KIND_LABELS)],
-    category: ['Category', text],
-    amount: ['Amount', amount],
-    note: ['Note', text],
-    paidDate: ['Paid on', day],
-    jobIds: ['Jobs', (ids) => String((ids as string[]).length)],
-    name: ['Name', text],
-    businessName: ['Business name', text],
-    currency: ['Currency', text],
-    defaultRate: ['Default rate', rate],
-    defaultBasis: ['Default basis', oneOf(BASIS_LABELS)],
-  };
-  return Object.entries(command.body).flatMap(([name, value]) => {
-    const field = fields[name];
-    return field && value !== null && value !== '' ? [{ label: field[0], value: field[1](value) }] : [];
+export function typedRows({ command }: Write, ledger: Ledger, money: MoneyFormat): FigureData[] {
+  return Object.entries(command.body).flatMap(([name, typed]) => {
+    const field = definitionOf(recordTypeOf(command.type)).fields[name];
+    const value = field && fieldText(field, typed, ledger, money);
+    return value && field.access !== 'derived' ? [{ label: field.label, value }] : [];
   });
 }

@@ -1,8 +1,6 @@
-import { knownCategories, repeatedJobEntry } from '@tracker/core/categories';
-import { KIND_LABELS } from '@tracker/core/labels';
-import type { EntryKind } from '@tracker/core/records';
-import { findOnShelf } from '@tracker/core/shelf';
-import { nameKey } from '@tracker/core/text';
+import { ENTRY_FIELDS, KIND_LABELS, type EntryKind } from '@tracker/core/records/entry';
+import { knownCategories, repeatedJobEntry } from '@tracker/core/reports/categories';
+import { nameKey } from '@tracker/core/values/text';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,12 +9,14 @@ import { Chip } from '@/components/Chip';
 import { useMoney } from '@/components/money-context';
 import { Notice } from '@/components/Notice';
 import { Segments } from '@/components/Segments';
-import { currentLedger } from '@/store/hooks';
+import { currentLedger } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
 import { FormDate, FormNumber, FormText } from '../forms/fields';
+import type { Texts } from '../forms/record-texts';
 import { setFields, type Form } from '../forms/use-form';
-import type { EntryValues } from './entry-form';
+
+export type EntryValues = Texts<'entries'>;
 
 interface FieldsProps {
   form: Form<EntryValues>;
@@ -39,21 +39,21 @@ export function EntryFields({ form, isNew }: FieldsProps & { isNew: boolean }): 
 
   return (
     <>
-      <Segments label="Kind" labels={KINDS} value={kind} onChange={changeKind} />
-      <FormNumber form={form} name="amount" label="Amount" next="category" autoFocus={isNew} />
+      <Segments label={ENTRY_FIELDS.kind.label} labels={KINDS} value={kind} onChange={changeKind} />
+      <FormNumber form={form} of="entries" name="amount" next="category" autoFocus={isNew} />
       <View style={layout.tightStack}>
         <FormText
           form={form}
+          of="entries"
           name="category"
-          label="Category"
           next="note"
           placeholder="Pick one, or type your own"
         />
         <CategoryChips form={form} categories={known.slice(0, MOST_CATEGORIES)} />
       </View>
       <RepeatNotice form={form} />
-      <FormDate form={form} name="date" label="Date" />
-      <FormText form={form} name="note" label="Note" multiline />
+      <FormDate form={form} of="entries" name="date" />
+      <FormText form={form} of="entries" name="note" multiline />
     </>
   );
 }
@@ -81,7 +81,7 @@ function RepeatNotice({ form }: FieldsProps): ReactNode {
   if (!reading.ok || reading.value === null) return null;
   const ledger = currentLedger();
   const repeated = repeatedJobEntry(ledger, { date, category, amount: reading.value });
-  const job = repeated?.jobId && findOnShelf(ledger.jobs, repeated.jobId);
+  const job = repeated?.jobId && ledger.jobs.get(repeated.jobId);
   if (!repeated || !job) return null;
   return (
     <Notice

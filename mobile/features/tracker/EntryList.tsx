@@ -1,13 +1,13 @@
-import { loggedDays, type EntryFilter, type LoggedDay } from '@tracker/core/daily-log';
-import { describeDay, type Day, type DayRange } from '@tracker/core/days';
-import type { Ledger } from '@tracker/core/ledger';
-import type { Entry } from '@tracker/core/records';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import type { Entry } from '@tracker/core/records/entry';
+import { loggedDays, type EntryFilter, type LoggedDay } from '@tracker/core/reports/daily-log';
+import { describeDay, type Day, type DayRange } from '@tracker/core/values/days';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
 import { List, ListHeading } from '@/components/List';
 import { useMoney } from '@/components/money-context';
-import { syncNow } from '@/store/this-device';
+import { syncNow } from '@/store/actions';
 
 import { EntryRow } from './EntryRow';
 
@@ -44,14 +44,14 @@ export function EntryList({
   );
   return (
     <List
-      topic={from + to}
+      resetKey={from + to}
       header={props.header}
       rowsUpTo={rowsUpTo}
       renderRow={(row) =>
         row.type === 'day' ? (
           <ListHeading
             title={describeDay(row.logged.day, today)}
-            sum={`${filter ? '' : 'Net '}${money.signed(row.logged.balance.net)}`}
+            sum={`${filter ? '' : 'Net '}${money.signed(row.logged.totals.net)}`}
           />
         ) : (
           <EntryRow entry={row.entry} />

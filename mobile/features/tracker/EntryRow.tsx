@@ -1,6 +1,4 @@
-import { KIND_LABELS } from '@tracker/core/labels';
-import type { Entry } from '@tracker/core/records';
-import { findOnShelf } from '@tracker/core/shelf';
+import { KIND_LABELS, type Entry } from '@tracker/core/records/entry';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -18,9 +16,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
   const navigation = useStack();
   const money = useMoney();
   const { id, jobId, kind, category, amount, note } = entry;
-  const client = useWhileFocused((state) =>
-    jobId ? findOnShelf(state.ledger.jobs, jobId)?.client : undefined,
-  );
+  const client = useWhileFocused((state) => (jobId ? state.ledger.jobs.get(jobId)?.client : undefined));
   const signal = kind === 'income' ? 'good' : 'bad';
   const detail = client ?? note;
   return (

@@ -1,8 +1,8 @@
-import { loggedDays } from '@tracker/core/daily-log';
-import { formatDay, isInRange, weekRange, type Day, type DayRange } from '@tracker/core/days';
-import type { Ledger } from '@tracker/core/ledger';
-import { daysIn } from '@tracker/core/periods';
-import type { Cents } from '@tracker/core/records';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import { loggedDays } from '@tracker/core/reports/daily-log';
+import { formatDay, isInRange, weekRange, type Day, type DayRange } from '@tracker/core/values/days';
+import type { Cents } from '@tracker/core/values/money';
+import { daysIn } from '@tracker/core/values/periods';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,7 +23,7 @@ const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 export function MonthCalendar({ ledger, month, today, onOpenDay }: MonthCalendarProps): ReactNode {
   const styles = useStyles();
-  const nets = new Map(loggedDays(ledger, month).map(({ day, balance }) => [day, balance.net]));
+  const nets = new Map(loggedDays(ledger, month).map(({ day, totals }) => [day, totals.net]));
   const days = daysIn({ from: weekRange(month.from).from, to: weekRange(month.to).to });
   return (
     <View role="group" aria-label="Net by day" style={styles.grid}>

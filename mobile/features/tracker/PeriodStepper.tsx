@@ -1,5 +1,5 @@
-import type { Day, DayRange } from '@tracker/core/days';
-import type { PeriodUnit } from '@tracker/core/periods';
+import type { Day, DayRange } from '@tracker/core/values/days';
+import type { PeriodUnit } from '@tracker/core/values/periods';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,10 +1,9 @@
-import { balanceIn, balanceOf, categoryTotals, type EntryFilter } from '@tracker/core/daily-log';
-import type { Day, DayRange } from '@tracker/core/days';
-import { KIND_LABELS } from '@tracker/core/labels';
-import type { Ledger } from '@tracker/core/ledger';
-import { chartPeriods, stepPeriod, type PeriodUnit } from '@tracker/core/periods';
-import { ENTRY_KINDS } from '@tracker/core/records';
-import { nameKey } from '@tracker/core/text';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import { ENTRY_KINDS, KIND_LABELS } from '@tracker/core/records/entry';
+import { categoryTotals, logTotalsIn, logTotalsOf, type EntryFilter } from '@tracker/core/reports/daily-log';
+import type { Day, DayRange } from '@tracker/core/values/days';
+import { chartPeriods, stepPeriod, type PeriodUnit } from '@tracker/core/values/periods';
+import { nameKey } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,8 +47,8 @@ export function PeriodSummary({
   const [prefersCalendar, setPrefersCalendar] = useState(false);
   const isCalendar = prefersCalendar && unit === 'month';
   const categories = categoryTotals(ledger, period);
-  const balance = balanceOf(categories);
-  const change = balance.net - balanceIn(ledger, stepPeriod(unit, period.from, -1)).net;
+  const totals = logTotalsOf(categories);
+  const change = totals.net - logTotalsIn(ledger, stepPeriod(unit, period.from, -1)).net;
   const periods = chartPeriods(unit, period.from, today);
   const isInForce = ({ kind, category }: EntryFilter): boolean =>
     filter?.kind === kind && nameKey(filter.category ?? '') === nameKey(category ?? '');
@@ -61,12 +60,12 @@ export function PeriodSummary({
         figures={[
           ...ENTRY_KINDS.map((kind) => ({
             label: KIND_LABELS[kind],
-            value: money.format(balance[kind]),
+            value: money.format(totals[kind]),
             tone: kind === 'income' ? ('good' as const) : ('bad' as const),
             isSelected: isInForce({ kind }),
             onPress: () => toggle({ kind }),
           })),
-          { label: 'Net', value: money.format(balance.net) },
+          { label: 'Net', value: money.format(totals.net) },
         ]}
       />
       <View style={layout.gutters}>
@@ -97,7 +96,7 @@ export function PeriodSummary({
               label="Income and expense"
               series={SERIES}
               columns={periods.map((range) => {
-                const { income, expense } = balanceIn(ledger, range);
+                const { income, expense } = logTotalsIn(ledger, range);
                 return periodColumn(unit, range, today, [income, expense]);
               })}
               emptyText="Nothing logged yet"

@@ -1,8 +1,14 @@
-import { describeDay, describeRange, formatDay, isInRange, monthOf } from '@tracker/core/days';
-import type { Day, DayRange } from '@tracker/core/days';
-import type { MoneyFormat } from '@tracker/core/money';
-import type { PeriodUnit } from '@tracker/core/periods';
-import type { Cents } from '@tracker/core/records';
+import {
+  describeDay,
+  describeRange,
+  formatDay,
+  isInRange,
+  monthOf,
+  type Day,
+  type DayRange,
+} from '@tracker/core/values/days';
+import type { Cents, MoneyFormat } from '@tracker/core/values/money';
+import type { PeriodUnit } from '@tracker/core/values/periods';
 
 import type { ChartColumn } from '@/components/Chart';
 import { monthColumn } from '@/components/month-column';

@@ -7,7 +7,7 @@ import { connectNativeModules } from './native-modules';
 import { RunningApp } from './running-app';
 
 // The stand-in's errors have to be instances of the app's classes. zod is merely slow to load.
-const KEPT_MODULES = ['@tracker/core/refusal', 'zod'].map((name) => [name, require(name)] as const);
+const KEPT_MODULES = ['@tracker/core/values/refusal', 'zod'].map((name) => [name, require(name)] as const);
 
 let running: RunningApp | undefined;
 

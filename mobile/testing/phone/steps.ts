@@ -1,5 +1,5 @@
-import type { Command } from '@tracker/core/commands';
-import { momentOf } from '@tracker/core/days';
+import type { Command } from '@tracker/core/rules/commands';
+import { momentOf } from '@tracker/core/values/days';
 
 import type { Seeded } from '../stand-in';
 import { Handset } from './handset';

@@ -1,8 +1,8 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import type { Profile } from '@tracker/core/records';
-import { conflict, Refusal } from '@tracker/core/refusal';
-import { newProfile } from '@tracker/core/rules/profile';
+import { newProfile, type Profile } from '@tracker/core/records/profile';
+import { upgradeRecord } from '@tracker/core/records/upgrade';
+import { conflict, Refusal } from '@tracker/core/values/refusal';
 
 import { prepared } from '../database/prepared';
 import type { AccountRow, Db } from '../database/tables';
@@ -17,7 +17,7 @@ export function newEpoch(): string {
 }
 
 export function profileOf(account: AccountRow): Profile {
-  return JSON.parse(account.profile) as Profile;
+  return upgradeRecord('profile', JSON.parse(account.profile) as object);
 }
 
 export async function insertAccount(
@@ -36,8 +36,7 @@ export async function insertAccount(
       profile_sequence: 1,
       sequence: 1,
       epoch: newEpoch(),
-      job_count: 0,
-      manual_entry_count: 0,
+      counts: '{}',
     })
     .onConflict((clash) => clash.column('email').doNothing())
     .returningAll()

@@ -1,5 +1,5 @@
 import { hash, verify, type Options } from '@node-rs/argon2';
-import { Refusal } from '@tracker/core/refusal';
+import { Refusal } from '@tracker/core/values/refusal';
 import { dictionary } from '@zxcvbn-ts/language-common';
 
 export type HashCost = Pick<Options, 'memoryCost' | 'timeCost'>;

@@ -1,6 +1,6 @@
-import { ERROR_CODES } from '@tracker/core/api';
-import type { AuthBody } from '@tracker/core/auth-schemas';
-import { Refusal } from '@tracker/core/refusal';
+import type { AuthBody } from '@tracker/core/api/auth-schemas';
+import { ERROR_CODES } from '@tracker/core/api/protocol';
+import { Refusal } from '@tracker/core/values/refusal';
 
 import type { Db } from '../database/tables';
 import { digestOf } from '../digest';

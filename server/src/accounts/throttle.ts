@@ -1,5 +1,5 @@
-import { Refusal } from '@tracker/core/refusal';
-import { counted } from '@tracker/core/text';
+import { Refusal } from '@tracker/core/values/refusal';
+import { counted } from '@tracker/core/values/text';
 import { sql } from 'kysely';
 
 import type { Db } from '../database/tables';

@@ -9,7 +9,10 @@ const owned = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
 
 /** Applied in the order of their names. A released migration is never changed: add another. */
 export function migrationsFor(engine: Engine): Record<string, Migration> {
-  return { '001-first-tables': { up: (db) => createFirstTables(db, engine) } };
+  return {
+    '001-first-tables': { up: (db) => createFirstTables(db, engine) },
+    '002-counts-by-collection': { up: countByCollection },
+  };
 }
 
 async function createFirstTables({ schema }: Kysely<unknown>, engine: Engine): Promise<void> {
@@ -75,4 +78,19 @@ async function createFirstTables({ schema }: Kysely<unknown>, engine: Engine): P
       .addPrimaryKeyConstraint('throttles_key', ['subject', 'scope']),
   ];
   for (const step of steps) await step.execute();
+}
+
+async function countByCollection(db: Kysely<unknown>): Promise<void> {
+  const accounts = db.schema.alterTable('accounts');
+  await accounts.addColumn('counts', 'text', (column) => column.notNull().defaultTo('{}')).execute();
+  await sql`
+    update accounts set counts = '{"jobs":' || job_count || ',"entries":' || manual_entry_count || coalesce((
+      select string_agg(',"' || collection || '":' || total, '') from (
+        select collection, count(*) as total from records
+        where account_id = accounts.id and collection in ('jobTypes', 'payouts') and body is not null
+        group by collection
+      ) as others
+    ), '') || '}'`.execute(db);
+  await accounts.dropColumn('job_count').execute();
+  await accounts.dropColumn('manual_entry_count').execute();
 }

@@ -1,4 +1,4 @@
-import type { Collection } from '@tracker/core/records';
+import type { Collection } from '@tracker/core/records/collections';
 import type { Kysely } from 'kysely';
 
 /** Times are milliseconds since 1970. */
@@ -26,11 +26,11 @@ export interface AccountRow {
   sequence: number;
   /** Replaced after a restore, when the counter's old values lose their meaning. */
   epoch: string;
-  job_count: number;
-  manual_entry_count: number;
+  /** JSON: how many records each collection holds, for the account's limits. */
+  counts: string;
 }
 
-/** One job, job type, entry or payout. The columns beside `body` exist only to find it. */
+/** One record of any collection. The columns beside `body` exist only to find it. */
 export interface RecordRow {
   account_id: string;
   collection: Collection;

@@ -1,5 +1,5 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/auth-schemas';
+import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/api/auth-schemas';
 import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 

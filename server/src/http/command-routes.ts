@@ -1,6 +1,7 @@
-import { COMMAND_ROUTES } from '@tracker/core/api';
-import { isCreation, type CommandType } from '@tracker/core/commands';
-import { BODY_SCHEMAS, idSchema, momentSchema } from '@tracker/core/schemas';
+import { routeOf } from '@tracker/core/api/routes';
+import { idSchema, momentSchema } from '@tracker/core/records/schemas';
+import { COMMAND_TYPES, recordTypeOf, verbOf } from '@tracker/core/rules/commands';
+import { BODY_SCHEMAS } from '@tracker/core/rules/validation';
 import { z } from 'zod';
 
 import { write } from '../ledger/write';
@@ -19,21 +20,23 @@ const writeHeaders = z.object({
 });
 
 export function addCommandRoutes(api: Api, services: Services): void {
-  for (const type of Object.keys(COMMAND_ROUTES) as CommandType[]) {
-    const { method, path, subject } = COMMAND_ROUTES[type];
+  for (const type of COMMAND_TYPES) {
+    const { method, path } = routeOf(type);
+    const recordType = recordTypeOf(type);
+    const isCreation = verbOf(type) === 'create';
     const fields: z.ZodObject = BODY_SCHEMAS[type];
-    const status = isCreation(type) ? 201 : 200;
+    const status = isCreation ? 201 : 200;
     api.route({
       method,
       url: path,
       schema: {
         operationId: type,
-        tags: [subject],
+        tags: [recordType],
         headers: writeHeaders,
         ...(path.includes(':id') && { params: idParams }),
-        body: isCreation(type) ? fields.extend({ id: idSchema.optional() }) : fields,
+        body: isCreation ? fields.extend({ id: idSchema.optional() }) : fields,
         response: {
-          [status]: z.strictObject({ item: RECORD_SCHEMAS[subject].nullable(), changes: changesSchema }),
+          [status]: z.strictObject({ item: RECORD_SCHEMAS[recordType].nullable(), changes: changesSchema }),
         },
       },
       handler: async (request, reply) => {

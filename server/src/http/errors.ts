@@ -1,8 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 
-import { LIMITS } from '@tracker/core/limits';
-import { Refusal, type ErrorBody } from '@tracker/core/refusal';
+import { LIMITS } from '@tracker/core/values/limits';
+import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { Throttled } from '../accounts/throttle';

@@ -1,5 +1,5 @@
-import { invalid } from '@tracker/core/refusal';
-import { fieldMessages } from '@tracker/core/validation';
+import { fieldMessages } from '@tracker/core/rules/validation';
+import { invalid } from '@tracker/core/values/refusal';
 import type { z } from 'zod';
 
 import type { Api } from './api';

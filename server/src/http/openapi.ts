@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { API_PREFIX } from '@tracker/core/api';
+import { API_PREFIX } from '@tracker/core/api/protocol';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 
 import { version } from '../../../package.json';

@@ -1,11 +1,10 @@
 import { Readable } from 'node:stream';
 
-import { COLLECTION_PATHS } from '@tracker/core/api';
-import { CSV_TABLES } from '@tracker/core/csv';
-import { LIMITS } from '@tracker/core/limits';
-import { COLLECTIONS, type Collection } from '@tracker/core/records';
-import { notFound } from '@tracker/core/refusal';
-import { formatCount } from '@tracker/core/text';
+import { CSV_TABLES } from '@tracker/core/documents/csv';
+import { COLLECTIONS, definitionOf } from '@tracker/core/records/collections';
+import { LIMITS } from '@tracker/core/values/limits';
+import { notFound } from '@tracker/core/values/refusal';
+import { formatCount } from '@tracker/core/values/text';
 import { z } from 'zod';
 
 import { profileOf, readAccount } from '../accounts/accounts';
@@ -16,13 +15,6 @@ import type { Services } from '../services';
 import { idParams, recordId, type Api } from './api';
 import { accountIdOf } from './authentication';
 import { changesPageSchema, RECORD_SCHEMAS } from './reply-schemas';
-
-const NOUNS: Record<Collection, string> = {
-  jobTypes: 'job type',
-  jobs: 'job',
-  entries: 'entry',
-  payouts: 'payout',
-};
 
 const LIMIT_RULE = `Must be a whole number from 1 to ${formatCount(LIMITS.pageSize)}`;
 const limit = z.coerce.number(LIMIT_RULE).int(LIMIT_RULE).min(1, LIMIT_RULE).max(LIMITS.pageSize, LIMIT_RULE);
@@ -40,7 +32,7 @@ export function addReadRoutes(api: Api, { db }: Services): void {
   });
 
   for (const collection of COLLECTIONS) {
-    const path = COLLECTION_PATHS[collection];
+    const { path, noun } = definitionOf(collection);
     const record: z.ZodType = RECORD_SCHEMAS[collection];
     const page = z.strictObject({ items: z.array(record), next: z.string().nullable() });
     api.get(path, {
@@ -56,7 +48,7 @@ export function addReadRoutes(api: Api, { db }: Services): void {
       schema: { tags: [collection], params: idParams, response: { 200: z.strictObject({ item: record }) } },
       handler: async (request) => {
         const [item] = await findRecords(db, accountIdOf(request), collection, [request.params.id]);
-        if (!item) throw notFound(NOUNS[collection]);
+        if (!item) throw notFound(noun);
         return { item };
       },
     });
@@ -69,10 +61,7 @@ export function addReadRoutes(api: Api, { db }: Services): void {
       querystring: feedQuery,
       response: { 200: changesPageSchema as z.ZodType },
     },
-    handler: async (request, reply) =>
-      reply
-        .type('application/json; charset=utf-8')
-        .send(await readChanges(db, accountIdOf(request), request.query)),
+    handler: (request) => readChanges(db, accountIdOf(request), request.query),
   });
 
   const csv = { description: 'UTF-8, with a header row', content: { 'text/csv': { schema: z.string() } } };

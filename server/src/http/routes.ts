@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { API_PREFIX } from '@tracker/core/api';
+import { API_PREFIX } from '@tracker/core/api/protocol';
 import { sql } from 'kysely';
 import { z } from 'zod';
 

@@ -1,22 +1,22 @@
-import type { Changes } from '@tracker/core/changes';
-import type { Command } from '@tracker/core/commands';
-import type { Moment } from '@tracker/core/days';
+import type { Changes } from '@tracker/core/records/changes';
+import { COLLECTIONS } from '@tracker/core/records/collections';
+import type { Command } from '@tracker/core/rules/commands';
+import type { Records } from '@tracker/core/rules/context';
 import { decide } from '@tracker/core/rules/decide';
-import { needsOf } from '@tracker/core/rules/facts';
+import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
+import { loadRecords, type StoredAccount } from '@tracker/core/rules/queries';
+import type { Moment } from '@tracker/core/values/days';
+import { fromKeys } from '@tracker/core/values/objects';
 
+import { profileOf } from '../accounts/accounts';
 import { prepared } from '../database/prepared';
 import type { AccountRow, Db } from '../database/tables';
-import { readFacts } from './facts';
-import { putRecords } from './records';
+import { putRecords, queryRecords } from './records';
 
 type AccountState = Omit<AccountRow, 'email' | 'password_hash' | 'epoch'>;
 
-const saveAccount = prepared(
-  (db, { id, sequence, profile, profile_sequence, job_count, manual_entry_count }: AccountState) =>
-    db
-      .updateTable('accounts')
-      .set({ sequence, profile, profile_sequence, job_count, manual_entry_count })
-      .where('id', '=', id),
+const saveAccount = prepared((db, { id, sequence, profile, profile_sequence, counts }: AccountState) =>
+  db.updateTable('accounts').set({ sequence, profile, profile_sequence, counts }).where('id', '=', id),
 );
 
 /** The one place where records are written. The transaction must hold the account's lock. */
@@ -26,19 +26,27 @@ export async function applyCommand(
   command: Command,
   actedAt: Moment,
 ): Promise<Changes> {
-  const facts = await readFacts(transaction, account, needsOf(command));
-  const changes = decide(command, facts, { actedAt, revision: account.sequence + 1 });
+  const counts = JSON.parse(account.counts) as StoredAccount['counts'];
+  const find: StoredAccount['find'] = (query) => queryRecords(transaction, account.id, query);
+  const records = await loadRecords(command, { profile: profileOf(account), counts, find });
+  const changes = decide(command, records, { actedAt, revision: account.sequence + 1 });
   const { profile } = changes;
   const sequence = (await putRecords(transaction, account.id, changes, account.sequence)) + (profile ? 1 : 0);
-  const growth = (noun: string): number =>
-    Number(command.type === `${noun}.create`) - Number(command.type === `${noun}.delete`);
   await saveAccount(transaction, {
     id: account.id,
     sequence,
     profile: profile ? JSON.stringify(profile) : account.profile,
     profile_sequence: profile ? sequence : account.profile_sequence,
-    job_count: account.job_count + growth('job'),
-    manual_entry_count: account.manual_entry_count + growth('entry'),
+    counts: JSON.stringify(countsAfter(records, changes)),
   });
   return changes;
+}
+
+/** A job's own entries don't count toward the account's limit. */
+function countsAfter(before: Records, changes: Changes): StoredAccount['counts'] {
+  return fromKeys(COLLECTIONS, (collection) => {
+    const added = changes[collection].filter(({ id }) => !jobIdOfEntry(id) && !before[collection].get(id));
+    const removed = changes.deleted[collection].filter((id) => !jobIdOfEntry(id));
+    return before[collection].size + added.length - removed.length;
+  });
 }

@@ -1,6 +1,6 @@
 import { setImmediate as otherRequestsTurn } from 'node:timers/promises';
 
-import { csvHeader, csvRows, type CsvTable } from '@tracker/core/csv';
+import { csvHeader, csvRows, type CsvTable } from '@tracker/core/documents/csv';
 import { sql } from 'kysely';
 
 import { readAccount } from '../accounts/accounts';
@@ -18,7 +18,7 @@ export async function* exportCsv(db: Db, accountId: string, table: CsvTable): As
   const linesFor = (rows: { id: string; body: string }[]): string => {
     const fresh = rows.filter(({ id }) => !written.has(id));
     for (const { id } of fresh) written.add(id);
-    return csvRows(table, recordsIn<CsvTable>(fresh), jobTypes);
+    return csvRows(table, recordsIn(table, fresh), jobTypes);
   };
 
   yield csvHeader(table);

@@ -1,11 +1,11 @@
-import { ERROR_CODES, type ChangesPage } from '@tracker/core/api';
-import { changesOf } from '@tracker/core/changes';
-import { COLLECTIONS, type Collection } from '@tracker/core/records';
-import { Refusal } from '@tracker/core/refusal';
+import { ERROR_CODES, type ChangesPage } from '@tracker/core/api/protocol';
+import { changesOf, type Changes } from '@tracker/core/records/changes';
+import type { Collection } from '@tracker/core/records/collections';
+import { Refusal } from '@tracker/core/values/refusal';
 
 import { profileOf, readAccount } from '../accounts/accounts';
 import type { AccountRow, Db, RecordRow } from '../database/tables';
-import { rowsOf } from './records';
+import { recordsIn, rowsOf } from './records';
 
 /** The account's epoch, then a value of its change counter. */
 export const CURSOR = /^([\w-]{1,40})\.(\d{1,15})$/;
@@ -16,12 +16,12 @@ export interface FeedQuery {
   entries: 'all' | 'manual';
 }
 
-/** A ChangesPage as JSON, from one snapshot. */
+/** A page from one snapshot of the database. */
 export function readChanges(
   db: Db,
   accountId: string,
   { since, limit, entries }: FeedQuery,
-): Promise<string> {
+): Promise<ChangesPage> {
   const snapshot = db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
   return snapshot.execute(async (transaction) => {
     const account = await readAccount(transaction, accountId);
@@ -35,26 +35,24 @@ export function readChanges(
       .execute();
     const [firstLeftOut] = rows.splice(limit);
     const reached = firstLeftOut ? firstLeftOut.sequence - 1 : account.sequence;
-    return pageAsJson(rows, {
+    return {
+      ...changesIn(rows),
       profile: account.profile_sequence > from ? profileOf(account) : undefined,
       next: `${account.epoch}.${reached}`,
       more: firstLeftOut !== undefined,
       progress: reached / account.sequence,
-    });
+    };
   });
 }
 
-/** The records go out as they are stored. A first sync would otherwise be parsed only to be printed. */
-function pageAsJson(
-  rows: Pick<RecordRow, 'collection' | 'id' | 'body'>[],
-  rest: Omit<ChangesPage, Collection | 'deleted'>,
-): string {
-  const { deleted, ...none } = changesOf();
-  const bodies: Record<Collection, unknown[]> = none;
-  for (const { collection, id, body } of rows)
-    (body === null ? deleted : bodies)[collection].push(body ?? id);
-  const lists = COLLECTIONS.map((collection) => `"${collection}":[${bodies[collection].join()}]`);
-  return `{${lists.join()},${JSON.stringify({ deleted, ...rest }).slice(1)}`;
+function changesIn(rows: Pick<RecordRow, 'collection' | 'id' | 'body'>[]): Changes {
+  const changes = changesOf();
+  const lists: Record<Collection, object[]> = changes;
+  for (const { collection, id, body } of rows) {
+    if (body === null) changes.deleted[collection].push(id);
+    else lists[collection].push(...recordsIn(collection, [{ body }]));
+  }
+  return changes;
 }
 
 function sequenceIn(cursor: string, account: AccountRow): number {

@@ -1,6 +1,8 @@
-import type { Changes } from '@tracker/core/changes';
-import { COLLECTIONS, jobDate, type Collection, type RecordOf } from '@tracker/core/records';
+import type { Changes } from '@tracker/core/records/changes';
+import { COLLECTIONS, definitionOf, type Collection, type RecordOf } from '@tracker/core/records/collections';
+import { upgradeRecord } from '@tracker/core/records/upgrade';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
+import type { Query } from '@tracker/core/rules/queries';
 import type { InsertQueryBuilder, InsertResult, SelectQueryBuilder } from 'kysely';
 
 import { batchesOf } from '../batches';
@@ -11,15 +13,6 @@ import type { Db, RecordRow, Tables } from '../database/tables';
 const BATCH = 500;
 // A job and its two entries. Up to here, a prepared statement for each row beats building one for all.
 const FEW_ROWS = 3;
-
-type SearchColumns = Partial<Pick<RecordRow, 'day' | 'job_type_id'>>;
-
-const SEARCH_COLUMNS: { [C in Collection]: (record: RecordOf[C]) => SearchColumns } = {
-  jobTypes: () => ({}),
-  jobs: (job) => ({ day: jobDate(job), job_type_id: job.jobTypeId }),
-  entries: (entry) => ({ day: entry.date }),
-  payouts: (payout) => ({ day: payout.paidDate }),
-};
 
 /** Where every read of records starts, so that none reaches beyond the account. */
 export function rowsOf(db: Db, accountId: string): SelectQueryBuilder<Tables, 'records', object> {
@@ -38,8 +31,11 @@ export function liveRowsOf(
     .$narrowType<{ body: string }>();
 }
 
-export function recordsIn<C extends Collection>(rows: readonly { body: string }[]): RecordOf[C][] {
-  return rows.map(({ body }) => JSON.parse(body) as RecordOf[C]);
+export function recordsIn<C extends Collection>(
+  collection: C,
+  rows: readonly { body: string }[],
+): RecordOf[C][] {
+  return rows.map(({ body }) => upgradeRecord(collection, JSON.parse(body) as object));
 }
 
 const findOne = prepared(
@@ -55,11 +51,11 @@ export async function findRecords<C extends Collection>(
   ids: readonly string[],
 ): Promise<RecordOf[C][]> {
   const [id] = ids;
-  if (id && ids.length === 1) return recordsIn<C>(await findOne(db, { accountId, collection, id }));
+  if (id && ids.length === 1) return recordsIn(collection, await findOne(db, { accountId, collection, id }));
   const found = new Map<string, RecordOf[C]>();
   for (const batch of batchesOf(ids, BATCH)) {
     const rows = await liveRowsOf(db, accountId, collection).where('id', 'in', batch).execute();
-    for (const record of recordsIn<C>(rows)) found.set(record.id, record);
+    for (const record of recordsIn(collection, rows)) found.set(record.id, record);
   }
   return ids.flatMap((id) => found.get(id) ?? []);
 }
@@ -75,12 +71,28 @@ export async function listRecords<C extends Collection>(
     .orderBy('id')
     .limit(limit + 1)
     .execute();
-  const items = recordsIn<C>(rows.slice(0, limit));
+  const items = recordsIn(collection, rows.slice(0, limit));
   return { items, next: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
 }
 
 export async function allJobTypes(db: Db, accountId: string): Promise<RecordOf['jobTypes'][]> {
-  return recordsIn<'jobTypes'>(await liveRowsOf(db, accountId, 'jobTypes').execute());
+  return recordsIn('jobTypes', await liveRowsOf(db, accountId, 'jobTypes').execute());
+}
+
+export async function queryRecords(
+  db: Db,
+  accountId: string,
+  { collection, ids, jobTypeId }: Query,
+): Promise<RecordOf[Collection][]> {
+  if (ids) return findRecords(db, accountId, collection, ids);
+  // Only a job that still exists has a type.
+  const rows = jobTypeId
+    ? rowsOf(db, accountId)
+        .where('job_type_id', '=', jobTypeId)
+        .select('body')
+        .$narrowType<{ body: string }>()
+    : liveRowsOf(db, accountId, collection);
+  return recordsIn(collection, await rows.execute());
 }
 
 function upsert(db: Db, rows: RecordRow[]): InsertQueryBuilder<Tables, 'records', InsertResult> {
@@ -110,16 +122,15 @@ export async function putRecords(
   lastSequence: number,
 ): Promise<number> {
   let sequence = lastSequence;
-  const rowOf = <C extends Collection>(collection: C, id: string, record?: RecordOf[C]): RecordRow => ({
+  const rowOf = (collection: Collection, id: string, record?: RecordOf[Collection]): RecordRow => ({
     account_id: accountId,
     collection,
     id,
     sequence: ++sequence,
     body: record ? JSON.stringify(record) : null,
-    day: null,
-    job_type_id: null,
+    day: (record && definitionOf(collection).dateOf?.(record)) ?? null,
+    job_type_id: record && 'jobTypeId' in record ? record.jobTypeId : null,
     is_derived: jobIdOfEntry(id) ? 1 : 0,
-    ...(record && SEARCH_COLUMNS[collection](record)),
   });
   const rows = [
     ...COLLECTIONS.flatMap((collection) =>

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { COMMAND_ROUTES } from '@tracker/core/api';
-import { changesOf, type Changes } from '@tracker/core/changes';
-import type { Command, CommandType } from '@tracker/core/commands';
-import type { Moment } from '@tracker/core/days';
-import { COLLECTIONS, type Collection, type Profile, type RecordOf } from '@tracker/core/records';
-import { keyReused, Refusal, refusedEarlier } from '@tracker/core/refusal';
+import { changesOf, findChanged, type Changes } from '@tracker/core/records/changes';
+import { COLLECTIONS, type Collection, type RecordOf } from '@tracker/core/records/collections';
+import type { Profile } from '@tracker/core/records/profile';
+import { recordTypeOf, type Command, type CommandType } from '@tracker/core/rules/commands';
+import type { Moment } from '@tracker/core/values/days';
+import { keyReused, Refusal, refusedEarlier } from '@tracker/core/values/refusal';
 
 import { profileOf, withAccountLocked } from '../accounts/accounts';
 import { prepared } from '../database/prepared';
@@ -105,9 +105,7 @@ function keepRefusal(error: unknown): Refusal {
 }
 
 function replyOf(type: CommandType, id: string, changes: Changes): WriteReply {
-  const { subject } = COMMAND_ROUTES[type];
-  const item = subject === 'profile' ? changes.profile : changes[subject].find((record) => record.id === id);
-  return { item: item ?? null, changes };
+  return { item: findChanged(changes, recordTypeOf(type), id) ?? null, changes };
 }
 
 function receiptOf(id: string, changes: Changes): Receipt {
@@ -126,9 +124,7 @@ async function currentState(
   type: CommandType,
   receipt: Receipt,
 ): Promise<Changes> {
-  const changes = changesOf(
-    COMMAND_ROUTES[type].subject === 'profile' ? { profile: profileOf(account) } : {},
-  );
+  const changes = changesOf(recordTypeOf(type) === 'profile' ? { profile: profileOf(account) } : {});
   for (const collection of COLLECTIONS) {
     const ids = receipt[collection] ?? [];
     const records = await findRecords(db, account.id, collection, ids);

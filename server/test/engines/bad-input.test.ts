@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { changesOf } from '@tracker/core/changes';
-import { LIMITS } from '@tracker/core/limits';
+import { changesOf } from '@tracker/core/records/changes';
 import { brokenInvariants } from '@tracker/core/testing/invariants';
+import { LIMITS } from '@tracker/core/values/limits';
 import fc from 'fast-check';
 
 import { errorSchema } from '../../src/http/reply-schemas';
 import { putRecords } from '../../src/ledger/records';
-import { seedAccount } from '../../testing/seed';
 import { Client } from '../../testing/client';
+import { seedAccount } from '../../testing/seed';
 import {
   DONE_JOB,
   FUEL,
@@ -165,7 +165,13 @@ test('a full account refuses more', async () => {
   const user = new Client(url, (await seedAccount(db, { history })).token);
   await db
     .updateTable('accounts')
-    .set({ job_count: LIMITS.jobs - 1, manual_entry_count: LIMITS.manualEntries - 1 })
+    .set({
+      counts: JSON.stringify({
+        jobTypes: LIMITS.jobTypes,
+        jobs: LIMITS.jobs - 1,
+        entries: LIMITS.manualEntries - 1,
+      }),
+    })
     .execute();
   const full = (what) => ({ status: 409, body: { message: `An account holds at most ${what}` } });
   expect(await user.post('/job-types', { name: 'One more' })).toMatchObject(full('500 job types'));

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { Refusal } from '@tracker/core/refusal';
-import { emptyLedger } from '@tracker/core/ledger';
+import { emptyLedger } from '@tracker/core/ledger/ledger';
+import { COLLECTIONS } from '@tracker/core/records/collections';
 import { brokenInvariants } from '@tracker/core/testing/invariants';
 import { recordsOf, run } from '@tracker/core/testing/ledgers';
 import { Random } from '@tracker/core/testing/random';
 import { randomCommand } from '@tracker/core/testing/random-command';
+import { fromKeys } from '@tracker/core/values/objects';
+import { Refusal } from '@tracker/core/values/refusal';
 import { sql } from 'kysely';
 
 import { changesPageSchema } from '../../src/http/reply-schemas';
@@ -47,14 +49,11 @@ test.each([1, 2, 3])('random commands do on the server what they do on the phone
   expect(records).toEqual(byId(recordsOf(ledger)));
   expect(brokenInvariants(records)).toEqual([]);
   expect((await user.get('/profile')).body.item).toEqual(ledger.profile);
-  expect(
-    await server.db.selectFrom('accounts').select(['job_count', 'manual_entry_count']).execute(),
-  ).toEqual([
-    {
-      job_count: records.jobs.length,
-      manual_entry_count: records.entries.filter(({ jobId }) => !jobId).length,
-    },
-  ]);
+  const { counts } = await server.db.selectFrom('accounts').select('counts').executeTakeFirstOrThrow();
+  expect(JSON.parse(counts)).toEqual({
+    ...fromKeys(COLLECTIONS, (collection) => records[collection].length),
+    entries: records.entries.filter(({ jobId }) => !jobId).length,
+  });
 });
 
 test('each edit of a job raises its revision, and a paid job is protected', async () => {

@@ -1,7 +1,7 @@
-import { csvHeader, csvRows } from '@tracker/core/csv';
-import { jobDate } from '@tracker/core/records';
+import { csvHeader, csvRows } from '@tracker/core/documents/csv';
+import { jobDate } from '@tracker/core/records/job';
 import { sampleWork } from '@tracker/core/testing/sample-work';
-import { compareText } from '@tracker/core/text';
+import { compareText } from '@tracker/core/values/text';
 
 import { exportCsv } from '../../src/ledger/export';
 import { Client } from '../../testing/client';

@@ -46,10 +46,8 @@ test('a restore takes back records but not sign-ins, and keeps the database that
 
   const elsewhere = tempFolder();
   await runCli(['restore', /kept as (.+)/.exec(stdout)[1]], { env: { DATA_DIR: elsewhere } });
-  const kept = await withDataFolder(elsewhere, (db) =>
-    db.selectFrom('accounts').select('job_count').execute(),
-  );
-  expect(kept).toEqual([{ job_count: 2 }]);
+  const kept = await withDataFolder(elsewhere, (db) => db.selectFrom('accounts').select('counts').execute());
+  expect(kept.map(({ counts }) => JSON.parse(counts).jobs)).toEqual([2]);
 });
 
 test('a backup replaces a ruined database, and a ruined backup replaces nothing', async () => {

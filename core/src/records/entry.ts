@@ -1,0 +1,32 @@
+import { LIMITS } from '../values/limits';
+import { keysOf } from '../values/objects';
+import {
+  cents,
+  choice,
+  day,
+  derived,
+  id,
+  nullable,
+  required,
+  text,
+  timestamp,
+  type RecordFrom,
+} from './fields';
+
+export const KIND_LABELS = { income: 'Income', expense: 'Expense' };
+export type EntryKind = keyof typeof KIND_LABELS;
+export const ENTRY_KINDS = keysOf(KIND_LABELS);
+
+export const ENTRY_FIELDS = {
+  id: derived(id('Entry ID')),
+  date: day('Date'),
+  kind: required(choice('Kind', KIND_LABELS)),
+  category: required(text('Category', LIMITS.category)),
+  amount: required(cents('Amount')),
+  note: text('Note', LIMITS.note),
+  source: derived(choice('Source', { manual: 'Manual', job: 'From job' })),
+  jobId: derived(nullable(id('Job ID', 'jobs'))),
+  createdAt: derived(timestamp('Created')),
+};
+
+export type Entry = RecordFrom<typeof ENTRY_FIELDS>;

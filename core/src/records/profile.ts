@@ -1,0 +1,66 @@
+import { LIMITS } from '../values/limits';
+import { keysOf } from '../values/objects';
+import {
+  checked,
+  choice,
+  currency,
+  defaultsOf,
+  derived,
+  distinct,
+  flag,
+  id,
+  list,
+  nullable,
+  percent,
+  required,
+  text,
+  timestamp,
+  withDefault,
+  type Field,
+  type RecordFrom,
+} from './fields';
+import { BASIS_LABELS } from './job';
+
+export const TAB_LABELS = {
+  dashboard: 'Dashboard',
+  jobs: 'Jobs',
+  tracker: 'Tracker',
+  payouts: 'Payouts',
+  settings: 'Settings',
+};
+export type Tab = keyof typeof TAB_LABELS;
+export const TABS = keysOf(TAB_LABELS);
+
+function tabs(label: string): Field<Tab[], 'optional'> {
+  const twice = 'Lists a tab twice';
+  return distinct(list(label, choice('Tab', TAB_LABELS), TABS.length, twice), twice);
+}
+
+export const PROFILE_FIELDS = {
+  uid: derived(id('Account ID')),
+  name: required(text('Name', LIMITS.name)),
+  businessName: nullable(text('Business name', LIMITS.name)),
+  email: derived(text('Email', LIMITS.email)),
+  defaultRate: withDefault(percent('Default rate'), 10),
+  defaultBasis: choice('Default basis', BASIS_LABELS),
+  currency: currency('Currency'),
+  navOrder: checked(
+    withDefault(tabs('Tab order'), TABS),
+    (order) => order.length === TABS.length,
+    'Must list every tab',
+  ),
+  hiddenTabs: checked(
+    tabs('Hidden tabs'),
+    (hidden) => !hidden.includes('settings'),
+    "Settings can't be hidden",
+  ),
+  notifyPendingPayouts: flag('Pending payouts, on Mondays'),
+  notifyDailyLog: flag('Log the day, at 18:00'),
+  createdAt: derived(timestamp('Created')),
+};
+
+export type Profile = RecordFrom<typeof PROFILE_FIELDS>;
+
+export function newProfile(owner: Pick<Profile, 'uid' | 'name' | 'email' | 'createdAt'>): Profile {
+  return { ...defaultsOf(PROFILE_FIELDS), ...owner };
+}

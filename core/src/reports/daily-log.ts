@@ -1,0 +1,102 @@
+import type { Ledger } from '../ledger/ledger';
+import type { Entry, EntryKind } from '../records/entry';
+import type { Job } from '../records/job';
+import { entriesOfJob } from '../rules/job-entries';
+import type { Day, DayRange } from '../values/days';
+import { groupBy } from '../values/lists';
+import type { Cents } from '../values/money';
+import { compareText, nameKey } from '../values/text';
+
+export interface LogTotals {
+  income: Cents;
+  expense: Cents;
+  net: Cents;
+}
+
+export interface LoggedDay {
+  day: Day;
+  /** Newest first. */
+  entries: Entry[];
+  totals: LogTotals;
+}
+
+export interface CategoryTotal {
+  kind: EntryKind;
+  /** The spelling first met; others that differ in case or spacing are counted with it. */
+  category: string;
+  amount: Cents;
+  count: number;
+}
+
+export interface EntryFilter {
+  kind: EntryKind;
+  category?: string;
+}
+
+type Log = Pick<Ledger, 'jobs' | 'entries'>;
+
+export function logTotalsOf(items: Iterable<{ kind: EntryKind; amount: Cents }>): LogTotals {
+  const sum = { income: 0, expense: 0 };
+  for (const { kind, amount } of items) sum[kind] += amount;
+  return { ...sum, net: sum.income - sum.expense };
+}
+
+export function totalByCategory(items: Iterable<Entry | CategoryTotal>): CategoryTotal[] {
+  const totals = new Map<string, CategoryTotal>();
+  const bySpelling = { income: new Map<string, CategoryTotal>(), expense: new Map<string, CategoryTotal>() };
+  for (const item of items) {
+    const { kind, category } = item;
+    let total = bySpelling[kind].get(category);
+    if (!total) {
+      const key = `${kind} ${nameKey(category)}`;
+      total = totals.get(key) ?? { kind, category, amount: 0, count: 0 };
+      totals.set(key, total);
+      bySpelling[kind].set(category, total);
+    }
+    total.amount += item.amount;
+    total.count += 'count' in item ? item.count : 1;
+  }
+  return [...totals.values()];
+}
+
+function jobCategories(jobs: readonly Job[]): CategoryTotal[] {
+  return totalByCategory(jobs.flatMap(entriesOfJob));
+}
+
+/** Income first, each kind from the largest down. */
+export function categoryTotals({ jobs, entries }: Log, range: DayRange): CategoryTotal[] {
+  const oldestFirst = [
+    ...entries.summaries(totalByCategory, range),
+    ...jobs.summaries(jobCategories, range),
+  ].reverse();
+  return totalByCategory(oldestFirst.flat()).sort(
+    (a, b) => compareText(b.kind, a.kind) || b.amount - a.amount,
+  );
+}
+
+function entriesIn({ jobs, entries }: Log, range: DayRange): Entry[] {
+  return [...jobs.values(range).flatMap(entriesOfJob), ...entries.values(range)];
+}
+
+export function logTotalsIn(log: Log, range: DayRange): LogTotals {
+  return logTotalsOf(categoryTotals(log, range));
+}
+
+/** The days of the range that have an entry, newest first. */
+export function loggedDays(log: Log, range: DayRange, filter?: EntryFilter): LoggedDay[] {
+  const category = filter?.category === undefined ? undefined : nameKey(filter.category);
+  const passes = (entry: Entry): boolean =>
+    entry.kind === filter?.kind && (category === undefined || nameKey(entry.category) === category);
+  const entries = entriesIn(log, range).filter((entry) => !filter || passes(entry));
+  return [...groupBy(entries, (entry) => entry.date)]
+    .sort(([a], [b]) => compareText(b, a))
+    .map(([day, ofDay]) => ({
+      day,
+      entries: ofDay.sort((a, b) => compareText(b.createdAt, a.createdAt)),
+      totals: logTotalsOf(ofDay),
+    }));
+}
+
+export function entriesOn(log: Log, day: Day): Entry[] {
+  return entriesIn(log, { from: day, to: day });
+}

@@ -1,0 +1,65 @@
+/** What a rule works from, besides its command. */
+import { definitionOf, type Collection, type RecordOf, type RecordType } from '../records/collections';
+import type { Profile } from '../records/profile';
+import type { Day, Moment, Timestamp } from '../values/days';
+import { conflict, notFound } from '../values/refusal';
+import { formatCount } from '../values/text';
+
+export interface Lookup<T> {
+  get(id: string): T | undefined;
+  values(): Iterable<T>;
+  /** How many the whole account holds. */
+  readonly size: number;
+}
+
+export type Lookups = { [C in Collection]: Lookup<RecordOf[C]> };
+
+/** The phone passes its whole ledger. The server loads only what the command's queries ask for. */
+export interface Records extends Lookups {
+  profile: Profile;
+}
+
+export interface Action {
+  actedAt: Moment;
+  /** Higher than that of any earlier action on the account. */
+  revision: number;
+}
+
+export function todayOf({ actedAt }: Action): Day {
+  return actedAt.slice(0, 10);
+}
+
+export function nowOf({ actedAt }: Action): Timestamp {
+  return new Date(actedAt).toISOString();
+}
+
+export function findRecord<T extends RecordType>(
+  records: Records,
+  type: T,
+  id: string,
+): RecordOf[T] | undefined {
+  return (type === 'profile' ? records.profile : records[type as Collection].get(id)) as
+    RecordOf[T] | undefined;
+}
+
+/** Those of the ids that exist, in the order given. */
+export function findAll<T>(lookup: Lookup<T>, ids: readonly string[]): T[] {
+  return ids.flatMap((id) => lookup.get(id) ?? []);
+}
+
+export function requireRecord<C extends Collection>(
+  records: Lookups,
+  collection: C,
+  id: string,
+  field?: string,
+): RecordOf[C] {
+  const record = records[collection].get(id);
+  if (!record) throw notFound(definitionOf(collection).noun, field);
+  return record;
+}
+
+export function requireRoom({ size }: Lookup<unknown>, limit: number, plural: string): void {
+  if (size >= limit) {
+    throw conflict('limit_reached', `An account holds at most ${formatCount(limit)} ${plural}`);
+  }
+}

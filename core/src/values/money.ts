@@ -1,0 +1,109 @@
+import { LIMITS } from './limits';
+import { readHundredths, toLatin, withoutUnit, type NumberMarks, type Reading } from './typed-number';
+
+/** A whole number of hundredths of the account's currency. */
+export type Cents = number;
+
+/** Writes and reads amounts and rates for one region and currency. Build it once and keep it. */
+export interface MoneyFormat {
+  /** "$" */
+  symbol: string;
+  /** "$1,250.00", "−$15.00" */
+  format(cents: Cents): string;
+  /** "+$40.00", "−$15.00", "$0.00" */
+  signed(cents: Cents): string;
+  /** For axes and calendar cells: "$0.01", "$250", "$1.5K", "$10M" */
+  compact(cents: Cents): string;
+  /** For a text field: "1250.00" */
+  amountText(cents: Cents): string;
+  /** For a text field, or before a "%": "12.5" */
+  rateText(rate: number): string;
+  /** Empty text reads as null. */
+  readAmount(text: string): Reading<Cents | null>;
+  readRate(text: string): Reading<number | null>;
+}
+
+// No "¢": 50¢ must not be read as 50.00.
+const COMMON_SIGNS = [
+  ...'$€£¥₹₩₪₱₦₺₽₴₫฿',
+  ...['US', 'CA', 'AU', 'NZ', 'MX', 'HK', 'A', 'C', 'R', 'S'].map((country) => `${country}$`),
+];
+// Below this an axis label keeps its cents, since "$12.30" for 12.34 would look exact.
+const LEAST_ROUNDED = 10_000;
+const MAGNITUDES = [
+  [1e11, 'B'],
+  [1e8, 'M'],
+  [1e5, 'K'],
+] as const;
+
+/** "1250.00", whatever the region. */
+export function toDecimal(cents: Cents): string {
+  const digits = String(Math.abs(cents)).padStart(3, '0');
+  return `${cents < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
+}
+
+function currencyFormatOf(locale: string, currency: string): Intl.NumberFormat {
+  const options: Intl.NumberFormatOptions = {
+    style: 'currency',
+    currency,
+    numberingSystem: 'latn',
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  };
+  try {
+    const format = new Intl.NumberFormat(locale, options);
+    // Hermes on iOS ignores `numberingSystem`, and other digits would hide the region's marks.
+    if (format.format(0).includes('0')) return format;
+  } catch {
+    // Some systems report a tag that Intl rejects, such as "en-US@posix".
+  }
+  return new Intl.NumberFormat('en-US', options);
+}
+
+export function moneyFormat(locale: string, currency: string): MoneyFormat {
+  const currencyFormat = currencyFormatOf(locale, currency);
+  // Hermes on iOS has no formatToParts and no compact notation, so a sample shows the layout.
+  const [, before = '', group = '', shownDecimal = '.', after = ''] =
+    /^(\D*)1.*4(\D?)567(\D)89(\D*)$/.exec(currencyFormat.format(1234567.89)) ?? [];
+  // Cape Verde writes its "$" where the comma would be.
+  const decimal = shownDecimal === '.' ? '.' : ',';
+  const marks: NumberMarks = { decimal, group };
+  const symbol = toLatin(before + after, marks) || shownDecimal;
+  const units = [symbol, currency, ...COMMON_SIGNS];
+
+  const minus = (cents: Cents): string => (cents < 0 ? '−' : '');
+  const format = (cents: Cents): string => minus(cents) + currencyFormat.format(Math.abs(cents) / 100);
+  const localized = (plain: number | string): string => String(plain).replace('.', decimal);
+
+  function read(
+    text: string,
+    signs: readonly string[],
+    max: number,
+    tooLarge: string,
+  ): Reading<number | null> {
+    const typed = toLatin(text, marks);
+    if (typed === '') return { ok: true, value: null };
+    const reading = readHundredths(withoutUnit(typed, signs).replace(shownDecimal, decimal), marks);
+    return reading.ok && reading.value > max ? { ok: false, message: tooLarge } : reading;
+  }
+
+  return {
+    symbol,
+    format,
+    signed: (cents) => (cents > 0 ? '+' : '') + format(cents),
+    compact(cents) {
+      const exact = Math.abs(cents);
+      const rounded = exact < LEAST_ROUNDED ? exact : Number(exact.toPrecision(3));
+      const [size, suffix] = MAGNITUDES.find(([least]) => rounded >= least) ?? [100, ''];
+      const digits = suffix || rounded % 100 === 0 ? rounded / size : toDecimal(rounded);
+      return minus(cents) + before + localized(digits) + suffix + after;
+    },
+    amountText: (cents) => localized(toDecimal(cents)),
+    rateText: localized,
+    readAmount: (text) => read(text, units, LIMITS.amount, `Can't be more than ${format(LIMITS.amount)}`),
+    readRate(text) {
+      const reading = read(text, ['%', '٪'], LIMITS.rate * 100, "Can't be more than 100%");
+      return reading.ok && reading.value !== null ? { ok: true, value: reading.value / 100 } : reading;
+    },
+  };
+}

@@ -1,7 +1,0 @@
-import type { Siblings } from './ports';
-
-export const siblings: Siblings = {
-  announce: () => undefined,
-  listen: () => undefined,
-  exclusive: (task) => task(),
-};

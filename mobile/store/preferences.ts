@@ -1,0 +1,40 @@
+import { createStore, useStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { storage } from '@/services/storage';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+/** Choices for this device, not for the account. */
+export interface Preferences {
+  appearance: Appearance;
+}
+
+const preferences = createStore<Preferences>()(
+  persist((): Preferences => ({ appearance: 'system' }), {
+    name: 'preferences',
+    skipHydration: true,
+    storage: createJSONStorage(() => ({
+      async getItem(name) {
+        // Format 1 held the appearance alone, under a key of its own.
+        const [stored, appearance] = await storage.read([name, 'appearance']);
+        return stored ?? (appearance ? JSON.stringify({ state: { appearance } }) : null);
+      },
+      setItem: storage.write,
+      removeItem: (name) => storage.remove([name]),
+    })),
+  }),
+);
+
+export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
+  return useStore(preferences, (all) => all[name]);
+}
+
+export async function loadPreferences(): Promise<void> {
+  await preferences.persist.rehydrate();
+}
+
+/** Rejects if they can't be stored. */
+export async function setPreferences(chosen: Partial<Preferences>): Promise<void> {
+  await preferences.setState(chosen);
+}
