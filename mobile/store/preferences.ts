@@ -32,6 +32,8 @@ export function usePreference<Name extends keyof Preferences>(name: Name): Prefe
 
 export async function loadPreferences(): Promise<void> {
   await preferences.persist.rehydrate();
+  // It resolves after a failure too.
+  if (!preferences.persist.hasHydrated()) throw new Error("This device's storage can't be read");
 }
 
 /** Rejects if they can't be stored. */
