@@ -5,7 +5,7 @@ import { CURRENCIES } from '../values/currencies';
 import { LIMITS } from '../values/limits';
 import { keysOf } from '../values/objects';
 import { formatCount } from '../values/text';
-import { isEditable, type Field, type Fields } from './fields';
+import { isEditable, type Field, type Fields, type RecordFrom } from './fields';
 
 // PostgreSQL can't hold a NUL, and half a surrogate pair turns into another character in UTF-8.
 const UNSTORABLE = /[\u0000\ud800-\udfff]/u;
@@ -107,8 +107,12 @@ function objectOf(fields: Fields, schemaOf: (field: Field) => z.ZodType | false)
   return z.strictObject(Object.fromEntries(shape.filter(([, schema]) => schema)));
 }
 
-export function replySchema(fields: Fields): z.ZodObject {
-  return objectOf(fields, (field) => (field.isNullable ? replyOfKind(field).nullable() : replyOfKind(field)));
+/** A field that a newer release stored passes through, since a device may know it. */
+export function replySchema<F extends Fields>(fields: F): z.ZodType<RecordFrom<F>> {
+  const schema: z.ZodType = objectOf(fields, (field) =>
+    field.isNullable ? replyOfKind(field).nullable() : replyOfKind(field),
+  ).loose();
+  return schema as z.ZodType<RecordFrom<F>>;
 }
 
 export function createSchema(fields: Fields): z.ZodObject {

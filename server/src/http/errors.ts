@@ -2,7 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 
 import { LIMITS } from '@tracker/core/values/limits';
-import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
+import { invalid, Refusal, type ErrorBody } from '@tracker/core/values/refusal';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { Throttled } from '../accounts/throttle';
@@ -33,6 +33,7 @@ export function httpRefusal(status: number): Refusal {
 
 function refusalFor(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
+  if (codeOf(error) === 'FST_ERR_CTP_INVALID_JSON_BODY') return invalid({ body: 'Must be valid JSON' });
   const { statusCode = 500 } = error as { statusCode?: number };
   if (statusCode < 500) return httpRefusal(statusCode);
   return httpRefusal(isOutage(error) ? 503 : 500);

@@ -33,7 +33,7 @@ export function addReadRoutes(api: Api, { db }: Services): void {
 
   for (const collection of COLLECTIONS) {
     const { path, noun } = definitionOf(collection);
-    const record: z.ZodType = RECORD_SCHEMAS[collection];
+    const record = RECORD_SCHEMAS[collection];
     const page = z.strictObject({ items: z.array(record), next: z.string().nullable() });
     api.get(path, {
       schema: {
@@ -59,7 +59,7 @@ export function addReadRoutes(api: Api, { db }: Services): void {
       summary: 'What changed after a cursor',
       tags: ['sync'],
       querystring: feedQuery,
-      response: { 200: changesPageSchema as z.ZodType },
+      response: { 200: changesPageSchema },
     },
     handler: (request) => readChanges(db, accountIdOf(request), request.query),
   });

@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import { API_PREFIX } from '@tracker/core/api/protocol';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { z } from 'zod';
 
@@ -15,8 +16,7 @@ import { addReadRoutes } from './read-routes';
 
 export async function addApiRoutes(api: Api, services: Services): Promise<void> {
   readInput(api);
-  // Reply schemas only document: checking each reply against one would cost more than making it.
-  api.setSerializerCompiler(() => JSON.stringify);
+  api.setSerializerCompiler(serializerCompiler);
   api.addHook('onRequest', (_request, reply, done) => {
     reply.headers(API_HEADERS);
     done();

@@ -156,6 +156,21 @@ test('each limit is met by a 4xx that names it', async () => {
   });
 });
 
+test('an empty body counts as {} whatever its content type, and an odd one is refused by field', async () => {
+  const user = await signUp(await serverFor());
+  const fieldsFor = async (body, headers?) => (await user.post('/jobs', body, headers)).body.fields;
+  for (const type of ['application/json', 'application/x-www-form-urlencoded']) {
+    expect(await fieldsFor('', { 'content-type': type })).toEqual({ client: 'Required' });
+  }
+  expect(await fieldsFor('{}', { 'content-type': 'Application/JSON; charset=utf-8' })).toEqual({
+    client: 'Required',
+  });
+  expect(Object.keys(await fieldsFor('[]'))).toEqual(['body']);
+  expect(Object.entries(await fieldsFor('{"client":"Ana","__proto__":{}}'))).toEqual([
+    ['__proto__', "Can't be set"],
+  ]);
+});
+
 test('a full account refuses more', async () => {
   const { db, url } = await serverFor();
   const history = times(LIMITS.jobTypes, (index) => ({
