@@ -9,7 +9,7 @@ import { randomCommand } from '@tracker/core/testing/random-command';
 
 import { httpApi } from '../../mobile/services/api';
 import { StandIn } from '../../mobile/testing/stand-in';
-import { beginNewHistory } from '../../server/src/commands/mark-restored';
+import { beginNewHistory } from '../../server/src/subcommands/mark-restored';
 import { readOutbox, resetTokenIn } from '../../server/testing/outbox';
 import { startTestServer } from '../../server/testing/test-server';
 import { comparable } from './comparable';

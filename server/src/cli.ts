@@ -5,12 +5,12 @@ import { parseArgs } from 'node:util';
 import envPaths from 'env-paths';
 
 import { version } from '../../package.json';
-import { backup } from './commands/backup';
-import { markRestored } from './commands/mark-restored';
-import { restore } from './commands/restore';
-import { serve } from './commands/serve';
 import { HostError, reasonOf } from './faults';
 import { readSettings } from './settings';
+import { backup } from './subcommands/backup';
+import { markRestored } from './subcommands/mark-restored';
+import { restore } from './subcommands/restore';
+import { serve } from './subcommands/serve';
 
 const DEFAULTS = {
   DATA_DIR: envPaths('commission-tracker', { suffix: '' }).data,

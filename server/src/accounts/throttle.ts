@@ -42,13 +42,13 @@ export async function countAttempt(
   const { attempts, expires_at } = await db
     .insertInto('throttles')
     .values({
-      subject: digestOf(email),
+      email_digest: digestOf(email),
       scope: digestOf(limit + address),
       attempts: 1,
       expires_at: now + THROTTLE_WINDOW,
     })
     .onConflict((clash) =>
-      clash.columns(['subject', 'scope']).doUpdateSet({
+      clash.columns(['email_digest', 'scope']).doUpdateSet({
         attempts: sql`case when ${isOver} then 1 else throttles.attempts + 1 end`,
         expires_at: sql`case when ${isOver} then excluded.expires_at else throttles.expires_at end`,
       }),
@@ -60,5 +60,5 @@ export async function countAttempt(
 
 /** For when the owner has proved who they are. */
 export async function forgetAttempts(db: Db, email: string): Promise<void> {
-  await db.deleteFrom('throttles').where('subject', '=', digestOf(email)).execute();
+  await db.deleteFrom('throttles').where('email_digest', '=', digestOf(email)).execute();
 }

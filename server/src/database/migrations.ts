@@ -11,7 +11,12 @@ const owned = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
 export function migrationsFor(engine: Engine): Record<string, Migration> {
   return {
     '001-first-tables': { up: (db) => createFirstTables(db, engine) },
-    '002-counts-by-collection': { up: countByCollection },
+    '002-counts-and-email-digest': {
+      up: async (db) => {
+        await countByCollection(db);
+        await db.schema.alterTable('throttles').renameColumn('subject', 'email_digest').execute();
+      },
+    },
   };
 }
 

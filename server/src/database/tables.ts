@@ -67,8 +67,8 @@ export interface ResetLinkRow {
 }
 
 export interface ThrottleRow {
-  /** A digest of the email address, which need not have an account. */
-  subject: string;
+  /** The address need not have an account. */
+  email_digest: string;
   scope: string;
   attempts: number;
   expires_at: number;
