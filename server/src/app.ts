@@ -8,7 +8,6 @@ import { HASH_COST, type HashCost } from './accounts/passwords';
 import { Background } from './background';
 import { pruneExpired } from './database/prune';
 import type { Db } from './database/tables';
-import { separateCommits, sharedCommits } from './database/transact';
 import type { Api } from './http/api';
 import { answerBrokenHttp, answerError } from './http/errors';
 import { addApiRoutes } from './http/routes';
@@ -52,7 +51,6 @@ export async function createApp({
   const background = new Background(fastify.log);
   const services: Services = {
     db,
-    transact: settings.databaseUrl ? separateCommits(db) : sharedCommits(db),
     settings,
     clock,
     hashCost,

@@ -1,6 +1,5 @@
 import type { HashCost } from './accounts/passwords';
 import type { Db } from './database/tables';
-import type { Transact } from './database/transact';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
 import type { Clock } from './time';
@@ -8,7 +7,6 @@ import type { Clock } from './time';
 /** What the routes work with. */
 export interface Services {
   db: Db;
-  transact: Transact;
   settings: Settings;
   clock: Clock;
   hashCost: HashCost;

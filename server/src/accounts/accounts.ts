@@ -4,9 +4,7 @@ import { newProfile, type Profile } from '@tracker/core/records/profile';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import { conflict, Refusal } from '@tracker/core/values/refusal';
 
-import { prepared } from '../database/prepared';
 import type { AccountRow, Db } from '../database/tables';
-import type { Transact } from '../database/transact';
 
 export function signedOut(): Refusal {
   return new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue' });
@@ -53,24 +51,20 @@ export function readAccount(db: Db, id: string): Promise<AccountRow> {
   return db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow(signedOut);
 }
 
-// An update that changes nothing locks the row on both engines; SQLite has no FOR UPDATE.
-const lockAccount = prepared((db, { id }: { id: string }) =>
-  db
-    .updateTable('accounts')
-    .set((row) => ({ sequence: row.ref('sequence') }))
-    .where('id', '=', id)
-    .returningAll(),
-);
-
 /** Runs `work` in a transaction that holds the account's row lock, so its writes happen one at a time. */
 export function withAccountLocked<T>(
-  transact: Transact,
+  db: Db,
   id: string,
   work: (transaction: Db, account: AccountRow) => Promise<T>,
 ): Promise<T> {
-  return transact(async (transaction) => {
-    const [account] = await lockAccount(transaction, { id });
-    if (!account) throw signedOut();
+  return db.transaction().execute(async (transaction) => {
+    // An update that changes nothing locks the row on both engines; SQLite has no FOR UPDATE.
+    const account = await transaction
+      .updateTable('accounts')
+      .set((row) => ({ sequence: row.ref('sequence') }))
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirstOrThrow(signedOut);
     return work(transaction, account);
   });
 }

@@ -80,11 +80,11 @@ async function requirePassword(
 
 /** Hashing takes a while, and a reset in the meantime must win over the sign-in that it ended. */
 function whileSignedIn(
-  { transact }: Services,
+  { db }: Services,
   signIn: TokenRow,
   work: (transaction: Db, account: AccountRow) => Promise<void>,
 ): Promise<void> {
-  return withAccountLocked(transact, signIn.account_id, async (transaction, account) => {
+  return withAccountLocked(db, signIn.account_id, async (transaction, account) => {
     await transaction
       .selectFrom('tokens')
       .select('digest')

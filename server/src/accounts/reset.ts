@@ -41,13 +41,13 @@ export async function mailResetLink(services: Services, email: string): Promise<
 }
 
 export async function resetPassword(
-  { db, transact, clock, hashCost }: Services,
+  { db, clock, hashCost }: Services,
   { token, password }: AuthBody<'reset-password'>,
 ): Promise<void> {
   const accountId = await ownerOfLink(db, token, clock());
   requireUncommon(password, 'password');
   const passwordHash = await hashPassword(password, hashCost);
-  await withAccountLocked(transact, accountId, async (transaction, account) => {
+  await withAccountLocked(db, accountId, async (transaction, account) => {
     // Again under the lock, so that of two requests with one link only the first gets through.
     await ownerOfLink(transaction, token, clock());
     await replacePassword(transaction, account, passwordHash);

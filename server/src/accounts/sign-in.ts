@@ -16,11 +16,11 @@ export async function register(
   services: Services,
   { name, email, password }: AuthBody<'register'>,
 ): Promise<Session> {
-  const { transact, clock, hashCost } = services;
+  const { db, clock, hashCost } = services;
   requireUncommon(password, 'password');
   await countAttempt(services, 'register', email);
   const passwordHash = await hashPassword(password, hashCost);
-  return transact(async (transaction) => {
+  return db.transaction().execute(async (transaction) => {
     const account = await insertAccount(transaction, { name, email, passwordHash }, clock());
     return {
       token: await issueToken(transaction, account.id, clock().getTime()),
@@ -34,12 +34,12 @@ export async function logIn(
   { email, password }: AuthBody<'login'>,
   address: string,
 ): Promise<Session> {
-  const { db, transact, clock, hashCost } = services;
+  const { db, clock, hashCost } = services;
   await countAttempt(services, 'loginFromOneAddress', email, address);
   await countAttempt(services, 'login', email);
   const found = await findAccountByEmail(db, email);
   if (!(await isPassword(password, found?.password_hash, hashCost)) || !found) throw wrongLogin();
-  return withAccountLocked(transact, found.id, async (transaction, account) => {
+  return withAccountLocked(db, found.id, async (transaction, account) => {
     // The password may have been replaced while it was being checked.
     if (account.password_hash !== found.password_hash) throw wrongLogin();
     await forgetAttempts(transaction, email);

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import { prepared } from '../database/prepared';
 import type { Db, TokenRow } from '../database/tables';
 import { digestOf } from '../digest';
 import { DAY, HOUR } from '../time';
@@ -26,13 +25,9 @@ export async function issueToken(db: Db, accountId: string, now: number): Promis
   return token;
 }
 
-const findToken = prepared((db, { digest }: { digest: string }) =>
-  db.selectFrom('tokens').selectAll().where('digest', '=', digest),
-);
-
 export async function checkToken(db: Db, token: string, now: number): Promise<TokenRow> {
   const digest = digestOf(token);
-  const [found] = await findToken(db, { digest });
+  const found = await db.selectFrom('tokens').selectAll().where('digest', '=', digest).executeTakeFirst();
   if (!found || found.expires_at <= now) throw signedOut();
   // Renewed at most hourly, so that reading doesn't cost a write.
   if (found.expires_at < now + IDLE_LIFE - HOUR) {

@@ -53,8 +53,6 @@ export function sqliteDialect(file: string): Dialect {
     sqlite.pragma('journal_mode = WAL');
     sqlite.pragma('synchronous = FULL');
     sqlite.pragma('foreign_keys = ON');
-    // Savepoints would otherwise keep their undo log in a file.
-    sqlite.pragma('temp_store = MEMORY');
     // In pages: 32 MB. Busy pages are then copied to the database once, not many times over.
     sqlite.pragma('wal_autocheckpoint = 8000');
   } catch (error) {

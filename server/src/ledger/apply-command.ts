@@ -9,15 +9,8 @@ import type { Moment } from '@tracker/core/values/days';
 import { fromKeys } from '@tracker/core/values/objects';
 
 import { profileOf } from '../accounts/accounts';
-import { prepared } from '../database/prepared';
 import type { AccountRow, Db } from '../database/tables';
 import { putRecords, queryRecords } from './records';
-
-type AccountState = Omit<AccountRow, 'email' | 'password_hash' | 'epoch'>;
-
-const saveAccount = prepared((db, { id, sequence, profile, profile_sequence, counts }: AccountState) =>
-  db.updateTable('accounts').set({ sequence, profile, profile_sequence, counts }).where('id', '=', id),
-);
 
 /** The one place where records are written. The transaction must hold the account's lock. */
 export async function applyCommand(
@@ -32,13 +25,16 @@ export async function applyCommand(
   const changes = decide(command, records, { actedAt, revision: account.sequence + 1 });
   const { profile } = changes;
   const sequence = (await putRecords(transaction, account.id, changes, account.sequence)) + (profile ? 1 : 0);
-  await saveAccount(transaction, {
-    id: account.id,
-    sequence,
-    profile: profile ? JSON.stringify(profile) : account.profile,
-    profile_sequence: profile ? sequence : account.profile_sequence,
-    counts: JSON.stringify(countsAfter(records, changes)),
-  });
+  await transaction
+    .updateTable('accounts')
+    .set({
+      sequence,
+      profile: profile ? JSON.stringify(profile) : account.profile,
+      profile_sequence: profile ? sequence : account.profile_sequence,
+      counts: JSON.stringify(countsAfter(records, changes)),
+    })
+    .where('id', '=', account.id)
+    .execute();
   return changes;
 }
 

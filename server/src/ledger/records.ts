@@ -3,16 +3,13 @@ import { COLLECTIONS, definitionOf, type Collection, type RecordOf } from '@trac
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
 import type { Query } from '@tracker/core/rules/queries';
-import type { InsertQueryBuilder, InsertResult, SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 
 import { batchesOf } from '../batches';
-import { prepared } from '../database/prepared';
 import type { Db, RecordRow, Tables } from '../database/tables';
 
 // Keeps a statement's parameters within both engines' limits.
 const BATCH = 500;
-// A job and its two entries. Up to here, a prepared statement for each row beats building one for all.
-const FEW_ROWS = 3;
 
 /** Where every read of records starts, so that none reaches beyond the account. */
 export function rowsOf(db: Db, accountId: string): SelectQueryBuilder<Tables, 'records', object> {
@@ -38,11 +35,6 @@ export function recordsIn<C extends Collection>(
   return rows.map(({ body }) => upgradeRecord(collection, JSON.parse(body) as object));
 }
 
-const findOne = prepared(
-  (db, { accountId, collection, id }: { accountId: string; collection: Collection; id: string }) =>
-    liveRowsOf(db, accountId, collection).where('id', '=', id),
-);
-
 /** Those of the ids that exist, in the order given. */
 export async function findRecords<C extends Collection>(
   db: Db,
@@ -50,8 +42,6 @@ export async function findRecords<C extends Collection>(
   collection: C,
   ids: readonly string[],
 ): Promise<RecordOf[C][]> {
-  const [id] = ids;
-  if (id && ids.length === 1) return recordsIn(collection, await findOne(db, { accountId, collection, id }));
   const found = new Map<string, RecordOf[C]>();
   for (const batch of batchesOf(ids, BATCH)) {
     const rows = await liveRowsOf(db, accountId, collection).where('id', 'in', batch).execute();
@@ -95,8 +85,8 @@ export async function queryRecords(
   return recordsIn(collection, await rows.execute());
 }
 
-function upsert(db: Db, rows: RecordRow[]): InsertQueryBuilder<Tables, 'records', InsertResult> {
-  return db
+async function upsert(db: Db, rows: RecordRow[]): Promise<void> {
+  await db
     .insertInto('records')
     .values(rows)
     .onConflict((clash) =>
@@ -106,13 +96,9 @@ function upsert(db: Db, rows: RecordRow[]): InsertQueryBuilder<Tables, 'records'
         day: row.ref('excluded.day'),
         job_type_id: row.ref('excluded.job_type_id'),
       })),
-    );
+    )
+    .execute();
 }
-
-const upsertOne = prepared(
-  (db, { account_id, collection, id, sequence, body, day, job_type_id, is_derived }: RecordRow) =>
-    upsert(db, [{ account_id, collection, id, sequence, body, day, job_type_id, is_derived }]),
-);
 
 /** Numbers the changed records from `lastSequence + 1`, and gives the last number used. */
 export async function putRecords(
@@ -138,7 +124,6 @@ export async function putRecords(
     ),
     ...COLLECTIONS.flatMap((collection) => changes.deleted[collection].map((id) => rowOf(collection, id))),
   ];
-  if (rows.length <= FEW_ROWS) for (const row of rows) await upsertOne(db, row);
-  else for (const batch of batchesOf(rows, BATCH)) await upsert(db, batch).execute();
+  for (const batch of batchesOf(rows, BATCH)) await upsert(db, batch);
   return sequence;
 }

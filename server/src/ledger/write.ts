@@ -8,7 +8,6 @@ import type { Moment } from '@tracker/core/values/days';
 import { keyReused, Refusal, refusedEarlier } from '@tracker/core/values/refusal';
 
 import { profileOf, withAccountLocked } from '../accounts/accounts';
-import { prepared } from '../database/prepared';
 import type { AccountRow, Db, IdempotencyKeyRow } from '../database/tables';
 import { digestOf } from '../digest';
 import type { Services } from '../services';
@@ -37,34 +36,17 @@ type Receipt = { id: string } & { [C in Collection]?: string[] };
 /** The receipt of a request that the rules refused. A corrected request may take over its key. */
 const REFUSED = 'refused';
 
-const findKey = prepared((db, { accountId, key }: { accountId: string; key: string }) =>
-  db
-    .selectFrom('idempotency_keys')
-    .select(['fingerprint', 'receipt'])
-    .where('account_id', '=', accountId)
-    .where('key', '=', key),
-);
-
-const putKey = prepared((db, { account_id, key, fingerprint, receipt, created_at }: IdempotencyKeyRow) =>
-  db
-    .insertInto('idempotency_keys')
-    .values({ account_id, key, fingerprint, receipt, created_at })
-    .onConflict((clash) =>
-      clash.columns(['account_id', 'key']).doUpdateSet({ fingerprint, receipt, created_at }),
-    ),
-);
-
 /** Runs one command in one transaction, at most once for its idempotency key. */
 export async function write(
-  { transact, clock }: Services,
+  { db, clock }: Services,
   accountId: string,
   request: WriteRequest,
 ): Promise<WriteReply> {
   const now = clock();
   const { type, body, idempotencyKey: key } = request;
-  const fingerprint = digestOf(JSON.stringify([type, request.id, body]));
-  const outcome = await withAccountLocked(transact, accountId, async (transaction, account) => {
-    const [earlier] = key ? await findKey(transaction, { accountId, key }) : [];
+  const fingerprint = fingerprintOf(request);
+  const outcome = await withAccountLocked(db, accountId, async (transaction, account) => {
+    const earlier = key ? await findKey(transaction, accountId, key) : undefined;
     const isRepeat = earlier?.fingerprint === fingerprint;
     if (earlier && earlier.receipt !== REFUSED) {
       if (!isRepeat) throw keyReused();
@@ -97,6 +79,34 @@ export async function write(
   });
   if (outcome instanceof Refusal) throw outcome;
   return outcome;
+}
+
+/**
+ * A retry must match what an earlier release stored. It does because a parsed body holds only the keys that
+ * were sent, in the order of the record's fields: schemas add no defaults, and released fields keep their order.
+ */
+function fingerprintOf({ type, id, body }: WriteRequest): string {
+  return digestOf(JSON.stringify([type, id, body]));
+}
+
+function findKey(db: Db, accountId: string, key: string): Promise<IdempotencyKeyRow | undefined> {
+  return db
+    .selectFrom('idempotency_keys')
+    .selectAll()
+    .where('account_id', '=', accountId)
+    .where('key', '=', key)
+    .executeTakeFirst();
+}
+
+async function putKey(db: Db, row: IdempotencyKeyRow): Promise<void> {
+  const { fingerprint, receipt, created_at } = row;
+  await db
+    .insertInto('idempotency_keys')
+    .values(row)
+    .onConflict((clash) =>
+      clash.columns(['account_id', 'key']).doUpdateSet({ fingerprint, receipt, created_at }),
+    )
+    .execute();
 }
 
 function keepRefusal(error: unknown): Refusal {
