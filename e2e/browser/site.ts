@@ -19,9 +19,12 @@ export interface Site extends SpawnedServer {
   seed(history?: readonly TimedCommand[], name?: string): Promise<SeededAccount>;
 }
 
-/** The real server on a fresh database, serving the production web build. */
-export async function openSite(webBuild: string = process.env.E2E_WEB_DIR ?? WEB_BUILD): Promise<Site> {
-  const server = await spawnServer({ env: { WEB_DIR: webBuild } });
+/** The real server, serving the production web build. Its database is fresh unless `env` names one. */
+export async function openSite(
+  webBuild: string = process.env.E2E_WEB_DIR ?? WEB_BUILD,
+  env: Record<string, string> = {},
+): Promise<Site> {
+  const server = await spawnServer({ env: { WEB_DIR: webBuild, ...env } });
   return {
     ...server,
     seed: (history, name) => withDataFolder(server.dataDir, (db) => seedAccount(db, { history, name })),

@@ -81,6 +81,14 @@ export class StandIn implements Api {
     return { ...this.startSession(account), email, password, account };
   }
 
+  /** Makes an empty account for a sign-in that a device already holds. */
+  adopt({ token, profile }: Session, password: string): StandInAccount {
+    const account = new StandInAccount(newProfile(profile), password);
+    this.accounts.set(profile.email, account);
+    this.signIns.set(token, { account, issuedAt: this.now() });
+    return account;
+  }
+
   /** Fails the next call of that name only. */
   failNext(call: CallName, failure: Failure): void {
     this.nextFailures.set(call, failure);
