@@ -1,6 +1,4 @@
 /** Every screen but the Dashboard. On the web they are a script of their own, fetched after it shows. */
-import { z } from 'zod';
-
 export { AnalyticsScreen as analytics } from '../analytics';
 export { EntryEditorScreen as entryEditor } from '../entry-editor';
 export { ForgotPasswordScreen as forgotPassword } from '../forgot-password';
@@ -15,6 +13,3 @@ export { SettingsScreen as settings } from '../settings';
 export { SignInScreen as signIn } from '../sign-in';
 export { TrackerScreen as tracker } from '../tracker';
 export { warmUp } from './warm-up';
-
-// Otherwise zod soon tries to compile its checks with eval, which the web app's security policy forbids.
-z.config({ jitless: true });
