@@ -24,8 +24,13 @@ export function blankLedger(): Ledger {
   return emptyLedger(newProfile(owner));
 }
 
-export function run(ledger: Ledger, { command, actedAt }: TimedCommand, revision: number = 1): Ledger {
-  return applyChanges(ledger, decide(validateCommand(command), ledger, { actedAt, revision }));
+export function run(
+  ledger: Ledger,
+  { command, actedAt }: TimedCommand,
+  revision: number = 1,
+  stamp?: string,
+): Ledger {
+  return applyChanges(ledger, decide(validateCommand(command), ledger, { actedAt, revision, stamp }));
 }
 
 export function ledgerAfter(history: readonly TimedCommand[], start: Ledger = blankLedger()): Ledger {

@@ -15,15 +15,18 @@ export function randomCommand(random: Random, ledger: Ledger, today: Day): Comma
   const cents = (): number => random.pick([0, 1, random.between(1, 90_000), 1_000_000_000]);
   const rate = (): number => random.between(0, 10_000) / 100;
   const word = (): string => `${random.pick(['Fuel', 'fuel', 'Tip', 'Peña'])} ${random.between(1, 4)}`;
+  // Seldom the same twice, so that a lost one can't pass for another.
+  const note = (): string => `Note ${random.between(1, 1e6)}`;
   const jobEdit = (): BodyOf<'job.update'> =>
     random.pick<BodyOf<'job.update'>>([
       { status: random.pick(JOB_STATUSES) },
       { status: 'completed', completedDate: day() },
       { total: cents(), otherCost: cents() },
+      { address: note(), notes: note() },
       { materialCost: cents() },
       { commissionRate: rate(), commissionBasis: random.pick(COMMISSION_BASES) },
       { jobTypeId: jobTypes.length ? idIn(jobTypes) : null },
-      { notes: word(), scheduledDate: day() },
+      { notes: note(), scheduledDate: day() },
     ]);
   const payable = jobs.filter((job) => random.chance(job.payoutStatus === 'pending' ? 0.7 : 0.03));
   const jobIds = payable.length ? payable.map((job) => job.id) : [idIn(jobs)];
@@ -40,14 +43,14 @@ export function randomCommand(random: Random, ledger: Ledger, today: Day): Comma
     { type: 'job.delete', id: idIn(jobs), body: {} },
     { type: 'job.revertPayout', id: idIn(jobs.filter((job) => job.payoutId)), body: {} },
     { type: 'payout.create', id, body: { jobIds, paidDate: day() } },
-    { type: 'payout.create', id, body: { jobIds, paidDate: today, note: word() } },
+    { type: 'payout.create', id, body: { jobIds, paidDate: today, note: note() } },
     random.pick<Command>([
-      { type: 'payout.update', id: idIn(payouts), body: { paidDate: day(), note: word() } },
+      { type: 'payout.update', id: idIn(payouts), body: { paidDate: day(), note: note() } },
       { type: 'payout.delete', id: idIn(payouts), body: {} },
     ]),
     { type: 'entry.create', id, body: entry },
     random.pick<Command>([
-      { type: 'entry.update', id: idIn(entries), body: { amount: cents(), date: day() } },
+      { type: 'entry.update', id: idIn(entries), body: { amount: cents(), date: day(), note: note() } },
       { type: 'entry.delete', id: idIn(entries), body: {} },
     ]),
     random.pick<Command>([
@@ -56,6 +59,12 @@ export function randomCommand(random: Random, ledger: Ledger, today: Day): Comma
       { type: 'jobType.update', id: idIn(jobTypes), body: { name: word() } },
       { type: 'jobType.delete', id: idIn(jobTypes), body: {} },
       { type: 'profile.update', id: ledger.profile.uid, body: { defaultRate: rate() } },
+      {
+        type: 'profile.update',
+        id: ledger.profile.uid,
+        body: { hiddenTabs: [random.pick(['jobs', 'tracker', 'payouts'] as const)] },
+      },
+      { type: 'jobType.update', id: idIn(jobTypes), body: { commissionRate: rate() } },
     ]),
   ]);
 }

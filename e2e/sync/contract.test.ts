@@ -2,17 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { applyChanges, emptyLedger } from '@tracker/core/ledger/ledger';
-import { addCompletedJob, addJob, editJob, editProfile, pay, remove } from '@tracker/core/testing/commands';
+import {
+  addCompletedJob,
+  addJob,
+  editJob,
+  editProfile,
+  pay,
+  remove,
+  testId,
+} from '@tracker/core/testing/commands';
 import { recordsOf, run, TEST_DAY, TEST_MOMENT } from '@tracker/core/testing/ledgers';
 import { Random } from '@tracker/core/testing/random';
 import { randomCommand } from '@tracker/core/testing/random-command';
 
 import { httpApi } from '../../mobile/services/api';
 import { StandIn } from '../../mobile/testing/stand-in';
-import { beginNewHistory } from '../../server/src/subcommands/mark-restored';
 import { readOutbox, resetTokenIn } from '../../server/testing/outbox';
+import { rememberRows } from '../../server/testing/roll-back';
 import { startTestServer } from '../../server/testing/test-server';
-import { comparable } from './comparable';
+import { comparable, SET_BY_SERVER } from './comparable';
 
 const MINUTE = 60_000;
 const password = 'brass tumbler 42';
@@ -24,7 +32,7 @@ async function startStandIn() {
     api,
     passTime: (ms) => (api.clockAheadMs += ms),
     lastResetToken: async () => api.outbox.at(-1).token,
-    markRestored: async (email) => api.accounts.get(email).backUp()(),
+    backUp: async ({ email }) => api.accounts.get(email).backUp(),
     close: async () => undefined,
   };
 }
@@ -43,7 +51,7 @@ async function startServer() {
       seenMails.add(mail);
       return resetTokenIn(mail);
     },
-    markRestored: () => beginNewHistory(server.db, { signOut: false }),
+    backUp: ({ uid }) => rememberRows(server.db, uid),
     close: server.close,
   };
 }
@@ -172,11 +180,42 @@ describe.each([
     expect([quiet.jobs, quiet.profile, quiet.next]).toEqual([[], undefined, page.next]);
   });
 
-  test('a cursor from before a restore gets 410', async () => {
-    const { next } = await api.changes(token, null);
-    await backend.markRestored(email);
-    await refused(api.changes(token, next), 410, 'cursor_expired');
-    expect((await api.changes(token, null)).profile).toEqual(profile);
+  test('a cursor that a restore took back gets 410, however far the counter has got since', async () => {
+    const kept = await send(addJob(1));
+    const restore = await backend.backUp(profile);
+    const lost = await send(addJob(2));
+    expect((await api.changes(token, null)).next).toBe(lost);
+    await restore();
+    for (const number of [3, 4, 5]) {
+      await refused(api.changes(token, lost), 410, 'cursor_expired');
+      await refused(api.changes(token, kept, { lastSeen: lost }), 410, 'cursor_expired');
+      await refused(
+        api.send(token, { key: 'k', actedAt: TEST_MOMENT, command: addJob(9) }, lost),
+        410,
+        'cursor_expired',
+      );
+      await send(addJob(number));
+    }
+    expect((await api.changes(token, kept)).jobs.map((job) => job.id)).toEqual([3, 4, 5].map(testId));
+  });
+
+  test('an edit or deletion that says what it saw replaces nothing else; one that says nothing wins', async () => {
+    await send(addJob(1, { total: 2 }));
+    const clash = { fields: { total: 'Changed on another device' } };
+    await refused(send({ ...editJob(1, { total: 3 }), seen: { total: 1 } }), 409, 'changed_elsewhere', clash);
+    await refused(send({ ...remove('job', 1), seen: { total: 1 } }), 409, 'changed_elsewhere', clash);
+    await send({ ...editJob(1, { total: 2, notes: 'Agreed' }), seen: { total: 1, notes: '' } });
+    await send(editJob(1, { total: 4 }));
+    expect((await api.changes(token, null)).jobs).toMatchObject([{ total: 4, notes: 'Agreed' }]);
+  });
+
+  test('a 401 says whether the owner ended the sign-in or deleted the account', async () => {
+    const [second, third] = [await logIn(password), await logIn(password)];
+    await api.account('logout', {}, second.token);
+    await api.account('delete-account', { password }, token);
+    await refused(api.changes(second.token, null), 401, 'unauthorized', { reason: 'ended' });
+    await refused(api.changes(third.token, null), 401, 'unauthorized', { reason: 'account_deleted' });
+    await refused(api.changes('unknown', null), 401, 'unauthorized', { reason: undefined });
   });
 
   test('random commands are accepted and refused as core says, and the feed gives the same records', async () => {
@@ -196,8 +235,8 @@ describe.each([
       if (step % 10 !== 9) continue;
       const page = await api.changes(token, cursor);
       [followed, cursor] = [applyChanges(followed, page), page.next];
-      expect(comparable(recordsOf(followed), ['revision'])).toBe(
-        comparable(recordsOf(expected), ['revision']),
+      expect(comparable(recordsOf(followed), SET_BY_SERVER)).toBe(
+        comparable(recordsOf(expected), SET_BY_SERVER),
       );
     }
   }, 60_000);

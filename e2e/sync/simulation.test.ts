@@ -1,3 +1,4 @@
+import * as clashes from '@tracker/core/rules/clashes';
 import { sql } from 'kysely';
 
 import { startTestServer } from '../../server/testing/test-server';
@@ -26,7 +27,7 @@ test('through every kind of mishap, devices end equal to the server and no write
       'kills',
       'saves on a full device',
       'writes applied',
-      'writes listed',
+      'writes listed', 'writes set aside', 'cards clash', 'cards deleted', 'restores', 'rolled-back files', 'emptied data folders', 'put back', 'values listed', 'values replaced knowingly',
     ]),
   );
 });
@@ -41,4 +42,10 @@ test('a server that forgets its idempotency keys is caught', async () => {
   const faults = failures.flatMap((failure) => failure.faults).join('\n');
   expect(faults).toContain('was applied more than once');
   expect(faults).toContain('was applied, yet is listed as not synced');
+});
+
+test('a server that lets the later arrival win is caught', async () => {
+  const lenient = jest.spyOn(clashes, 'requireSeen').mockReturnValue(undefined);
+  const { failures } = await play(8).finally(() => lenient.mockRestore());
+  expect(failures.flatMap((failure) => failure.faults).join()).toContain('a saved value is gone unseen');
 });

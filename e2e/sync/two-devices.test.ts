@@ -67,15 +67,16 @@ describe('with one job on both devices', () => {
   });
 
   test.each(['2025-11-02T03:00:00-11:00', '2026-03-19T23:00:00+14:00'])(
-    'edits of different fields both stand and the later arrival wins a shared one, with a clock at %s',
+    'edits of different fields both stand and a shared one waits as a clash, with a clock at %s',
     async (clock) => {
       office.clock = clock;
       await office.save(editJob(1, { notes: 'Side door', address: 'Office' }));
       await van.save(editJob(1, { total: 60_000, address: 'Van' }));
       await syncInTurn(van, office, van);
       expect(recordsOf(van.state.ledger).jobs).toMatchObject([
-        { notes: 'Side door', commissionAmount: 6_000, address: 'Office', completedDate: '2026-03-10' },
+        { notes: 'Side door', commissionAmount: 6_000, address: 'Van', completedDate: '2026-03-10' },
       ]);
+      expect(office.reviews).toMatchObject([{ state: 'clash', commands: [{ body: { address: 'Office' } }] }]);
     },
   );
 

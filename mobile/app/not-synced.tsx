@@ -1,21 +1,27 @@
+import { isLost } from '@tracker/core/sync/not-synced';
 import { counted } from '@tracker/core/values/text';
 import type { ReactNode } from 'react';
 
-import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/features/routes';
+import { LostCard } from '@/features/sync/LostCard';
 import { RefusedCard } from '@/features/sync/RefusedCard';
-import { useAppState } from '@/store/hooks';
+import { StuckCard } from '@/features/sync/StuckCard';
+import { useAppState, useLedger } from '@/store/hooks';
 
 // They are dealt with oldest first, and each one dealt with brings up the next.
 const MOST_SHOWN = 30;
 
 export function NotSyncedScreen({ navigation }: ScreenProps<'notSynced'>): ReactNode {
-  const refused = useAppState((state) => state.refused);
+  const ledger = useLedger();
+  const cards = useAppState((state) => state.refused);
+  const stuck = useAppState((state) => state.stuck);
   const unreadable = useAppState((state) => state.unreadable);
+  const lost = cards.filter(isLost);
+  const refused = cards.filter((card) => !isLost(card));
   return (
     <Screen title="Not synced" onBack={navigation.goBack}>
       <Page>
@@ -25,20 +31,16 @@ export function NotSyncedScreen({ navigation }: ScreenProps<'notSynced'>): React
             message={`This version of the app can't read ${counted(unreadable, 'stored change')}. Update the app; nothing is deleted meanwhile.`}
           />
         )}
-        {refused.length > 0 && (
-          <AppText tone="quiet">
-            The server refused {counted(refused.length, 'change')}, usually because another device got there
-            first.
-          </AppText>
-        )}
-        {refused.slice(0, MOST_SHOWN).map((write) => (
-          <RefusedCard key={write.key} write={write} />
+        {stuck && <StuckCard write={stuck} />}
+        {lost.length > 0 && <LostCard cards={lost} ledger={ledger} />}
+        {refused.slice(0, MOST_SHOWN).map((card) => (
+          <RefusedCard key={card.key} card={card} ledger={ledger} />
         ))}
-        {refused.length + unreadable === 0 && (
+        {cards.length + unreadable === 0 && !stuck && (
           <EmptyState
             icon="cloud-done-outline"
             title="Nothing to fix"
-            hint="A change that the server refuses waits here with what you typed."
+            hint="If two devices disagree, or the server loses something, it waits here for you."
             action={{ label: 'Done', kind: 'outline', onPress: navigation.goBack }}
           />
         )}

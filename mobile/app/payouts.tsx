@@ -15,8 +15,8 @@ import { PayoutSummary } from '@/features/payouts/PayoutSummary';
 import { SelectionBar, SelectionShortcuts } from '@/features/payouts/SelectionTools';
 import { useSelection } from '@/features/payouts/use-selection';
 import { useTabRequest } from '@/features/routes';
-import { findRefused } from '@/store/actions';
 import { useLedger } from '@/store/hooks';
+import { findRefused } from '@/store/sync-actions';
 import { useToday } from '@/store/today';
 import { SIZE } from '@/styles/tokens';
 

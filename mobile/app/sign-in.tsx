@@ -2,9 +2,9 @@ import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { EmailField } from '@/features/account/account-fields';
 import { AuthScreen } from '@/features/account/AuthScreen';
+import { HeldWork } from '@/features/account/HeldWork';
 import { FormError, FormPassword } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import type { ScreenProps } from '@/features/routes';
@@ -12,17 +12,12 @@ import { signIn } from '@/store/auth-actions';
 import { useAppState } from '@/store/hooks';
 
 export function SignInScreen({ navigation }: ScreenProps<'signIn'>): ReactNode {
-  const expiredEmail = useAppState((state) => state.expiredEmail);
-  const form = useTextForm(AUTH_SCHEMAS.login, { email: expiredEmail ?? '', password: '' });
+  const lastEmail = useAppState((state) => (state.endedSignIn ?? state.copies[0])?.email);
+  const form = useTextForm(AUTH_SCHEMAS.login, { email: lastEmail ?? '', password: '' });
   const submit = useSubmit(form, signIn);
   return (
     <AuthScreen title="Sign in" intro="Know to the cent what you're owed.">
-      {expiredEmail && (
-        <Notice
-          signal="brand"
-          message="You were signed out. Changes that hadn't synced are kept until you sign in again."
-        />
-      )}
+      <HeldWork />
       <EmailField form={form} next="password" />
       <FormPassword
         form={form}

@@ -2,18 +2,13 @@ import type { AuthAction, AuthBody } from '@tracker/core/api/auth-schemas';
 import { API_PREFIX, type ChangesPage, type Session } from '@tracker/core/api/protocol';
 import { routeOf } from '@tracker/core/api/routes';
 import { upgradeChanges } from '@tracker/core/records/upgrade';
-import { verbOf, type Command } from '@tracker/core/rules/commands';
-import type { Moment } from '@tracker/core/values/days';
+import { verbOf } from '@tracker/core/rules/commands';
+import type { Write } from '@tracker/core/sync/write';
 import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
 
 export type SignInAction = 'register' | 'login';
 
-export interface Delivery {
-  /** The idempotency key: the same for every attempt at this write. */
-  key: string;
-  actedAt: Moment;
-  command: Command;
-}
+export type Delivery = Pick<Write, 'key' | 'actedAt' | 'command'>;
 
 /** Every call fails with a Refusal if the API answered with an error, and with Unreachable if it didn't answer. */
 export interface Api {
@@ -23,8 +18,13 @@ export interface Api {
     body: AuthBody<A>,
     token?: string,
   ): Promise<void>;
-  send(token: string, delivery: Delivery): Promise<void>;
-  changes(token: string, since: string | null): Promise<ChangesPage>;
+  /** Gives the cursor after the write. `lastSeen` is a cursor that the server must still know, or it answers 410. */
+  send(token: string, delivery: Delivery, lastSeen?: string): Promise<string>;
+  changes(
+    token: string,
+    since: string | null,
+    options?: { lastSeen?: string; limit?: number },
+  ): Promise<ChangesPage>;
 }
 
 export class Unreachable extends Error {
@@ -44,13 +44,14 @@ export type Fetch = (
 interface Call {
   token?: string;
   body?: object;
+  lastSeen?: string;
   headers?: Record<string, string>;
 }
 
 export const TIMEOUT_MS = 15_000;
 
 export function httpApi(address: string, fetcher: Fetch = (url, request) => fetch(url, request)): Api {
-  async function call<T>(method: string, path: string, { token, body, headers }: Call): Promise<T> {
+  async function call<T>(method: string, path: string, { token, body, lastSeen, headers }: Call): Promise<T> {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
     let status: number;
@@ -63,6 +64,7 @@ export function httpApi(address: string, fetcher: Fetch = (url, request) => fetc
         headers: {
           ...(body && { 'Content-Type': 'application/json' }),
           ...(token && { Authorization: `Bearer ${token}` }),
+          ...(lastSeen && { 'Last-Seen': lastSeen }),
           ...headers,
         },
       });
@@ -84,17 +86,23 @@ export function httpApi(address: string, fetcher: Fetch = (url, request) => fetc
     async account(action, body, token) {
       await call('POST', `/auth/${action}`, { token, body });
     },
-    async send(token, { key, actedAt, command: { type, id, body } }) {
+    async send(token, { key, actedAt, command: { type, id, body, seen, restores } }, lastSeen) {
       const { method, path } = routeOf(type);
-      await call(method, path.replace(':id', id), {
+      const { cursor } = await call<{ cursor: string }>(method, path.replace(':id', id), {
         token,
-        body: method === 'DELETE' ? undefined : { ...body, ...(verbOf(type) === 'create' && { id }) },
+        lastSeen,
+        body: { ...body, ...(verbOf(type) === 'create' && { id }), seen, restores },
         headers: { 'Idempotency-Key': key, 'Acted-At': actedAt },
       });
+      return cursor;
     },
-    async changes(token, since) {
-      const path = `/changes?entries=manual${since ? `&since=${encodeURIComponent(since)}` : ''}`;
-      const page = await call<ChangesPage>('GET', path, { token });
+    async changes(token, since, { lastSeen, limit } = {}) {
+      const query = new URLSearchParams({
+        entries: 'manual',
+        ...(since && { since }),
+        ...(limit && { limit: String(limit) }),
+      });
+      const page = await call<ChangesPage>('GET', `/changes?${query}`, { token, lastSeen });
       return { ...page, ...upgradeChanges(page) };
     },
   };

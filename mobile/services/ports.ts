@@ -7,6 +7,7 @@ export interface KeyValueStorage {
   read(keys: readonly string[]): Promise<(string | null)[]>;
   /** One value is written whole or not at all; several together are not atomic. */
   write(key: string, value: string): Promise<void>;
+  writeAll(pairs: readonly [key: string, value: string][]): Promise<void>;
   remove(keys: readonly string[]): Promise<void>;
 }
 
@@ -19,6 +20,8 @@ export interface SessionStore {
 export interface OtherTabs {
   /** Tells them that the stored session, queue or cache changed. */
   announce(): void;
+  /** Whether one has announced anything since this was last asked, heard or not. */
+  haveNews(): boolean;
   listen(listener: () => void): void;
   /** Runs the task while no other tab runs one. */
   exclusive(task: () => Promise<void>): Promise<void>;

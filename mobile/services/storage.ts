@@ -10,6 +10,7 @@ export const storage: KeyValueStorage = {
     return keys.map((key) => values.get(key) ?? null);
   },
   write: (key, value) => AsyncStorage.setItem(key, value),
+  writeAll: (pairs) => AsyncStorage.multiSet([...pairs]),
   async remove(keys) {
     // Android refuses an empty list.
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);

@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { createStore, delMany, getMany, keys, set, setMany } from 'idb-keyval';
 
 import type { KeyValueStorage } from './ports';
 
@@ -10,5 +10,6 @@ export const storage: KeyValueStorage = {
   read: async (wanted) =>
     (await getMany<string | undefined>([...wanted], database)).map((value) => value ?? null),
   write: (key, value) => set(key, value, database),
+  writeAll: (pairs) => setMany([...pairs], database),
   remove: (unwanted) => delMany([...unwanted], database),
 };

@@ -1,7 +1,6 @@
 import type { KeyValueStorage } from '../services/ports';
 
-export const AREAS = ['cache', 'queue', 'drafts'] as const;
-export type Area = (typeof AREAS)[number];
+type Area = 'cache' | 'queue' | 'drafts';
 
 export class StorageFailure extends Error {
   constructor(cause: unknown) {
@@ -14,16 +13,16 @@ export class StorageFailure extends Error {
 /** One account's share of the device's storage. Once closed it writes nothing, so a wipe is final. */
 export class AccountStorage {
   private readonly storage: KeyValueStorage;
-  private readonly uid: string;
+  private readonly folder: string;
   private isClosed = false;
 
-  constructor(storage: KeyValueStorage, uid: string) {
+  constructor(storage: KeyValueStorage, folder: string) {
     this.storage = storage;
-    this.uid = uid;
+    this.folder = folder;
   }
 
   area(area: Area): KeyValueStorage {
-    const prefix = `${this.uid}/${area}/`;
+    const prefix = `${this.folder}/${area}/`;
     const full = (keys: readonly string[]): string[] => keys.map((key) => prefix + key);
     return {
       keys: async () =>
@@ -32,14 +31,14 @@ export class AccountStorage {
           .map((key) => key.slice(prefix.length)),
       read: (keys) => this.storage.read(full(keys)),
       write: (key, value) => this.change(() => this.storage.write(prefix + key, value)),
+      writeAll: (pairs) =>
+        this.change(() => this.storage.writeAll(pairs.map(([key, value]) => [prefix + key, value]))),
       remove: (keys) => this.change(() => this.storage.remove(full(keys))),
     };
   }
 
-  async close(wiped: readonly Area[]): Promise<void> {
+  close(): void {
     this.isClosed = true;
-    const isWiped = (key: string): boolean => wiped.some((area) => key.startsWith(`${this.uid}/${area}/`));
-    await this.storage.remove((await this.storage.keys()).filter(isWiped));
   }
 
   private async change(operation: () => Promise<void>): Promise<void> {

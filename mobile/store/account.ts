@@ -1,13 +1,14 @@
 import type { Session } from '@tracker/core/api/protocol';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import type { Moment } from '@tracker/core/values/days';
+import type { SignOutReason } from '@tracker/core/values/refusal';
 
 import type { Api } from '../services/api';
 import type { KeyValueStorage, OtherTabs, SessionStore } from '../services/ports';
-import { AccountStorage, type Area } from './account-storage';
+import { AccountStorage } from './account-storage';
 import { Drafts } from './drafts';
 import { Replica } from './replica';
-import type { AccountState, SyncError } from './state';
+import type { AccountState } from './state';
 import { Sync } from './sync';
 
 export interface DeviceParts {
@@ -17,32 +18,39 @@ export interface DeviceParts {
   otherTabs: OtherTabs;
   newId(): string;
   now(): Moment;
+  /** Lets the screen have a turn. */
+  pause(): Promise<void>;
 }
 
 interface AccountListeners {
   publish(state: Partial<AccountState>): void;
-  onExpired(): Promise<void>;
+  onSignedOut(reason?: SignOutReason): Promise<void>;
 }
 
 /** A signed-in account on this device: what is stored for it, and its sync. */
 export class Account {
   readonly session: Session;
+  readonly folder: string;
   readonly replica: Replica;
   readonly sync: Sync;
   readonly drafts: Drafts;
+  /** True from opening a long unused copy until its first sync, whatever comes of that. */
+  wasLongUnused = false;
 
   private readonly storage: AccountStorage;
 
-  constructor(parts: DeviceParts, session: Session, { publish, onExpired }: AccountListeners) {
-    const { api, otherTabs, newId, now } = parts;
-    const profile = upgradeRecord('profile', session.profile);
-    const storage = new AccountStorage(parts.storage, profile.uid);
-    const replica = new Replica({ storage, profile, newId, now, publish, announce: otherTabs.announce });
-    const report = (syncError: SyncError | null): void => publish({ syncError });
+  constructor(parts: DeviceParts, session: Session, folder: string, listeners: AccountListeners) {
+    const storage = new AccountStorage(parts.storage, folder);
     this.session = session;
+    this.folder = folder;
     this.storage = storage;
-    this.replica = replica;
-    this.sync = new Sync({ api, token: session.token, replica, otherTabs, report, onExpired });
+    this.replica = new Replica({
+      ...parts,
+      ...listeners,
+      storage,
+      profile: upgradeRecord('profile', session.profile),
+    });
+    this.sync = new Sync({ ...parts, ...listeners, token: session.token, replica: this.replica });
     this.drafts = new Drafts(storage.area('drafts'));
   }
 
@@ -50,15 +58,15 @@ export class Account {
     const { replica, drafts } = this;
     // An unreadable draft is no reason to keep the user out.
     await Promise.all([replica.refresh(), drafts.load().catch(() => undefined)]);
-    if (!isNew) return;
+    if (!isNew || replica.confirmed.cursor) return;
     // A new account has nothing to wait for. If that can't be stored, the next sync says so.
     await replica
       .confirm({ ...replica.confirmed, progress: 1, isFirstLoad: false }, [])
       .catch(() => undefined);
   }
 
-  async close(wiped: readonly Area[]): Promise<void> {
+  close(): void {
     this.sync.stop();
-    await this.storage.close(wiped);
+    this.storage.close();
   }
 }

@@ -7,12 +7,12 @@ import {
   type RecordOf,
   type RecordType,
 } from '@tracker/core/records/collections';
-import { commandType, type Command } from '@tracker/core/rules/commands';
+import type { Command } from '@tracker/core/rules/commands';
 import { validateCommand } from '@tracker/core/rules/validation';
-import { changedFields } from '@tracker/core/values/objects';
+import { commandFor, editableOf } from '@tracker/core/sync/write';
+import { changedFields, pick, type Values } from '@tracker/core/values/objects';
 
 import type { Draft } from './drafts';
-import type { Write } from './queue';
 import { device } from './this-device';
 
 /**
@@ -28,21 +28,23 @@ export function createRecord<C extends Collection>(
   id: string,
   body: Partial<EditableOf<C>>,
 ): Promise<void> {
-  return save({ type: commandType(collection, 'create'), id, body } as Command);
+  return save(commandFor(collection, 'create', id, body));
 }
 
-/** Sends only what differs, so that another device's edit of other fields stands. */
+/** `record` is as the user saw it. Only what differs is sent, so that another device's edit of other fields stands. */
 export function updateRecord<T extends RecordType>(
   type: T,
   record: RecordOf[T],
   edited: Partial<EditableOf<T>>,
 ): Promise<void> {
-  const body = changedFields<object>(record, edited);
-  return save({ type: commandType(type, 'update'), id: idOf(record), body } as Command);
+  const body = changedFields<Values>(record, edited);
+  return save(
+    commandFor(type, 'update', idOf(record), body, { seen: pick<Values, string>(record, Object.keys(body)) }),
+  );
 }
 
 export function deleteRecord<C extends Collection>(collection: C, record: RecordOf[C]): Promise<void> {
-  return save({ type: commandType(collection, 'delete'), id: record.id, body: {} } as Command);
+  return save(commandFor(collection, 'delete', record.id, {}, { seen: editableOf(collection, record) }));
 }
 
 /** For event handlers, which need the ledger as it is then and shouldn't re-render with it. */
@@ -57,16 +59,6 @@ export function syncNow(): Promise<void> {
 export function countUnsynced(): number {
   const { waiting, refused, unreadable } = device.state.getState();
   return waiting.length + refused.length + unreadable;
-}
-
-export function findRefused(key: string | undefined): Write | undefined {
-  return device.state.getState().refused.find((write) => write.key === key);
-}
-
-/** Call once the write has been put right, or given up. Does nothing without a key. */
-export async function discardRefused(key: string | undefined): Promise<void> {
-  const write = findRefused(key);
-  if (write) await device.account.replica.discard(write);
 }
 
 export function readDraft(name: string): Draft | undefined {

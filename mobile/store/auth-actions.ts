@@ -1,7 +1,7 @@
-/** What screens can do to the account. All but signing out need a connection. */
+/** What screens can do to the account. */
 import type { AuthBody } from '@tracker/core/api/auth-schemas';
 
-import { api, auth } from './this-device';
+import { api, auth, device } from './this-device';
 
 export function register(body: AuthBody<'register'>): Promise<void> {
   return auth.signIn('register', body);
@@ -29,4 +29,8 @@ export function requestResetLink(body: AuthBody<'forgot-password'>): Promise<voi
 
 export function resetPassword(body: AuthBody<'reset-password'>): Promise<void> {
   return api.account('reset-password', body);
+}
+
+export function removeCopy(folder: string): Promise<void> {
+  return device.removeCopy(folder);
 }

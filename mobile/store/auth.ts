@@ -1,9 +1,8 @@
 import type { AuthBody } from '@tracker/core/api/auth-schemas';
-import { Refusal } from '@tracker/core/values/refusal';
 
 import type { Api, SignInAction } from '../services/api';
-import { AREAS } from './account-storage';
 import type { Device } from './device';
+import { isSignedOut } from './sync';
 
 /** The calls that start, change and end a sign-in, and what each does to the device. */
 export class Auth {
@@ -22,7 +21,7 @@ export class Auth {
   /** Works offline too: the token is gone from the device either way. */
   async signOut(): Promise<void> {
     const { account } = this.device;
-    await this.device.end(account, AREAS);
+    await this.device.end(account, 'everything');
     this.api.account('logout', {}, account.session.token).catch(() => undefined);
   }
 
@@ -33,10 +32,9 @@ export class Auth {
   async deleteAccount(body: AuthBody<'delete-account'>): Promise<void> {
     const { account } = this.device;
     await this.signedInCall('delete-account', body);
-    await this.device.end(account, AREAS);
-    // A sync that met the deletion first took it for an expiry, and kept the queue.
-    await account.close(AREAS);
-    this.device.state.setState({ expiredEmail: null });
+    await this.device.end(account, 'everything');
+    // A sync may have met the deletion first, and taken it for another device's.
+    this.device.state.setState({ endedSignIn: null });
   }
 
   private async signedInCall<A extends 'change-password' | 'delete-account'>(
@@ -47,7 +45,7 @@ export class Auth {
     try {
       await this.api.account(action, body, account.session.token);
     } catch (error) {
-      if (error instanceof Refusal && error.status === 401) await this.device.expire(account);
+      if (isSignedOut(error)) await this.device.endedByServer(account, error.reason);
       throw error;
     }
   }

@@ -1,6 +1,14 @@
-import { buildLedger, newTable, type Ledger } from '@tracker/core/ledger/ledger';
+import {
+  buildLedger,
+  emptyLedger,
+  newTable,
+  TABLE_NAMES,
+  tableOf,
+  type Ledger,
+  type Row,
+  type TableName,
+} from '@tracker/core/ledger/ledger';
 import { partOf, type Part } from '@tracker/core/ledger/table';
-import { COLLECTIONS, type Collection, type RecordOf } from '@tracker/core/records/collections';
 import type { Profile } from '@tracker/core/records/profile';
 import { RECORDS_OUTLINE, upgradeRecord } from '@tracker/core/records/upgrade';
 import { fromKeys } from '@tracker/core/values/objects';
@@ -17,16 +25,22 @@ export interface Snapshot {
   progress: number;
   /** Whether the feed has yet to be read to its end for the first time. */
   isFirstLoad: boolean;
+  /** While the feed is read again over what is here: the cursor that had been reached before. */
+  lastSeen?: string;
 }
 
-type AnyPart = Part<RecordOf[Collection]>;
+export function emptySnapshot(profile: Profile): Snapshot {
+  return { ledger: emptyLedger(profile), cursor: null, progress: 0, isFirstLoad: true };
+}
+
+type AnyPart = Part<Row>;
 type ChunkKeys = readonly string[];
 
 interface Manifest extends Omit<Snapshot, 'ledger'> {
   /** The collections and fields known to the release that wrote it. */
   outline: string;
   profile: Profile;
-  parts: Partial<Record<Collection, ChunkKeys[]>>;
+  parts: Partial<Record<TableName, ChunkKeys[]>>;
 }
 
 const MANIFEST = 'manifest';
@@ -77,7 +91,7 @@ export class Cache {
       stored.set(part, keys);
       return keys;
     };
-    const parts = fromKeys(COLLECTIONS, (collection) => ledger[collection].parts().map(keysOfPart));
+    const parts = fromKeys(TABLE_NAMES, (name) => tableOf(ledger, name).parts().map(keysOfPart));
     const manifest: Manifest = { ...position, outline: RECORDS_OUTLINE, profile: ledger.profile, parts };
 
     const text = encode('manifest', manifest);
@@ -105,21 +119,21 @@ export class Cache {
     const texts = new Map((await this.storage.read(unread)).map((text, index) => [unread[index], text]));
 
     const stored = new Map<AnyPart, ChunkKeys>();
-    const recordsIn = (keys: ChunkKeys): object[] => keys.flatMap((key) => decodeChunk(texts.get(key) ?? ''));
+    const recordsIn = (keys: ChunkKeys): Row[] =>
+      keys.flatMap((key) => decodeChunk(texts.get(key) ?? '') as Row[]);
     const readPart = (keys: ChunkKeys): AnyPart => {
-      const part = inMemory.get(keys.join()) ?? partOf(recordsIn(keys) as RecordOf[Collection][]);
+      const part = inMemory.get(keys.join()) ?? partOf(recordsIn(keys));
       stored.set(part, keys);
       return part;
     };
-    const ledger = buildLedger(upgradeRecord('profile', profile), (collection) => {
-      const keys = parts[collection] ?? [];
-      if (isCurrent) return newTable(collection, keys.map(readPart));
-      return newTable(collection).with(
-        recordsIn(keys.flat()).map((record) => upgradeRecord(collection, record)),
-      );
+    const ledger = buildLedger(upgradeRecord('profile', profile), (name) => {
+      const keys = parts[name] ?? [];
+      if (isCurrent || name === 'tombstones') return newTable(name, keys.map(readPart));
+      return newTable(name).with(recordsIn(keys.flat()).map((record) => upgradeRecord(name, record)));
     });
     this.stored = stored;
-    // Another release skipped what it didn't know while its cursor moved on, so the feed is read again.
-    return { ledger, ...position, cursor: isCurrent ? position.cursor : null };
+    if (isCurrent) return { ledger, ...position };
+    // Another release skipped what it didn't know while its cursor moved on.
+    return { ledger, ...position, cursor: null, lastSeen: position.lastSeen ?? position.cursor ?? undefined };
   }
 }

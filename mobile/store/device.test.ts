@@ -2,7 +2,7 @@ import { addJob } from '@tracker/core/testing/commands';
 import { TEST_MOMENT } from '@tracker/core/testing/ledgers';
 
 import { memorySessionStore } from '../testing/memory-session-store';
-import { clientsIn, holdNextPage, settle, signedIn } from '../testing/signed-in';
+import { clientsIn, holdNextPage, untilIdle, signedIn } from '../testing/signed-in';
 import { StandIn } from '../testing/stand-in';
 import { TestPhone } from '../testing/test-phone';
 
@@ -56,9 +56,9 @@ test('an expired sign-in returns to Sign In, and its queue waits for that accoun
   const { api, user, phone } = await signedIn({ history });
   const other = api.seed({ email: 'kim@example.com' });
   await phone.save(addJob(2));
-  api.expireSignIns();
+  api.endSignIns();
   await phone.device.sync();
-  expect(phone.state).toMatchObject({ phase: 'signedOut', expiredEmail: user.email, waiting: [] });
+  expect(phone.state).toMatchObject({ phase: 'signedOut', endedSignIn: { email: user.email }, waiting: [] });
   expect([...phone.storage.values.values()].join()).not.toContain('Client 1');
 
   await phone.signIn(other);
@@ -79,7 +79,7 @@ test.each([
   if (failure) api.failNext('changes', failure);
   const release = holdNextPage(api);
   const lateSync = phone.device.sync();
-  await settle();
+  await untilIdle();
   await phone.auth.signOut();
   await phone.signIn(other);
   const before = phone.state;
@@ -122,7 +122,7 @@ test('deleting the account needs a connection and the password, and then wipes t
   expect(phone.state).toMatchObject({ phase: 'signedIn', waiting: [{}] });
 
   await phone.auth.deleteAccount({ password: user.password });
-  expect([phone.state.phase, phone.state.expiredEmail, phone.storage.usedBytes]).toEqual([
+  expect([phone.state.phase, phone.state.endedSignIn, phone.storage.usedBytes]).toEqual([
     'signedOut',
     null,
     0,
@@ -131,7 +131,19 @@ test('deleting the account needs a connection and the password, and then wipes t
 
 test('a password change that meets a 401 returns to Sign In', async () => {
   const { api, user, phone } = await signedIn();
-  api.expireSignIns();
+  api.endSignIns();
   await expect(phone.auth.changePassword({ newPassword: 'steel pins 77' })).rejects.toThrow('Sign in');
-  expect(phone.state).toMatchObject({ phase: 'signedOut', expiredEmail: user.email });
+  expect(phone.state).toMatchObject({ phase: 'signedOut', endedSignIn: { email: user.email } });
+});
+
+test.each([
+  ['2026-03-11', true],
+  ['2026-07-01', false],
+])('next opened on %s with a token that the server has forgotten, the cache is kept: %p', async (day, isKept) => {
+  const { api, phone } = await signedIn({ history });
+  api.forgetSignIns();
+  phone.clock = `${day}T09:00:00Z`;
+  await phone.restart();
+  await phone.device.sync();
+  expect([phone.state.phase, [...phone.storage.values.values()].join().includes('Client 1')]).toEqual(['signedOut', isKept]);
 });

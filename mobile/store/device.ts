@@ -1,26 +1,38 @@
 import type { Session } from '@tracker/core/api/protocol';
+import type { SignOutReason } from '@tracker/core/values/refusal';
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { Account, type DeviceParts } from './account';
-import type { Area } from './account-storage';
+import { Copies } from './copies';
 import { NO_ACCOUNT, type DeviceState } from './state';
+
+type Erasure = 'nothing' | 'cache' | 'everything';
+
+/** With no reason the server may have lost its data, and this copy may be the last. */
+function erasureFor(account: Account, reason?: SignOutReason): Erasure {
+  if (reason === 'account_deleted') return 'everything';
+  return reason === 'ended' || account.wasLongUnused ? 'cache' : 'nothing';
+}
 
 /** Who is signed in on this device, and the state that the screens read. It sets no timers of its own. */
 export class Device {
   readonly state: StoreApi<DeviceState> = createStore<DeviceState>(() => ({
     ...NO_ACCOUNT,
     phase: 'starting',
-    expiredEmail: null,
+    endedSignIn: null,
+    copies: [],
   }));
   /** Null while nobody is signed in. */
   current: Account | null = null;
 
   private readonly parts: DeviceParts;
+  private readonly copies: Copies;
   private readonly mutex = new Mutex();
 
   constructor(parts: DeviceParts) {
     this.parts = parts;
+    this.copies = new Copies(parts.storage, parts.now);
     // What can't be read now is read again by the next sync.
     parts.otherTabs.listen(() => void this.restore().catch(() => undefined));
   }
@@ -34,46 +46,60 @@ export class Device {
   restore(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const session = await this.readSession();
-      if (this.current && session?.token === this.current.session.token)
-        return this.current.replica.refresh();
-      const staysSignedIn = session?.profile.uid === this.current?.session.profile.uid;
-      await this.leave(staysSignedIn ? [] : ['cache']);
-      if (session) await this.open(session);
-      else this.showSignedOut();
+      const { current } = this;
+      if (current && session?.token === current.session.token) return current.replica.refresh();
+      this.leave();
+      if (current) await this.copies.repeatErasure(current.folder);
+      await (session ? this.open(session) : this.showSignedOut());
     });
   }
 
   async sync(): Promise<void> {
-    await this.current?.sync.run();
+    const account = this.current;
+    if (!account) return;
+    await account.sync.run();
+    account.wasLongUnused = false;
   }
 
   begin(session: Session, isNewAccount: boolean): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.parts.sessionStore.write(session);
-      await this.leave([]);
+      this.leave();
       await this.open(session, isNewAccount);
       this.parts.otherTabs.announce();
     });
   }
 
-  /** The queue stays for the next sign-in. The cache goes, since the owner may have locked this device out. */
-  async expire(account: Account): Promise<void> {
+  /** The server no longer takes the account's token. */
+  async endedByServer(account: Account, reason?: SignOutReason): Promise<void> {
     // Another tab may have signed in again since.
     await this.restore();
-    await this.end(account, ['cache'], account.session.profile.email);
+    await this.end(account, erasureFor(account, reason), { email: account.session.profile.email, reason });
   }
 
-  end(account: Account, wiped: readonly Area[], expiredEmail: string | null = null): Promise<void> {
+  end(account: Account, erasure: Erasure, endedSignIn: DeviceState['endedSignIn'] = null): Promise<void> {
     return this.mutex.runExclusive(async () => {
       if (this.current !== account) return;
-      this.state.setState({ expiredEmail });
+      this.state.setState({ endedSignIn });
+      this.leave();
       try {
         // The data goes before the session: a kill in between then leaves an account that merely reloads.
-        await this.leave(wiped);
+        if (erasure === 'nothing') await this.copies.markUsed(account.folder, account.session.profile);
+        else await this.copies.erase(account.folder, erasure);
       } finally {
         await this.forget(account.session).finally(() => this.showSignedOut());
         this.parts.otherTabs.announce();
       }
+    });
+  }
+
+  /** Erases what is stored for an account that isn't signed in. */
+  removeCopy(folder: string): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      if (await this.readSession()) return;
+      await this.copies.erase(folder, 'everything');
+      await this.showSignedOut();
+      this.parts.otherTabs.announce();
     });
   }
 
@@ -83,15 +109,19 @@ export class Device {
   }
 
   private async open(session: Session, isNew: boolean = false): Promise<void> {
-    const account: Account = new Account(this.parts, session, {
+    const copy = await this.copies.find(session.profile);
+    const folder = copy?.folder ?? session.profile.uid;
+    await this.copies.markUsed(folder, session.profile);
+    const account: Account = new Account(this.parts, session, folder, {
       // Only the account that is open may reach the screens, however late another's reply comes.
       publish: (state) => this.current === account && this.state.setState(state),
-      onExpired: () => this.expire(account),
+      onSignedOut: (reason) => this.endedByServer(account, reason),
     });
-    await account.load(isNew);
+    await Promise.all([account.load(isNew), this.copies.eraseUnusedCaches(folder)]);
     this.current = account;
+    account.wasLongUnused = copy !== undefined && this.copies.isLongUnused(copy);
     account.replica.publish();
-    this.state.setState({ phase: 'signedIn', expiredEmail: null, syncError: null });
+    this.state.setState({ phase: 'signedIn', endedSignIn: null, copies: [], syncError: null, stuck: null });
   }
 
   /** Leaves alone a session that another tab has stored since. */
@@ -100,13 +130,14 @@ export class Device {
     if (!stored || stored.token === session.token) await this.parts.sessionStore.write(null);
   }
 
-  private async leave(wiped: readonly Area[]): Promise<void> {
-    const account = this.current;
+  private leave(): void {
+    this.current?.close();
     this.current = null;
-    await account?.close(wiped);
   }
 
-  private showSignedOut(): void {
+  private async showSignedOut(): Promise<void> {
     this.state.setState({ ...NO_ACCOUNT, phase: 'signedOut' });
+    await this.copies.eraseUnusedCaches();
+    this.state.setState({ copies: await this.copies.list() });
   }
 }

@@ -1,3 +1,5 @@
+import type { Values } from '@tracker/core/values/objects';
+
 import type { KeyValueStorage } from '../services/ports';
 import { decode, encode } from './formats';
 
@@ -6,6 +8,8 @@ export interface Draft {
   id: string;
   /** Only the fields that the user changed. */
   values: Record<string, string>;
+  /** What the saved record held in those fields. */
+  seen?: Values;
 }
 
 /** Half-typed forms. They are held in memory too, so that an editor opens without waiting. */

@@ -22,6 +22,7 @@ const STEPS = {
     },
   ],
   draft: [],
+  owner: [],
 } satisfies Record<string, ((older: Stored) => Stored)[]>;
 
 type Kind = keyof typeof STEPS;

@@ -1,101 +1,93 @@
-import type { RecordOf, RecordType } from '@tracker/core/records/collections';
+import { definitionOf } from '@tracker/core/records/collections';
+import { defaultsOf } from '@tracker/core/records/fields';
 import { momentSchema } from '@tracker/core/records/schemas';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import { COMMAND_TYPES, recordTypeOf } from '@tracker/core/rules/commands';
 import { validate, validateCommand } from '@tracker/core/rules/validation';
-import type { ErrorBody } from '@tracker/core/values/refusal';
+import type { QueueEdit } from '@tracker/core/sync/queue-edit';
+import type { Write } from '@tracker/core/sync/write';
+import { changedFields, type Values } from '@tracker/core/values/objects';
 import { compareText } from '@tracker/core/values/text';
 
-import type { Delivery } from '../services/api';
 import type { KeyValueStorage } from '../services/ports';
 import { decode, encode } from './formats';
 
-export interface Write extends Delivery {
-  /** A counter and not a time, so a wrong clock can't reorder the queue. */
-  order: number;
-  /** What the user calls its record. */
-  title: string;
-  /** That record as the write left it, kept in case it is gone by the time the write is refused. */
-  record?: RecordOf[RecordType];
-  refusal?: ErrorBody;
-}
-
-function keyOf(write: Write): string {
+function nameOf(write: Write): string {
   return `${write.refusal ? 'refused' : 'waiting'}/${write.key}`;
 }
 
-/** One storage key a write, never rewritten: two tabs have nothing of each other's to overwrite. */
+function inOrder(a: Write, b: Write): number {
+  return a.order - b.order || compareText(a.key, b.key);
+}
+
+/** One storage key a write: two tabs have nothing of each other's to overwrite. */
 export class Queue {
   /** Both lists are oldest first. */
   waiting: readonly Write[] = [];
-  refused: readonly Write[] = [];
+  held: readonly Write[] = [];
+  unreadable = 0;
+  nextOrder = 1;
 
   private readonly storage: KeyValueStorage;
   /** Null stands for a value that this release can't read. It is left in storage for one that can. */
   private readonly known = new Map<string, Write | null>();
-  private lastOrder = 0;
 
   constructor(storage: KeyValueStorage) {
     this.storage = storage;
   }
 
-  get unreadable(): number {
-    return [...this.known.values()].filter((write) => !write).length;
-  }
-
-  nextOrder(): number {
-    return this.lastOrder + 1;
-  }
-
   /** Catches up with storage, and says whether it held anything new. */
   async refresh(): Promise<boolean> {
-    const keys = new Set(await this.storage.keys());
-    const gone = [...this.known.keys()].filter((key) => !keys.has(key));
-    const added = [...keys].filter((key) => !this.known.has(key));
+    const names = new Set(await this.storage.keys());
+    const gone = [...this.known.keys()].filter((name) => !names.has(name));
+    const added = [...names].filter((name) => !this.known.has(name));
     if (gone.length + added.length === 0) return false;
     const texts = await this.storage.read(added);
-    for (const key of gone) this.known.delete(key);
-    added.forEach((key, index) => {
+    for (const name of gone) this.known.delete(name);
+    added.forEach((name, index) => {
       const text = texts[index];
-      if (typeof text === 'string') this.known.set(key, parseWrite(text));
+      if (typeof text === 'string') this.known.set(name, parseWrite(text));
     });
     this.relist();
     return true;
   }
 
-  async add(write: Write): Promise<void> {
-    await this.storage.write(keyOf(write), encode('write', write));
-    this.known.set(keyOf(write), write);
-    this.relist();
+  /** Adds a write with `nextOrder`, at the same cost however many wait. */
+  async append(write: Write): Promise<void> {
+    await this.storage.write(nameOf(write), textOf(write));
+    this.known.set(nameOf(write), write);
+    this.waiting = this.waiting.concat(write);
+    this.nextOrder = write.order + 1;
   }
 
-  async refuse(write: Write, { code, message, fields }: ErrorBody): Promise<void> {
-    await this.add({ ...write, refusal: { code, message, fields } });
-    await this.forget([keyOf(write)]);
-  }
-
-  async remove(writes: readonly Write[]): Promise<void> {
-    // In order, and a waiting copy before its refused one, so that a kill midway resends nothing wrongly.
-    await this.forget(writes.map(({ key }) => `waiting/${key}`));
-    await this.forget(writes.map(({ key }) => `refused/${key}`));
-  }
-
-  private async forget(keys: readonly string[]): Promise<void> {
-    const stored = keys.filter((key) => this.known.has(key));
-    if (stored.length === 0) return;
-    await this.storage.remove(stored);
-    for (const key of stored) this.known.delete(key);
-    this.relist();
+  async apply({ added, removed }: Pick<QueueEdit, 'added' | 'removed'>): Promise<void> {
+    // Oldest first, and a waiting copy before its refused one, so that a kill midway resends nothing wrongly.
+    const names = [...removed].sort(inOrder).flatMap((write) => [`waiting/${write.key}`, nameOf(write)]);
+    const stored = [...new Set(names)].filter((name) => this.known.has(name));
+    if (added.length + stored.length === 0) return;
+    try {
+      if (added.length > 0) await this.storage.writeAll(added.map((write) => [nameOf(write), textOf(write)]));
+      for (const write of added) this.known.set(nameOf(write), write);
+      await this.storage.remove(stored);
+      for (const name of stored) this.known.delete(name);
+    } finally {
+      this.relist();
+    }
   }
 
   private relist(): void {
-    const writes = [...this.known.values()]
-      .filter((write) => write !== null)
-      .sort((a, b) => a.order - b.order || compareText(a.key, b.key));
-    this.lastOrder = Math.max(this.lastOrder, writes[writes.length - 1]?.order ?? 0);
-    this.refused = writes.filter((write) => write.refusal);
+    const writes = [...this.known.values()].filter((write) => write !== null).sort(inOrder);
+    this.unreadable = this.known.size - writes.length;
+    this.nextOrder = Math.max(this.nextOrder, (writes[writes.length - 1]?.order ?? 0) + 1);
+    this.held = writes.filter((write) => write.refusal);
     this.waiting = writes.filter((write) => !this.known.has(`refused/${write.key}`));
   }
+}
+
+/** Its record leaves out the fields that have their defaults, which reading puts back. */
+function textOf(write: Write): string {
+  const defaults = defaultsOf(definitionOf(recordTypeOf(write.command.type)).fields);
+  return encode('write', { ...write, record: write.record && changedFields<Values>(defaults, write.record) });
 }
 
 /** It is checked again, since the rules trust what they are given. */

@@ -1,34 +1,33 @@
-import { applyChanges, emptyLedger, type Ledger } from '@tracker/core/ledger/ledger';
-import { findChanged, type Changes } from '@tracker/core/records/changes';
-import { COLLECTIONS, definitionOf } from '@tracker/core/records/collections';
+import { applyChanges, type Ledger } from '@tracker/core/ledger/ledger';
 import type { Profile } from '@tracker/core/records/profile';
-import { recordTypeOf, type Command } from '@tracker/core/rules/commands';
-import { findRecord } from '@tracker/core/rules/context';
+import type { Command } from '@tracker/core/rules/commands';
 import { decide } from '@tracker/core/rules/decide';
-import type { Moment } from '@tracker/core/values/days';
-import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
+import { Cards } from '@tracker/core/sync/cards';
+import { findLost } from '@tracker/core/sync/lost';
+import {
+  closeFinished,
+  holdDeletedJobs,
+  holdLost,
+  putBack,
+  takeDelivered,
+  takeRefusal,
+} from '@tracker/core/sync/not-synced';
+import { QueueEdit } from '@tracker/core/sync/queue-edit';
+import { attemptOf, type Write } from '@tracker/core/sync/write';
+import type { ErrorBody } from '@tracker/core/values/refusal';
 import { Mutex } from 'async-mutex';
 
+import type { DeviceParts } from './account';
 import type { AccountStorage } from './account-storage';
-import { Cache, type Snapshot } from './cache';
-import { Queue, type Write } from './queue';
+import { Cache, emptySnapshot, type Snapshot } from './cache';
+import { Queue } from './queue';
 import type { AccountState } from './state';
+import { actionOf, buildView, markUnsynced, type LedgerView } from './view';
 
-export interface ReplicaOptions {
+export interface ReplicaOptions extends Pick<DeviceParts, 'otherTabs' | 'newId' | 'now' | 'pause'> {
   storage: AccountStorage;
   profile: Profile;
-  newId(): string;
-  now(): Moment;
   publish(state: Partial<AccountState>): void;
-  /** Called after each change to what is stored. */
-  announce(): void;
-}
-
-// Above any revision that the server gives, so waiting edits count as the latest.
-const WAITING_REVISION = 2 ** 48;
-
-export function emptySnapshot(profile: Profile): Snapshot {
-  return { ledger: emptyLedger(profile), cursor: null, progress: 0, isFirstLoad: true };
 }
 
 /** One account's records on this device: the confirmed snapshot, the queue, and the view made of both. */
@@ -41,15 +40,14 @@ export class Replica {
   private readonly cache: Cache;
   private readonly queue: Queue;
   private readonly mutex = new Mutex();
-  private view: Ledger;
-  private unsyncedIds = new Set<string>();
+  private view: LedgerView;
 
   constructor(options: ReplicaOptions) {
     this.options = options;
     this.cache = new Cache(options.storage.area('cache'), options.newId);
     this.queue = new Queue(options.storage.area('queue'));
     this.confirmed = emptySnapshot(options.profile);
-    this.view = this.confirmed.ledger;
+    this.view = { ledger: this.confirmed.ledger, unsyncedIds: new Set() };
   }
 
   get waiting(): readonly Write[] {
@@ -58,93 +56,121 @@ export class Replica {
 
   /** Takes in whatever is stored and not yet in memory: everything at the start, later another tab's work. */
   refresh(): Promise<void> {
-    // The queue first: a write leaves it only after the cache holds its effect.
-    return this.mutex.runExclusive(async () => this.readCache(await this.queue.refresh()));
+    return this.mutex.runExclusive(() => this.readStored());
   }
 
   /** Checks a validated command against the rules, stores it, and only then shows it. */
   submit(command: Command): Promise<void> {
+    const { otherTabs, now, newId } = this.options;
     return this.mutex.runExclusive(async () => {
       // A frozen tab misses announcements, and must not number this write below another tab's earlier ones.
-      if (await this.queue.refresh()) await this.readCache(true);
-      const attempt = { command, actedAt: this.options.now(), order: this.queue.nextOrder() };
-      const changes = this.decide(attempt);
-      const type = recordTypeOf(command.type);
-      const record = findChanged(changes, type, command.id) ?? findRecord(this.view, type, command.id);
-      const title = record ? definitionOf(type).titleOf(record) : '';
-      await this.queue.add({ ...attempt, key: this.options.newId(), title, record });
-      this.unsyncedIds = new Set(this.unsyncedIds);
-      this.overlay(changes);
+      if (otherTabs.haveNews()) await this.readStored();
+      const { ledger, unsyncedIds } = this.view;
+      const [actedAt, order] = [now(), this.queue.nextOrder];
+      const changes = decide(command, ledger, actionOf({ actedAt, order }));
+      await this.queue.append({ ...attemptOf(command, actedAt, ledger, changes), key: newId(), order });
+      markUnsynced(unsyncedIds, changes);
+      this.view = { ledger: applyChanges(ledger, changes), unsyncedIds };
       this.publish();
-      this.options.announce();
+      otherTabs.announce();
     });
   }
 
-  refuse(write: Write, refusal: ErrorBody): Promise<void> {
-    return this.change(() => this.queue.refuse(write, refusal));
+  /** For what the user decides under "Not synced". */
+  editQueue(plan: (edit: QueueEdit) => void): Promise<void> {
+    return this.change(() => this.edit(this.view.ledger, plan, this.waiting));
   }
 
-  discard(write: Write): Promise<void> {
-    return this.change(() => this.queue.remove([write]));
+  /** The waiting writes were made on top of what was lost, so it goes ahead of them. */
+  putBack(): Promise<void> {
+    return this.change(() =>
+      this.edit(this.confirmed.ledger, (edit) => {
+        putBack(edit);
+        if (this.waiting[0]) edit.moveBefore(this.waiting[0]);
+      }),
+    );
+  }
+
+  /** Call once the feed has been read to its end, so that the cause is in the records. */
+  refuse(write: Write, refusal: ErrorBody): Promise<void> {
+    return this.change(async () => {
+      if (!this.waiting.includes(write)) return;
+      await this.edit(this.confirmed.ledger, (edit) => takeRefusal(edit, write, refusal));
+      await this.edit(this.confirmed.ledger, closeFinished);
+    });
   }
 
   /** Moves to a newer snapshot, which holds the effects of the `delivered` writes. */
   confirm(snapshot: Snapshot, delivered: readonly Write[]): Promise<void> {
     return this.change(async () => {
-      this.confirmed = snapshot;
-      this.isCacheBehind = true;
+      const unsent = this.waiting.filter((write) => !delivered.includes(write));
+      const keepJobs = (edit: QueueEdit): void =>
+        holdDeletedJobs(edit, unsent, this.view.ledger, this.options.now());
+      await this.edit(snapshot.ledger, keepJobs);
       try {
-        await this.cache.write(snapshot);
-        this.isCacheBehind = false;
+        await this.store(snapshot);
       } finally {
         // The server has them even if the cache had no room, and dropping them makes some.
-        await this.queue.remove(delivered);
+        await this.edit(snapshot.ledger, (edit) => takeDelivered(edit, delivered));
       }
+      if (snapshot.progress === 1) await this.edit(snapshot.ledger, closeFinished);
+    });
+  }
+
+  /** Takes the records of a server that has lost some. What only this copy holds is listed before it goes. */
+  takeLoss(snapshot: Snapshot): Promise<void> {
+    return this.change(async () => {
+      const lost = findLost(this.confirmed.ledger, snapshot.ledger, this.options.now());
+      await this.edit(snapshot.ledger, (edit) => holdLost(edit, lost));
+      await this.store(snapshot);
     });
   }
 
   publish(): void {
-    const { waiting, refused, unreadable } = this.queue;
-    const { progress, isFirstLoad } = this.confirmed;
-    const { view: ledger, unsyncedIds } = this;
-    this.options.publish({ ledger, waiting, refused, unreadable, unsyncedIds, progress, isFirstLoad });
+    const { waiting, held, unreadable } = this.queue;
+    const { isFirstLoad, lastSeen } = this.confirmed;
+    const progress = lastSeen && !isFirstLoad ? 1 : this.confirmed.progress;
+    const refused = held.length > 0 ? new Cards([...held, ...waiting]).shown() : held;
+    this.options.publish({ ...this.view, waiting, refused, unreadable, progress, isFirstLoad });
   }
 
-  private async readCache(hasQueueChanged: boolean): Promise<void> {
+  private edit(
+    ledger: Ledger,
+    plan: (edit: QueueEdit) => void,
+    applied: readonly Write[] = [],
+  ): Promise<void> {
+    const { held, nextOrder } = this.queue;
+    const edit = new QueueEdit({ ledger, held, applied, nextOrder, newKey: this.options.newId });
+    plan(edit);
+    return this.queue.apply(edit);
+  }
+
+  private async store(snapshot: Snapshot): Promise<void> {
+    this.confirmed = snapshot;
+    this.isCacheBehind = true;
+    await this.cache.write(snapshot);
+    this.isCacheBehind = false;
+  }
+
+  private async readStored(): Promise<void> {
+    // The queue first: a write leaves it only after the cache holds its effect.
+    const hasQueueChanged = await this.queue.refresh();
     const snapshot = await this.cache.readIfChanged();
     if (snapshot) this.confirmed = snapshot;
-    if (snapshot || hasQueueChanged) this.rebuildView();
+    if (snapshot || hasQueueChanged) await this.rebuildView();
   }
 
   private change(task: () => Promise<void>): Promise<void> {
     return this.mutex.runExclusive(() =>
-      task().finally(() => {
-        this.rebuildView();
-        this.options.announce();
+      task().finally(async () => {
+        await this.rebuildView();
+        this.options.otherTabs.announce();
       }),
     );
   }
 
-  private decide({ command, actedAt, order }: Pick<Write, 'command' | 'actedAt' | 'order'>): Changes {
-    return decide(command, this.view, { actedAt, revision: WAITING_REVISION + order });
-  }
-
-  private overlay(changes: Changes): void {
-    this.view = applyChanges(this.view, changes);
-    for (const collection of COLLECTIONS) for (const { id } of changes[collection]) this.unsyncedIds.add(id);
-  }
-
-  private rebuildView(): void {
-    this.view = this.confirmed.ledger;
-    this.unsyncedIds = new Set();
-    for (const write of this.queue.waiting) {
-      try {
-        this.overlay(this.decide(write));
-      } catch (error) {
-        // It was applied already, or another device got there first. The server has the last word.
-        if (!(error instanceof Refusal)) throw error;
-      }
-    }
+  private async rebuildView(): Promise<void> {
+    this.view = await buildView(this.confirmed.ledger, this.waiting, this.options.pause);
     this.publish();
   }
 }

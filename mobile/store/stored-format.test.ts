@@ -1,4 +1,5 @@
 import { addJob, testId } from '@tracker/core/testing/commands';
+import { brokenInvariants } from '@tracker/core/testing/invariants';
 import { recordsOf } from '@tracker/core/testing/ledgers';
 
 import replies from '../../fixtures/format-1/replies.json';
@@ -122,6 +123,19 @@ describe('a device in format 1', () => {
     await phone.device.sync();
     expect(readsFromStart()).toBe(1);
     expectSynced(phone, account);
+  });
+
+  test('notices that the server lost its records before the upgrade, and puts them back', async () => {
+    const { api, phone } = await upgradedPhone();
+    const emptied = api.adopt(FORMAT_1.session, 'any password');
+    await phone.device.sync();
+    await phone.putBack();
+    await phone.device.sync();
+    expect(clientsIn(emptied)).toEqual(expect.arrayContaining(CLIENTS));
+    expect([clientsIn(phone.state), brokenInvariants(recordsOf(emptied.ledger))]).toEqual([
+      clientsIn(emptied),
+      [],
+    ]);
   });
 
   test('killed halfway through the feed, goes on from where it was', async () => {

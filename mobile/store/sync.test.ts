@@ -1,3 +1,4 @@
+import { closeCards } from '@tracker/core/sync/not-synced';
 import {
   addCompletedJob,
   addJob,
@@ -10,6 +11,7 @@ import {
 import { recordsOf, TEST_DAY, TEST_MOMENT } from '@tracker/core/testing/ledgers';
 import { sampleWork } from '@tracker/core/testing/sample-work';
 
+import { Unreachable } from '../services/api';
 import { clientsIn, signedIn } from '../testing/signed-in';
 import { StandIn } from '../testing/stand-in';
 import { TestPhone } from '../testing/test-phone';
@@ -66,7 +68,7 @@ test("a refused write keeps what was typed and the server's message, and the res
     refused: [{ refusal: { message: 'That job no longer exists' }, record: { notes: 'Gate code 4411' } }],
   });
 
-  await phone.device.account.replica.discard(phone.state.refused[0]);
+  await phone.editQueue((edit) => closeCards(edit, phone.state.refused));
   await phone.restart();
   expect(phone.state.refused).toEqual([]);
 });
@@ -169,3 +171,32 @@ test.each([
     expect([clientsIn(phone.state), phone.state]).toMatchObject([clients, { waiting: [], refused }]);
   },
 );
+
+test('on a link too slow for a full page, the first load still reaches its end', async () => {
+  const api = new StandIn();
+  const user = api.seed({ history: sampleWork({ seed: 1, jobs: 300, months: 6, today: TEST_DAY }) });
+  const changes = api.changes.bind(api);
+  api.changes = async (token, since, options) => {
+    if (!(options.limit <= 200)) throw new Unreachable(true);
+    phone.clock = new Date(Date.parse(phone.clock) + options.limit * 75).toISOString();
+    return changes(token, since, options);
+  };
+  const phone = new TestPhone({ api });
+  await phone.signIn(user);
+  for (let retry = 0; retry < 2; retry++) await phone.device.sync();
+  expect(phone.state).toMatchObject({ isFirstLoad: false, ledger: user.account.ledger });
+});
+
+test('a save does the same work on storage however many writes wait', async () => {
+  const { phone } = await signedIn();
+  const work = [];
+  for (let number = 100; number < 300; number++) {
+    phone.storage.takeWork();
+    await phone.save(addJob(number));
+    work.push(phone.storage.takeWork());
+  }
+  expect([work[0], work.at(-1)]).toMatchObject([
+    { calls: 1, bytesRead: 0 },
+    { calls: 1, bytesRead: 0 },
+  ]);
+});

@@ -1,33 +1,36 @@
-import { ERROR_CODES, type ChangesPage } from '@tracker/core/api/protocol';
-import { applyChanges } from '@tracker/core/ledger/ledger';
-import { countChanges } from '@tracker/core/records/changes';
-import { Refusal } from '@tracker/core/values/refusal';
+import { ERROR_CODES } from '@tracker/core/api/protocol';
+import type { Write } from '@tracker/core/sync/write';
+import { Refusal, type SignOutReason } from '@tracker/core/values/refusal';
 
-import { Unreachable, type Api } from '../services/api';
-import type { OtherTabs } from '../services/ports';
+import { Unreachable } from '../services/api';
+import type { DeviceParts } from './account';
 import { StorageFailure } from './account-storage';
-import type { Write } from './queue';
-import { emptySnapshot, type Replica } from './replica';
-import type { SyncError } from './state';
+import { emptySnapshot, type Snapshot } from './cache';
+import { Feed } from './feed';
+import type { Replica } from './replica';
+import type { AccountState, SyncError } from './state';
 
-export interface SyncOptions {
-  api: Api;
+export interface SyncOptions extends Pick<DeviceParts, 'api' | 'otherTabs' | 'now'> {
   token: string;
   replica: Replica;
-  otherTabs: OtherTabs;
-  report(syncError: SyncError | null): void;
-  onExpired(): Promise<void>;
+  publish(state: Pick<AccountState, 'syncError' | 'stuck'>): void;
+  onSignedOut(reason?: SignOutReason): Promise<void>;
 }
 
 // The feed is read after this many writes, so a long queue is seen to shrink.
 const WRITES_PER_ROUND = 200;
+const FAILURES_UNTIL_STUCK = 3;
 
-function isExpiry(error: unknown): boolean {
+export function isSignedOut(error: unknown): error is Refusal {
   return error instanceof Refusal && error.status === 401;
 }
 
+function isHistoryLost(error: unknown): boolean {
+  return error instanceof Refusal && error.code === ERROR_CODES.cursorExpired;
+}
+
 function isFinal(error: unknown): error is Refusal {
-  return error instanceof Refusal && error.status < 500 && ![401, 408, 429].includes(error.status);
+  return error instanceof Refusal && error.status < 500 && ![401, 408, 410, 429].includes(error.status);
 }
 
 function syncErrorOf(error: unknown): SyncError {
@@ -38,15 +41,21 @@ function syncErrorOf(error: unknown): SyncError {
 /** Sends the queue in order, then reads the change feed. A write leaves the queue only after both. */
 export class Sync {
   private readonly options: SyncOptions;
+  private readonly feed: Feed;
   /** Accepted by the server, but not yet seen in the feed. Forgetting one costs only a harmless resend. */
   private readonly delivered = new Set<string>();
+  /** Where the server stood after the last of those. Each call checks that it hasn't gone back since. */
+  private deliveredCursor?: string;
+  /** After the server has lost data: a reading of the feed from its start, which will replace `copy` once it is whole. */
+  private reloading?: { copy: Snapshot; fresh: Snapshot };
+  private failing?: { write: Write; times: number };
   private running: Promise<void> | null = null;
-  private restarts = 0;
   private isWanted = false;
   private isStopped = false;
 
   constructor(options: SyncOptions) {
     this.options = options;
+    this.feed = new Feed(options);
   }
 
   /** Never fails: what goes wrong is reported. A call during a sync makes it go round once more. */
@@ -65,94 +74,111 @@ export class Sync {
       this.isWanted = false;
       try {
         await this.options.otherTabs.exclusive(() => this.round());
-        this.options.report(null);
+        this.report(null);
       } catch (error) {
-        if (isExpiry(error)) await this.options.onExpired().catch(() => this.options.report('storage'));
-        else this.options.report(syncErrorOf(error));
+        if (isSignedOut(error))
+          await this.options.onSignedOut(error.reason).catch(() => this.report('storage'));
+        else this.report(syncErrorOf(error));
       }
     } while (this.isWanted && !this.isStopped);
     this.running = null;
   }
 
+  private report(syncError: SyncError | null): void {
+    const { write, times = 0 } = this.failing ?? {};
+    const isStuck = write && times >= FAILURES_UNTIL_STUCK && this.options.replica.waiting.includes(write);
+    this.options.publish({ syncError, stuck: isStuck ? write : null });
+  }
+
   private async round(): Promise<void> {
-    await this.options.replica.refresh();
+    const { replica } = this.options;
+    await replica.refresh();
+    try {
+      if (this.reloading?.copy === replica.confirmed) await this.reload(this.reloading);
+      this.reloading = undefined;
+      await this.exchange();
+    } catch (error) {
+      if (!isHistoryLost(error)) throw error;
+      // The server may lack even the writes that it has just accepted.
+      this.forgetDeliveries();
+      this.reloading = { copy: replica.confirmed, fresh: emptySnapshot(replica.confirmed.ledger.profile) };
+      this.isWanted = true;
+    }
+  }
+
+  private async exchange(): Promise<void> {
     try {
       await this.push();
     } catch (error) {
       // A server that can't take a write may still have news, and settling writes frees a full device.
-      if (!(error instanceof Unreachable) && !isExpiry(error)) await this.pull();
+      if (!(error instanceof Unreachable) && !isSignedOut(error)) await this.pull();
       throw error;
     }
     await this.pull();
   }
 
   private async push(): Promise<void> {
-    const { api, token, replica } = this.options;
-    const { restarts } = this;
-    const unsent = replica.waiting.filter((write) => !this.delivered.has(write.key));
-    for (const write of unsent.slice(0, WRITES_PER_ROUND)) {
-      if (this.isStopped || this.restarts !== restarts) return;
-      try {
-        await api.send(token, write);
-        this.delivered.add(write.key);
-      } catch (error) {
-        if (!isFinal(error)) throw error;
-        if (isAlreadyDone(write, error)) await this.settleNow(write);
-        else await replica.refuse(write, error);
-      }
+    const { replica } = this.options;
+    for (let sent = 0; !this.isStopped; sent++) {
+      const write = replica.waiting.find(({ key }) => !this.delivered.has(key));
+      if (!write) return;
+      if (sent === WRITES_PER_ROUND) return void (this.isWanted = true);
+      const refusal = await this.send(write);
+      if (!refusal) continue;
+      await this.pull();
+      await replica.refuse(write, refusal);
     }
-    if (unsent.length > WRITES_PER_ROUND) this.isWanted = true;
   }
 
-  /** The server keeps no key for a write that did nothing, so resending it after later ones could undo them. */
-  private async settleNow(write: Write): Promise<void> {
-    this.delivered.add(write.key);
+  private async send(write: Write): Promise<Refusal | undefined> {
+    const { api, token, replica } = this.options;
+    const { lastSeen, cursor } = replica.confirmed;
     try {
-      await this.pull();
+      this.deliveredCursor = await api.send(
+        token,
+        write,
+        this.deliveredCursor ?? lastSeen ?? cursor ?? undefined,
+      );
+      this.delivered.add(write.key);
+      return undefined;
     } catch (error) {
-      if (this.options.replica.waiting.includes(write)) throw error;
-    } finally {
-      this.delivered.delete(write.key);
+      if (error instanceof Refusal && error.status === 500) {
+        this.failing = { write, times: this.failing?.write === write ? this.failing.times + 1 : 1 };
+      }
+      if (isFinal(error)) return error;
+      throw error;
     }
   }
 
   private async pull(): Promise<void> {
-    const { api, token, replica } = this.options;
+    const { replica } = this.options;
     let storageFailure: unknown;
-    let page: ChangesPage;
     do {
       if (this.isStopped) return;
       const before = replica.confirmed;
-      try {
-        page = await api.changes(token, before.cursor);
-      } catch (error) {
-        if (error instanceof Refusal && error.code === ERROR_CODES.cursorExpired) return this.startOver();
-        throw error;
-      }
-      const settled = page.more ? [] : replica.waiting.filter((write) => this.delivered.has(write.key));
-      const progress = page.more ? Math.min(page.progress, 0.99) : 1;
-      const isNews = countChanges(page) > 0 || page.next !== before.cursor || progress !== before.progress;
-      if (!isNews && settled.length === 0 && !replica.isCacheBehind) break;
-      const ledger = applyChanges(before.ledger, page);
-      const snapshot = { ledger, cursor: page.next, progress, isFirstLoad: before.isFirstLoad && page.more };
+      const snapshot = await this.feed.advance(before, this.deliveredCursor);
+      const settled =
+        snapshot.progress < 1 ? [] : replica.waiting.filter(({ key }) => this.delivered.has(key));
+      if (snapshot === before && settled.length === 0 && !replica.isCacheBehind) break;
       // A full device can still show the account, from memory.
-      await replica.confirm(snapshot, settled).catch((failure: unknown) => (storageFailure = failure));
-    } while (page.more);
-    this.delivered.clear();
+      await replica.confirm(snapshot, settled).catch((failure: unknown) => {
+        if (replica.confirmed === before) throw failure;
+        storageFailure = failure;
+      });
+    } while (replica.confirmed.progress < 1);
+    this.forgetDeliveries();
     if (storageFailure) throw storageFailure;
   }
 
-  /** The server was restored from a backup, which may lack even the writes that it has just accepted. */
-  private async startOver(): Promise<void> {
+  /** The screens show the device's copy meanwhile. */
+  private async reload(reloading: NonNullable<Sync['reloading']>): Promise<void> {
     const { replica } = this.options;
-    this.delivered.clear();
-    this.restarts += 1;
-    this.isWanted = true;
-    await replica.confirm(emptySnapshot(replica.confirmed.ledger.profile), []);
+    while (reloading.fresh.progress < 1) reloading.fresh = await this.feed.advance(reloading.fresh);
+    if (replica.confirmed === reloading.copy) await replica.takeLoss(reloading.fresh);
   }
-}
 
-/** Another device deleted or reverted the same record: the user has what they asked for. */
-function isAlreadyDone({ command }: Write, refusal: Refusal): boolean {
-  return command.type.endsWith('.delete') ? refusal.code === 'not_found' : refusal.code === 'job_not_paid';
+  private forgetDeliveries(): void {
+    this.delivered.clear();
+    this.deliveredCursor = undefined;
+  }
 }

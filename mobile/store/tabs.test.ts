@@ -1,7 +1,7 @@
 import { addJob, editJob } from '@tracker/core/testing/commands';
 import { recordsOf } from '@tracker/core/testing/ledgers';
 
-import { clientsIn, settle, signedIn } from '../testing/signed-in';
+import { clientsIn, untilIdle, signedIn } from '../testing/signed-in';
 
 async function twoTabs() {
   const { phone: first, ...rest } = await signedIn();
@@ -11,7 +11,7 @@ async function twoTabs() {
 test("a tab shows the other's write at once, offline too, and sends it if that tab is closed", async () => {
   const { user, first, second } = await twoTabs();
   await first.save(addJob(1));
-  await settle();
+  await untilIdle();
   first.life.kill();
   await second.save(editJob(1, { client: 'Ana' }));
   await second.device.sync();
@@ -34,9 +34,9 @@ test.each([
     }
   };
   await Promise.all([work(first, 0), work(second, 1)]);
-  await settle();
+  await untilIdle();
   for (const tab of [first, second]) await tab.device.sync();
-  await settle();
+  await untilIdle();
 
   expect(clientsIn(user.account)).toHaveLength(40);
   for (const tab of [first, second, await first.openTab()]) {
@@ -52,7 +52,7 @@ test.each([
 test('the later of two edits wins, even if its tab had missed the earlier', async () => {
   const { user, first, second, browser } = await twoTabs();
   await first.save(addJob(1));
-  await settle();
+  await untilIdle();
   browser.isHeard = false;
   for (const total of [1, 2, 3]) await first.save(editJob(1, { total }));
   await second.save(editJob(1, { total: 4 }));
@@ -64,7 +64,7 @@ test('signing out or in on one tab takes the other along', async () => {
   const { api, first, second } = await twoTabs();
   await first.save(addJob(1));
   await first.auth.signOut();
-  await settle();
+  await untilIdle();
   expect([second.state.phase, clientsIn(second.state), first.storage.usedBytes]).toEqual([
     'signedOut',
     [],
@@ -72,7 +72,7 @@ test('signing out or in on one tab takes the other along', async () => {
   ]);
 
   await second.signIn(api.seed({ email: 'kim@example.com' }));
-  await settle();
+  await untilIdle();
   expect(first.state).toMatchObject({ phase: 'signedIn', ledger: { profile: { email: 'kim@example.com' } } });
 });
 
@@ -80,7 +80,7 @@ test("a tab whose token has expired takes up the other's newer sign-in, and leav
   const { api, user, first, second, browser } = await twoTabs();
   await first.save(addJob(1));
   browser.isHeard = false;
-  api.expireSignIns();
+  api.endSignIns();
   await first.signIn(user);
   await second.device.sync();
   expect([second.state.phase, clientsIn(second.state)]).toEqual(['signedIn', ['Client 1']]);

@@ -17,6 +17,7 @@ export const device = new Device({
   sessionStore,
   otherTabs,
   newId,
+  pause: () => new Promise((resolve) => setTimeout(resolve)),
   now: () => momentOf(new Date()),
 });
 export const auth = new Auth(api, device);

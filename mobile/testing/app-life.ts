@@ -36,6 +36,9 @@ export class AppLife {
       keys: () => this.whileAlive(() => storage.keys()),
       read: (keys) => this.whileAlive(() => storage.read(keys)),
       write: (key, value) => this.writing(() => storage.write(key, value)),
+      writeAll: async (pairs) => {
+        for (const [key, value] of pairs) await this.writing(() => storage.write(key, value));
+      },
       remove: async (keys) => {
         for (const key of keys) await this.writing(() => storage.remove([key]));
       },

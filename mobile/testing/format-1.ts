@@ -31,5 +31,7 @@ export function format1Server(): { api: StandIn; account: StandInAccount } {
   for (const request of requests.filter((sent) => sent.account === 'sam' && sent.status < 300)) {
     account.receive({ command: commandOf(request), actedAt: request.actedAt, key: request.key });
   }
+  const [, manifest = ''] = FORMAT_1.values.find(([key]) => key.endsWith('/manifest')) ?? [];
+  account.continueFrom((JSON.parse(manifest) as { cursor: string }).cursor);
   return { api, account };
 }

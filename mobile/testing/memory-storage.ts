@@ -53,6 +53,10 @@ export class MemoryStorage implements KeyValueStorage {
     this.values.set(key, value);
   }
 
+  async writeAll(pairs: readonly [string, string][]): Promise<void> {
+    for (const [key, value] of pairs) await this.write(key, value);
+  }
+
   async remove(keys: readonly string[]): Promise<void> {
     this.work.calls += 1;
     for (const key of keys) {

@@ -24,7 +24,7 @@ export function clientsIn({ ledger }: Pick<Seeded['account'], 'ledger'>): string
 }
 
 /** Lets everything run that waits only on fakes. */
-export function settle(): Promise<void> {
+export function untilIdle(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
 
@@ -33,9 +33,9 @@ export function holdNextPage(api: StandIn): () => void {
   const { changes } = api;
   let release = (): void => undefined;
   const held = new Promise<void>((resolve) => (release = resolve));
-  api.changes = (token, since) => {
+  api.changes = (...args) => {
     api.changes = changes;
-    return api.changes(token, since).finally(() => held);
+    return api.changes(...args).finally(() => held);
   };
   return release;
 }

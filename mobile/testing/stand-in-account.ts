@@ -1,13 +1,17 @@
-import { ERROR_CODES, type ChangesPage } from '@tracker/core/api/protocol';
+import { randomUUID } from 'node:crypto';
+
+import { cursorExpired, type ChangesPage } from '@tracker/core/api/protocol';
 import { applyChanges, emptyLedger, type Ledger } from '@tracker/core/ledger/ledger';
 import { changesOf, type Changes } from '@tracker/core/records/changes';
 import { COLLECTIONS, type Collection } from '@tracker/core/records/collections';
+import { recordKey } from '@tracker/core/records/history';
 import type { Profile } from '@tracker/core/records/profile';
+import { findAll } from '@tracker/core/rules/context';
 import { decide } from '@tracker/core/rules/decide';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
 import { validateCommand } from '@tracker/core/rules/validation';
 import type { TimedCommand } from '@tracker/core/testing/ledgers';
-import { keyReused, Refusal, refusedEarlier } from '@tracker/core/values/refusal';
+import { keyReused, refusedEarlier } from '@tracker/core/values/refusal';
 
 import type { Delivery } from '../services/api';
 
@@ -24,7 +28,8 @@ export class StandInAccount {
   ledger: Ledger;
   password: string;
 
-  private epoch = 1;
+  /** The stamp of the write that reached each value of the counter. */
+  private stamps: string[] = ['', randomUUID()];
   private sequence = 1;
   private profileSequence = 1;
   /** Each record's last change, oldest first. */
@@ -39,7 +44,7 @@ export class StandInAccount {
 
   /** Runs a command at once, as if another device had sent it. */
   apply({ command, actedAt }: TimedCommand): void {
-    const action = { actedAt, revision: this.sequence + 1 };
+    const action = { actedAt, revision: this.sequence + 1, stamp: randomUUID() };
     const changes = decide(validateCommand(command), this.ledger, action);
     this.ledger = applyChanges(this.ledger, changes);
     for (const collection of COLLECTIONS) {
@@ -47,12 +52,14 @@ export class StandInAccount {
       for (const id of changes.deleted[collection]) this.log(collection, id);
     }
     if (changes.profile) this.profileSequence = ++this.sequence;
+    while (this.stamps.length <= this.sequence) this.stamps.push(action.stamp);
   }
 
-  receive(delivery: Delivery): void {
+  /** Gives the cursor after it. */
+  receive(delivery: Delivery): string {
     const fingerprint = JSON.stringify(delivery.command);
     const earlier = this.receipts.get(delivery.key);
-    if (earlier === fingerprint) return;
+    if (earlier === fingerprint) return this.cursorAt(this.sequence);
     if (earlier) throw keyReused();
     const { command, actedAt, key } = delivery;
     const attempt = key + fingerprint;
@@ -64,14 +71,24 @@ export class StandInAccount {
     }
     this.apply(delivery);
     this.receipts.set(delivery.key, fingerprint);
+    return this.cursorAt(this.sequence);
+  }
+
+  /** Takes a real server's cursor as the point that it has reached. */
+  continueFrom(cursor: string): void {
+    const [stamp = '', sequence] = cursor.split('.');
+    this.sequence = Math.max(this.sequence, Number(sequence));
+    this.stamps = Array<string>(this.sequence + 1).fill(stamp);
+  }
+
+  sequenceAt(cursor: string): number {
+    const sequence = Number(cursor.split('.')[1]);
+    if (cursor !== this.cursorAt(sequence)) throw cursorExpired();
+    return sequence;
   }
 
   changesSince(cursor: string | null, pageSize: number): ChangesPage {
-    const [epoch, from = 0] = cursor?.split('.').map(Number) ?? [this.epoch];
-    if (epoch !== this.epoch) {
-      const message = "The server's data was restored from a backup. Load it again from the start";
-      throw new Refusal(410, { code: ERROR_CODES.cursorExpired, message });
-    }
+    const from = cursor ? this.sequenceAt(cursor) : 0;
     const rows = [...this.feed.values()].filter((row) => row.sequence > from);
     const [firstLeftOut] = rows.splice(pageSize);
     const reached = firstLeftOut ? firstLeftOut.sequence - 1 : this.sequence;
@@ -79,10 +96,11 @@ export class StandInAccount {
     for (const { collection, id, record } of rows) {
       if (record) (changes[collection] as object[]).push(record);
       else changes.deleted[collection].push(id);
+      changes.tombstones.push(...findAll(this.ledger.tombstones, [recordKey(collection, id)]));
     }
     return {
       ...changes,
-      next: `${epoch}.${reached}`,
+      next: this.cursorAt(reached),
       more: !!firstLeftOut,
       progress: reached / this.sequence,
     };
@@ -95,11 +113,16 @@ export class StandInAccount {
       ledger,
       sequence,
       profileSequence,
+      stamps: [...this.stamps],
       feed: new Map(this.feed),
       receipts: new Map(this.receipts),
       attempts: new Set(this.attempts),
     };
-    return () => void Object.assign(this, copy, { epoch: this.epoch + 1 });
+    return () => void Object.assign(this, copy);
+  }
+
+  private cursorAt(sequence: number): string {
+    return `${this.stamps[sequence]}.${sequence}`;
   }
 
   private log(collection: Collection, id: string, record?: object): void {

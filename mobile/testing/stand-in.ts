@@ -5,7 +5,7 @@ import { ERROR_CODES, type ChangesPage, type Session } from '@tracker/core/api/p
 import { newProfile } from '@tracker/core/records/profile';
 import { validate } from '@tracker/core/rules/validation';
 import type { TimedCommand } from '@tracker/core/testing/ledgers';
-import { conflict, Refusal, REVERT_PAYOUT_FIRST } from '@tracker/core/values/refusal';
+import { conflict, Refusal, REVERT_PAYOUT_FIRST, type SignOutReason } from '@tracker/core/values/refusal';
 
 import { TIMEOUT_MS, Unreachable, type Api, type Delivery, type SignInAction } from '../services/api';
 import { StandInAccount } from './stand-in-account';
@@ -65,6 +65,7 @@ export class StandIn implements Api {
   readonly accounts = new Map<string, StandInAccount>();
 
   private readonly signIns = new Map<string, Grant>();
+  private readonly endedSignIns = new Map<string, SignOutReason>();
   private readonly resetLinks = new Map<string, Grant>();
   private readonly nextFailures = new Map<CallName, Failure>();
 
@@ -94,7 +95,14 @@ export class StandIn implements Api {
     this.nextFailures.set(call, failure);
   }
 
-  expireSignIns(): void {
+  /** As if their owners had. */
+  endSignIns(): void {
+    for (const token of this.signIns.keys()) this.endedSignIns.set(token, 'ended');
+    this.signIns.clear();
+  }
+
+  /** As after a restore. */
+  forgetSignIns(): void {
     this.signIns.clear();
   }
 
@@ -110,13 +118,17 @@ export class StandIn implements Api {
     await this.authCall(action, body, token);
   }
 
-  async send(token: string, delivery: Delivery): Promise<void> {
-    await this.call('send', () => this.signInOf(token).account.receive(overTheWire(delivery)));
+  send(token: string, delivery: Delivery, lastSeen?: string): Promise<string> {
+    return this.call('send', () => this.accountAt(token, lastSeen).receive(overTheWire(delivery)));
   }
 
-  changes(token: string, since: string | null): Promise<ChangesPage> {
+  changes(
+    token: string,
+    since: string | null,
+    { lastSeen, limit = Infinity }: Parameters<Api['changes']>[2] = {},
+  ): Promise<ChangesPage> {
     return this.call('changes', () =>
-      overTheWire(this.signInOf(token).account.changesSince(since, this.pageSize)),
+      overTheWire(this.accountAt(token, lastSeen).changesSince(since, Math.min(limit, this.pageSize))),
     );
   }
 
@@ -133,6 +145,7 @@ export class StandIn implements Api {
     logout: (_body, token = '') => {
       this.signInOf(token);
       this.signIns.delete(token);
+      this.endedSignIns.set(token, 'ended');
     },
     'forgot-password': ({ email }) => {
       const account = this.accounts.get(email);
@@ -145,7 +158,7 @@ export class StandIn implements Api {
         throw new Refusal(400, { code: ERROR_CODES.resetLinkInvalid, message });
       }
       link.account.password = password;
-      this.revokeGrants(link.account);
+      this.revokeGrants(link.account, 'ended');
     },
     'change-password': ({ newPassword, currentPassword }, token) => {
       const { account, issuedAt } = this.signInOf(token);
@@ -155,13 +168,13 @@ export class StandIn implements Api {
         throw new Refusal(403, { code: ERROR_CODES.reauthRequired, message });
       }
       account.password = newPassword;
-      this.revokeGrants(account, token);
+      this.revokeGrants(account, 'ended', token);
     },
     'delete-account': ({ password }, token) => {
       const { account } = this.signInOf(token);
       requirePassword(account, password, 'password');
       this.accounts.delete(account.ledger.profile.email);
-      this.revokeGrants(account);
+      this.revokeGrants(account, 'account_deleted');
     },
   };
 
@@ -197,10 +210,13 @@ export class StandIn implements Api {
     return token;
   }
 
-  private revokeGrants(owner: StandInAccount, keptToken?: string): void {
+  private revokeGrants(owner: StandInAccount, reason: SignOutReason, keptToken?: string): void {
     for (const grants of [this.signIns, this.resetLinks]) {
-      for (const [token, { account }] of grants)
-        if (account === owner && token !== keptToken) grants.delete(token);
+      for (const [token, { account }] of grants) {
+        if (account !== owner || token === keptToken) continue;
+        grants.delete(token);
+        this.endedSignIns.set(token, reason);
+      }
     }
   }
 
@@ -210,8 +226,14 @@ export class StandIn implements Api {
 
   private signInOf(token: string = ''): Grant {
     const signIn = this.signIns.get(token);
-    if (!signIn) throw ERRORS[401]();
+    if (!signIn) throw Object.assign(ERRORS[401](), { reason: this.endedSignIns.get(token) });
     return signIn;
+  }
+
+  private accountAt(token: string, lastSeen?: string): StandInAccount {
+    const { account } = this.signInOf(token);
+    if (lastSeen) account.sequenceAt(lastSeen);
+    return account;
   }
 }
 

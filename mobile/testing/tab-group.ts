@@ -12,13 +12,17 @@ export class TabGroup {
   private readonly listeners = new Map<OtherTabs, () => void>();
   private readonly mutex = new Mutex();
 
+  private readonly behind = new Set<OtherTabs>();
+
   join(): OtherTabs {
     const tab: OtherTabs = {
       announce: () => {
         for (const [other, listener] of this.listeners) {
+          if (other !== tab) this.behind.add(other);
           if (other !== tab && this.isHeard) void Promise.resolve().then(listener);
         }
       },
+      haveNews: () => this.behind.delete(tab),
       listen: (listener) => void this.listeners.set(tab, listener),
       exclusive: (task) => (this.hasLocks ? this.mutex.runExclusive(task) : task()),
     };

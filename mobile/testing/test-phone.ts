@@ -2,6 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Command } from '@tracker/core/rules/commands';
 import { validateCommand } from '@tracker/core/rules/validation';
+import { resend } from '@tracker/core/sync/not-synced';
+import type { QueueEdit } from '@tracker/core/sync/queue-edit';
+import { review, type Review } from '@tracker/core/sync/review';
+import type { Write } from '@tracker/core/sync/write';
 import type { Moment } from '@tracker/core/values/days';
 
 import type { Api } from '../services/api';
@@ -62,6 +66,25 @@ export class TestPhone {
     await this.device.account.replica.submit(validateCommand(command));
   }
 
+  editQueue(plan: (edit: QueueEdit) => void): Promise<void> {
+    return this.device.account.replica.editQueue(plan);
+  }
+
+  /** What "Not synced" says of each card. */
+  get reviews(): Review[] {
+    return this.state.refused.map((card) => review(card, this.state.ledger));
+  }
+
+  /** Taps Keep mine, Restore or Try again on the card of that record. */
+  keepMine(id: string): Promise<void> {
+    const card = this.state.refused.find(({ command }) => command.id === id) as Write;
+    return this.editQueue((edit) => resend(edit, card, review(card, this.state.ledger).commands));
+  }
+
+  putBack(): Promise<void> {
+    return this.device.account.replica.putBack();
+  }
+
   /** Kills the app, if it still runs, and starts it again from what is stored. */
   async restart(): Promise<void> {
     this.life.kill();
@@ -99,6 +122,7 @@ export class TestPhone {
       otherTabs: tabs.join(),
       newId,
       now: () => this.clock,
+      pause: async () => undefined,
     });
   }
 }

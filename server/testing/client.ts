@@ -1,7 +1,7 @@
 import { API_PREFIX, type ChangesPage } from '@tracker/core/api/protocol';
 import { routeOf } from '@tracker/core/api/routes';
 import type { RecordLists } from '@tracker/core/records/changes';
-import { definitionOf, type Collection, type RecordOf } from '@tracker/core/records/collections';
+import { COLLECTIONS, definitionOf, type Collection, type RecordOf } from '@tracker/core/records/collections';
 import { verbOf, type Command } from '@tracker/core/rules/commands';
 import { LIMITS } from '@tracker/core/values/limits';
 
@@ -56,12 +56,12 @@ export class Client {
     return this.call('POST', path, body, headers);
   }
 
-  send<T = unknown>({ type, id, body }: Command, headers?: HeaderValues): Promise<Answer<T>> {
+  send<T = unknown>({ type, id, body, ...extras }: Command, headers?: HeaderValues): Promise<Answer<T>> {
     const { method, path } = routeOf(type);
     return this.call(
       method,
       path.replace(':id', id),
-      verbOf(type) === 'create' ? { id, ...body } : body,
+      { ...(verbOf(type) === 'create' && { id }), ...body, ...extras },
       headers,
     );
   }
@@ -78,12 +78,10 @@ export class Client {
   }
 
   async records(): Promise<RecordLists> {
-    return {
-      jobTypes: await this.list('jobTypes'),
-      jobs: await this.list('jobs'),
-      entries: await this.list('entries'),
-      payouts: await this.list('payouts'),
-    };
+    const lists = await Promise.all(
+      COLLECTIONS.map(async (collection) => [collection, await this.list(collection)]),
+    );
+    return Object.fromEntries(lists) as RecordLists;
   }
 
   /** Follows the change feed to its end, and gives the cursor reached. */

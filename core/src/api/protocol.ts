@@ -1,5 +1,6 @@
 import type { Changes } from '../records/changes';
 import type { Profile } from '../records/profile';
+import { Refusal } from '../values/refusal';
 
 export const API_PREFIX = '/api/v1';
 
@@ -11,6 +12,11 @@ export const ERROR_CODES = {
   resetLinkInvalid: 'reset_link_invalid',
   cursorExpired: 'cursor_expired',
 } as const;
+
+export function cursorExpired(): Refusal {
+  const message = "The server's data was restored from a backup. Load it again from the start";
+  return new Refusal(410, { code: ERROR_CODES.cursorExpired, message });
+}
 
 export interface Session {
   token: string;

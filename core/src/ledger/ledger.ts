@@ -1,43 +1,59 @@
 import type { Changes } from '../records/changes';
 import { COLLECTIONS, definitionOf, type Collection, type RecordOf } from '../records/collections';
 import type { Entry } from '../records/entry';
+import { recordKey, type Tombstone } from '../records/history';
 import type { Profile } from '../records/profile';
 import { entriesOfJob } from '../rules/job-entries';
+import type { Day } from '../values/days';
 import { fromKeys } from '../values/objects';
 import { Table, type Part } from './table';
 
-export type Tables = { [C in Collection]: Table<RecordOf[C]> };
+type Tables = { [C in Collection]: Table<RecordOf[C]> };
 
 /** One account's records at one moment. Its `entries` are the manual ones; `entriesOfJob` gives the others. */
 export interface Ledger extends Tables {
   profile: Profile;
+  tombstones: Table<Tombstone>;
 }
 
-type AnyRecord = RecordOf[Collection];
+export const TABLE_NAMES = [...COLLECTIONS, 'tombstones'] as const;
+export type TableName = (typeof TABLE_NAMES)[number];
 
-export function tableOf<C extends Collection>(tables: Tables, collection: C): Table<RecordOf[C]> {
-  return tables[collection];
+/** What any table holds. */
+export interface Row {
+  id: string;
 }
 
-export function newTable(collection: Collection, parts?: readonly Part<AnyRecord>[]): Table<AnyRecord> {
-  return new Table(definitionOf(collection).dateOf, parts);
+export function tableOf(ledger: Ledger, name: TableName): Table<Row> {
+  return ledger[name] as unknown as Table<Row>;
 }
 
-export function buildLedger(
-  profile: Profile,
-  tableFor: (collection: Collection) => Table<AnyRecord>,
-): Ledger {
-  return { profile, ...fromKeys<Collection, unknown>(COLLECTIONS, tableFor) } as Ledger;
+export function newTable(name: TableName, parts?: readonly Part<Row>[]): Table<Row> {
+  const dateOf = name === 'tombstones' ? undefined : definitionOf(name).dateOf;
+  return new Table(dateOf as ((row: Row) => Day) | undefined, parts);
+}
+
+export function buildLedger(profile: Profile, tableFor: (name: TableName) => Table<Row>): Ledger {
+  return { profile, ...fromKeys<TableName, unknown>(TABLE_NAMES, tableFor) } as Ledger;
 }
 
 export function emptyLedger(profile: Profile): Ledger {
   return buildLedger(profile, newTable);
 }
 
+export function changesTo(name: TableName, changes: Changes): [put: Row[], removedIds: string[]] {
+  if (name === 'entries')
+    return [changes.entries.filter(({ source }) => source === 'manual'), changes.deleted.entries];
+  if (name !== 'tombstones') return [changes[name], changes.deleted[name]];
+  return [
+    changes.tombstones,
+    COLLECTIONS.flatMap((type) => changes[type].map(({ id }) => recordKey(type, id))),
+  ];
+}
+
 export function applyChanges(ledger: Ledger, changes: Changes): Ledger {
-  const stored = { ...changes, entries: changes.entries.filter((entry) => entry.source === 'manual') };
-  return buildLedger(changes.profile ?? ledger.profile, (collection) =>
-    tableOf(ledger, collection).with(stored[collection], changes.deleted[collection]),
+  return buildLedger(changes.profile ?? ledger.profile, (name) =>
+    tableOf(ledger, name).with(...changesTo(name, changes)),
   );
 }
 

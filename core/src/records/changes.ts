@@ -1,5 +1,6 @@
 import { fromKeys } from '../values/objects';
 import { COLLECTIONS, type Collection, type RecordOf, type RecordType } from './collections';
+import type { Tombstone } from './history';
 import type { Profile } from './profile';
 
 export type RecordLists = { [C in Collection]: RecordOf[C][] };
@@ -8,6 +9,8 @@ export type RecordLists = { [C in Collection]: RecordOf[C][] };
 export interface Changes extends RecordLists {
   profile?: Profile;
   deleted: Record<Collection, string[]>;
+  /** One for each of those, except a job's own entries. */
+  tombstones: Tombstone[];
 }
 
 export function changesOf(
@@ -15,7 +18,7 @@ export function changesOf(
   deleted: Partial<Changes['deleted']> = {},
 ): Changes {
   const none = (): Record<Collection, never[]> => fromKeys(COLLECTIONS, () => []);
-  return { ...none(), ...put, deleted: { ...none(), ...deleted } };
+  return { ...none(), tombstones: [], ...put, deleted: { ...none(), ...deleted } };
 }
 
 export function countChanges(changes: Changes): number {

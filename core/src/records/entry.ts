@@ -12,6 +12,7 @@ import {
   timestamp,
   type RecordFrom,
 } from './fields';
+import { HISTORY_FIELD } from './history';
 
 export const KIND_LABELS = { income: 'Income', expense: 'Expense' };
 export type EntryKind = keyof typeof KIND_LABELS;
@@ -27,6 +28,7 @@ export const ENTRY_FIELDS = {
   source: derived(choice('Source', { manual: 'Manual', job: 'From job' })),
   jobId: derived(nullable(id('Job ID', 'jobs'))),
   createdAt: derived(timestamp('Created')),
+  history: HISTORY_FIELD,
 };
 
 export type Entry = RecordFrom<typeof ENTRY_FIELDS>;

@@ -20,6 +20,8 @@ export type Field<T = unknown, A extends Access = Access> = FieldKind & {
   isNullable: boolean;
   /** For a new record, and for one that was stored before the field existed. */
   default: T;
+  /** A list whose order means nothing, so that two devices' edits of it can merge. */
+  isSet?: boolean;
   /** A further rule for input. Gives the complaint, if there is one. */
   check?(value: T): string | undefined;
 };
@@ -76,6 +78,7 @@ export function distinct<T>(base: Optional<T[]>, complaint: string): Optional<T[
   return checked(base, (items) => new Set(items).size === items.length, complaint);
 }
 
+export const asSet = <T>(base: Optional<T[]>): Optional<T[]> => ({ ...base, isSet: true });
 export const required = <T>(base: Optional<T>): Field<T, 'required'> => ({ ...base, access: 'required' });
 export const fixed = <T>(base: Optional<T>): Field<T, 'fixed'> => ({ ...base, access: 'fixed' });
 export const derived = <T>(base: Optional<T>): Field<T, 'derived'> => ({ ...base, access: 'derived' });

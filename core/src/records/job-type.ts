@@ -1,5 +1,6 @@
 import { LIMITS } from '../values/limits';
 import { choice, derived, id, nullable, percent, required, text, timestamp, type RecordFrom } from './fields';
+import { HISTORY_FIELD } from './history';
 import { BASIS_LABELS } from './job';
 
 export const UNTYPED = 'Untyped';
@@ -11,6 +12,7 @@ export const JOB_TYPE_FIELDS = {
   commissionRate: nullable(percent("Type's rate")),
   commissionBasis: nullable(choice("Type's basis", BASIS_LABELS)),
   createdAt: derived(timestamp('Created')),
+  history: HISTORY_FIELD,
 };
 
 export type JobType = RecordFrom<typeof JOB_TYPE_FIELDS>;

@@ -15,6 +15,7 @@ import {
   timestamp,
   type RecordFrom,
 } from './fields';
+import { HISTORY_FIELD } from './history';
 
 export const STATUS_LABELS = {
   scheduled: 'Scheduled',
@@ -56,6 +57,7 @@ export const JOB_FIELDS = {
   updatedAt: derived(timestamp('Updated')),
   /** Orders those edits across the account without trusting any device's clock. */
   revision: derived(count('Revision')),
+  history: HISTORY_FIELD,
 };
 
 export type Job = RecordFrom<typeof JOB_FIELDS>;

@@ -14,6 +14,7 @@ import {
   timestamp,
   type RecordFrom,
 } from './fields';
+import { HISTORY_FIELD } from './history';
 
 const TOO_MANY_JOBS = `One payout holds at most ${formatCount(LIMITS.jobsInPayout)} jobs`;
 const jobIds = distinct(
@@ -28,6 +29,7 @@ export const PAYOUT_FIELDS = {
   jobIds: fixed(checked(jobIds, (ids) => ids.length > 0, 'Select at least one job')),
   amount: derived(cents('Amount')),
   createdAt: derived(timestamp('Created')),
+  history: HISTORY_FIELD,
 };
 
 export type Payout = RecordFrom<typeof PAYOUT_FIELDS>;

@@ -1,6 +1,7 @@
 import { LIMITS } from '../values/limits';
 import { keysOf } from '../values/objects';
 import {
+  asSet,
   checked,
   choice,
   currency,
@@ -19,6 +20,7 @@ import {
   type Field,
   type RecordFrom,
 } from './fields';
+import { HISTORY_FIELD } from './history';
 import { BASIS_LABELS } from './job';
 
 export const TAB_LABELS = {
@@ -50,13 +52,14 @@ export const PROFILE_FIELDS = {
     'Must list every tab',
   ),
   hiddenTabs: checked(
-    tabs('Hidden tabs'),
+    asSet(tabs('Hidden tabs')),
     (hidden) => !hidden.includes('settings'),
     "Settings can't be hidden",
   ),
   notifyPendingPayouts: flag('Pending payouts, on Mondays'),
   notifyDailyLog: flag('Log the day, at 18:00'),
   createdAt: derived(timestamp('Created')),
+  history: HISTORY_FIELD,
 };
 
 export type Profile = RecordFrom<typeof PROFILE_FIELDS>;

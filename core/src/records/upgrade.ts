@@ -1,6 +1,6 @@
 /** Every record that was stored or sent by another release comes in through here. */
 import { memoize } from '../values/memoize';
-import { fromKeys, keysOf } from '../values/objects';
+import { fromKeys, keysOf, type Values } from '../values/objects';
 import { changesOf, type Changes, type RecordLists } from './changes';
 import { COLLECTIONS, definitionOf, RECORD_TYPES, type RecordOf, type RecordType } from './collections';
 import type { Fields } from './fields';
@@ -14,7 +14,10 @@ const entriesOf = memoize((fields: Fields) => Object.entries(fields));
 
 /** Gives each field that the record lacks its default. Fields that this release doesn't know are kept. */
 export function upgradeRecord<T extends RecordType>(type: T, stored: object): RecordOf[T] {
-  const missing = entriesOf(definitionOf(type).fields).filter(([name]) => !(name in stored));
+  const missing = entriesOf(definitionOf(type).fields).filter(([name, { isNullable }]) => {
+    const value = (stored as Values)[name];
+    return value === undefined || (value === null && !isNullable);
+  });
   if (missing.length === 0) return stored as RecordOf[T];
   const added = missing.map(([name, field]) => [name, field.default]);
   return { ...stored, ...Object.fromEntries(added) } as RecordOf[T];
@@ -25,5 +28,8 @@ export function upgradeChanges(sent: Partial<Changes>): Changes {
     (sent[type] ?? []).map((record) => upgradeRecord(type, record)),
   );
   const profile = sent.profile && upgradeRecord('profile', sent.profile);
-  return changesOf({ ...(lists as RecordLists), ...(profile && { profile }) }, sent.deleted);
+  return changesOf(
+    { ...(lists as RecordLists), ...(profile && { profile }), tombstones: sent.tombstones ?? [] },
+    sent.deleted,
+  );
 }

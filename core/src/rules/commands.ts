@@ -6,14 +6,19 @@ import {
   type RecordType,
 } from '../records/collections';
 import type { CreateBody, Editable } from '../records/fields';
-import { keysOf } from '../values/objects';
+import type { History } from '../records/history';
+import type { Timestamp } from '../values/days';
+import { keysOf, type Values } from '../values/objects';
 
-type Verb = 'create' | 'update' | 'delete' | 'revertPayout';
+export type Verb = 'create' | 'update' | 'delete' | 'revertPayout';
 type Named<T extends RecordType, V extends Verb> = `${(typeof RECORD_TYPES)[T]['name']}.${V}`;
 
 type Bodies = { [C in Collection as Named<C, 'create'>]: CreateBody<FieldsOf<C>> } & {
   [T in RecordType as Named<T, 'update'>]: Partial<Editable<FieldsOf<T>>>;
-} & { [C in Collection as Named<C, 'delete'>]: Record<string, never> } & {
+} & {
+  /** With `replacementId`, what referred to the record refers to that one instead. Only for named records. */
+  [C in Collection as Named<C, 'delete'>]: { replacementId?: string };
+} & {
   /** With `payoutId`, a job that has since moved to another payout stays paid. */
   'job.revertPayout': { payoutId?: string };
 };
@@ -21,9 +26,21 @@ type Bodies = { [C in Collection as Named<C, 'create'>]: CreateBody<FieldsOf<C>>
 export type CommandType = keyof Bodies;
 export type BodyOf<T extends CommandType> = Bodies[T];
 
+/** The history and the timestamps of a version that the server lost. */
+export interface Restored {
+  history: History;
+  [timestamp: string]: Timestamp;
+}
+
+export interface CommandExtras {
+  /** The values that the user saw in the fields that they edited, or in the record that they deleted. */
+  seen?: Values;
+  restores?: Restored;
+}
+
 /** One write. `id` names the record that it creates, changes or deletes; the profile's is its uid. */
 export type Command<T extends CommandType = CommandType> = {
-  [K in T]: { type: K; id: string; body: BodyOf<K> };
+  [K in T]: { type: K; id: string; body: BodyOf<K> } & CommandExtras;
 }[T];
 
 export function commandType(recordType: RecordType, verb: Verb): CommandType {

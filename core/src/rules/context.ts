@@ -1,9 +1,10 @@
 /** What a rule works from, besides its command. */
 import { definitionOf, type Collection, type RecordOf, type RecordType } from '../records/collections';
+import type { Tombstone } from '../records/history';
 import type { Profile } from '../records/profile';
 import type { Day, Moment, Timestamp } from '../values/days';
 import { conflict, notFound } from '../values/refusal';
-import { formatCount } from '../values/text';
+import { formatCount, nameKey } from '../values/text';
 
 export interface Lookup<T> {
   get(id: string): T | undefined;
@@ -17,12 +18,15 @@ export type Lookups = { [C in Collection]: Lookup<RecordOf[C]> };
 /** The phone passes its whole ledger. The server loads only what the command's queries ask for. */
 export interface Records extends Lookups {
   profile: Profile;
+  tombstones: Pick<Lookup<Tombstone>, 'get'>;
 }
 
 export interface Action {
   actedAt: Moment;
   /** Higher than that of any earlier action on the account. */
   revision: number;
+  /** Random text for the histories of what it changes. Only the server gives one. */
+  stamp?: string;
 }
 
 export function todayOf({ actedAt }: Action): Day {
@@ -62,4 +66,17 @@ export function requireRoom({ size }: Lookup<unknown>, limit: number, plural: st
   if (size >= limit) {
     throw conflict('limit_reached', `An account holds at most ${formatCount(limit)} ${plural}`);
   }
+}
+
+/** Another record whose name differs at most in case and spacing. */
+export function findNamesake(
+  lookup: Lookup<RecordOf[Collection]>,
+  name: unknown,
+  exceptId?: string,
+): Extract<RecordOf[Collection], { name: string }> | undefined {
+  if (typeof name !== 'string') return undefined;
+  const key = nameKey(name);
+  return [...lookup.values()]
+    .filter((record) => 'name' in record)
+    .find((record) => record.id !== exceptId && nameKey(record.name) === key);
 }

@@ -129,7 +129,11 @@ test('the few records that the server loads for a command decide it as the whole
         ids
           ? findAll(ledger[collection], ids)
           : ledger[collection].values().filter((record) => !jobTypeId || record.jobTypeId === jobTypeId);
-      const loaded = await loadRecords(command, { profile: ledger.profile, counts: {}, find });
+      const loaded = await loadRecords(command, {
+        profile: ledger.profile,
+        counts: {},
+        find: async (query) => ({ records: await find(query), tombstones: [] }),
+      });
       expect(outcome(command, loaded)).toEqual(outcome(command, ledger));
       types.add(command.type);
     }

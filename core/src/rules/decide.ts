@@ -1,8 +1,10 @@
-import type { Changes } from '../records/changes';
+import { changesOf, type Changes } from '../records/changes';
 import { conflict } from '../values/refusal';
+import { requireSeen, withSetsMerged } from './clashes';
 import { recordTypeOf, verbOf, type Command, type CommandType } from './commands';
 import { findRecord, type Action, type Records } from './context';
 import { createEntry, deleteEntry, updateEntry } from './entries';
+import { withHistories } from './histories';
 import { createJobType, deleteJobType, updateJobType } from './job-types';
 import { createJob, deleteJob, updateJob } from './jobs';
 import { createPayout, deletePayout, revertJob, updatePayout } from './payouts';
@@ -29,9 +31,15 @@ const RULES: { [T in CommandType]: Rule<T> } = {
 
 /** What a validated command does to the records. Throws a Refusal if a rule forbids it. */
 export function decide(command: Command, records: Records, action: Action): Changes {
-  const { type, id } = command;
-  if (verbOf(type) === 'create' && findRecord(records, recordTypeOf(type), id)) {
-    throw conflict('id_taken', 'That id is already in use', 'id');
-  }
-  return (RULES[type] as Rule<CommandType>)(command, records, action);
+  const { type, id, restores } = command;
+  const recordType = recordTypeOf(type);
+  const exists = findRecord(records, recordType, id) !== undefined;
+  if (verbOf(type) === 'create' && exists) throw conflict('id_taken', 'That id is already in use', 'id');
+  requireSeen(command, records);
+  // Its tombstone stops a device with an older copy from putting the record back.
+  const isLostDeletion = restores && verbOf(type) === 'delete' && !exists;
+  const changes = isLostDeletion
+    ? changesOf({}, { [recordType]: [id] })
+    : (RULES[type] as Rule<CommandType>)(withSetsMerged(command, records), records, action);
+  return withHistories(changes, command, records, action.stamp ?? '');
 }

@@ -1,9 +1,11 @@
-import type { Entry } from '../records/entry';
+import { ENTRY_FIELDS, type Entry } from '../records/entry';
+import { defaultsOf } from '../records/fields';
 import type { Job } from '../records/job';
 
 export const COMMISSION_CATEGORY = 'Commission';
 export const MATERIALS_CATEGORY = 'Materials';
 
+const BLANK_ENTRY = defaultsOf(ENTRY_FIELDS);
 const ID_SUFFIX = /-(?:commission|materials)$/;
 
 /** The log entries that a job stands for. Their ids come from the job's, so none can be doubled. */
@@ -11,12 +13,12 @@ export function entriesOfJob(job: Job): Entry[] {
   const { id: jobId, completedDate: date, completedAt: createdAt } = job;
   if (date === null || createdAt === null) return [];
   const entry = (suffix: string, kind: Entry['kind'], category: string, amount: number): Entry => ({
+    ...BLANK_ENTRY,
     id: `${jobId}-${suffix}`,
     date,
     kind,
     category,
     amount,
-    note: '',
     source: 'job',
     jobId,
     createdAt,

@@ -3,10 +3,9 @@ import { defaultsOf } from '../records/fields';
 import { JOB_TYPE_FIELDS, type JobType } from '../records/job-type';
 import { LIMITS } from '../values/limits';
 import { patched } from '../values/objects';
-import { conflict } from '../values/refusal';
-import { nameKey } from '../values/text';
+import { conflict, invalid } from '../values/refusal';
 import type { Command } from './commands';
-import { nowOf, requireRecord, requireRoom, type Action, type Records } from './context';
+import { findNamesake, nowOf, requireRecord, requireRoom, type Action, type Records } from './context';
 
 export function createJobType(
   { id, body }: Command<'jobType.create'>,
@@ -22,15 +21,17 @@ export function updateJobType({ id, body }: Command<'jobType.update'>, records: 
   return putJobType(patched(requireRecord(records, 'jobTypes', id), body), records);
 }
 
-export function deleteJobType({ id }: Command<'jobType.delete'>, records: Records): Changes {
+export function deleteJobType({ id, body }: Command<'jobType.delete'>, records: Records): Changes {
   requireRecord(records, 'jobTypes', id);
+  const { replacementId: jobTypeId = null } = body;
+  if (jobTypeId === id) throw invalid({ replacementId: 'Must be another job type' });
+  if (jobTypeId) requireRecord(records, 'jobTypes', jobTypeId, 'replacementId');
   const typed = [...records.jobs.values()].filter((job) => job.jobTypeId === id);
-  return changesOf({ jobs: typed.map((job) => ({ ...job, jobTypeId: null })) }, { jobTypes: [id] });
+  return changesOf({ jobs: typed.map((job) => ({ ...job, jobTypeId })) }, { jobTypes: [id] });
 }
 
 function putJobType(jobType: JobType, { jobTypes }: Records): Changes {
-  const key = nameKey(jobType.name);
-  const namesake = [...jobTypes.values()].find(({ id, name }) => id !== jobType.id && nameKey(name) === key);
+  const namesake = findNamesake(jobTypes, jobType.name, jobType.id);
   if (namesake) throw conflict('name_taken', `You already have a type named “${namesake.name}”`, 'name');
   return changesOf({ jobTypes: [jobType] });
 }

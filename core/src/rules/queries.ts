@@ -1,4 +1,5 @@
 import { COLLECTIONS, type Collection, type RecordOf } from '../records/collections';
+import type { Tombstone } from '../records/history';
 import type { Profile } from '../records/profile';
 import { fromKeys } from '../values/objects';
 import { recordTypeOf, type Command } from './commands';
@@ -16,7 +17,8 @@ export interface Query {
 export interface StoredAccount {
   profile: Profile;
   counts: Partial<Record<Collection, number>>;
-  find(query: Query): Promise<RecordOf[Collection][]>;
+  /** A query by ids also gives the tombstones among them. */
+  find(query: Query): Promise<{ records: RecordOf[Collection][]; tombstones: Tombstone[] }>;
 }
 
 function one(collection: Collection, id: string | null | undefined): Query[] {
@@ -30,7 +32,7 @@ function relatedQueries({ type, id, body }: Command, own: Lookups): Query[] {
     case 'jobType.update':
       return [{ collection: 'jobTypes' }];
     case 'jobType.delete':
-      return [{ collection: 'jobs', jobTypeId: id }];
+      return [{ collection: 'jobs', jobTypeId: id }, ...one('jobTypes', body.replacementId)];
     case 'job.create':
     case 'job.update':
       return one('jobTypes', body.jobTypeId);
@@ -59,13 +61,16 @@ export async function loadRecords(
     values: (): Iterable<RecordOf[Collection]> => found[collection].values(),
     size: counts[collection] ?? 0,
   })) as Lookups;
+  const tombstones = new Map<string, Tombstone>();
   const load = async (queries: Query[]): Promise<void> => {
     for (const query of queries) {
-      for (const record of await find(query)) found[query.collection].set(record.id, record);
+      const rows = await find(query);
+      for (const record of rows.records) found[query.collection].set(record.id, record);
+      for (const tombstone of rows.tombstones) tombstones.set(tombstone.id, tombstone);
     }
   };
   const recordType = recordTypeOf(command.type);
   if (recordType !== 'profile') await load(one(recordType, command.id));
   await load(relatedQueries(command, lookups));
-  return { profile, ...lookups };
+  return { profile, tombstones, ...lookups };
 }

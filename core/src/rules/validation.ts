@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { definitionOf } from '../records/collections';
+import { definitionOf, RECORD_TYPES, type RecordType } from '../records/collections';
+import { MAX_HISTORY } from '../records/history';
 import { createSchema, idSchema, updateSchema } from '../records/schemas';
-import { fromKeys } from '../values/objects';
+import { fromKeys, keysOf } from '../values/objects';
 import { invalid } from '../values/refusal';
 import { COMMAND_TYPES, recordTypeOf, verbOf, type Command, type CommandType } from './commands';
 
@@ -16,7 +17,7 @@ function buildBodySchema(type: CommandType): z.ZodObject {
     case 'update':
       return updateSchema(fields);
     case 'delete':
-      return z.strictObject({});
+      return z.strictObject('name' in fields ? { replacementId: idSchema.optional() } : {});
     case 'revertPayout':
       return z.strictObject({ payoutId: idSchema.optional() });
   }
@@ -24,6 +25,24 @@ function buildBodySchema(type: CommandType): z.ZodObject {
 
 /** What each command may carry. Derived fields are absent, so sending one is refused by name. */
 export const BODY_SCHEMAS = fromKeys(COMMAND_TYPES, buildBodySchema);
+
+function buildExtrasSchema(type: RecordType): z.ZodObject {
+  const { fields } = definitionOf(type);
+  const times = Object.keys(fields).filter((name) => fields[name]?.kind === 'timestamp');
+  const history = z
+    .string()
+    .max(MAX_HISTORY)
+    .regex(/^[\w-]*$/, "Must be a record's history");
+  return z.object({
+    seen: updateSchema(fields).optional(),
+    restores: z
+      .strictObject({ history, ...fromKeys(times, () => z.iso.datetime().max(40).optional()) })
+      .optional(),
+  });
+}
+
+/** What any command may say besides its body. */
+export const EXTRAS_SCHEMAS = fromKeys(keysOf(RECORD_TYPES), buildExtrasSchema);
 
 /** The first complaint about each field. A complaint about the whole input is filed under "body". */
 export function fieldMessages(issues: readonly z.core.$ZodIssue[]): Record<string, string> {
@@ -48,5 +67,10 @@ export function validate<T>(schema: z.ZodType<T>, input: unknown): T {
 }
 
 export function validateCommand(command: Command): Command {
-  return { ...command, body: validate<unknown>(BODY_SCHEMAS[command.type], command.body) } as Command;
+  const extras = validate(EXTRAS_SCHEMAS[recordTypeOf(command.type)], command);
+  return {
+    ...command,
+    ...extras,
+    body: validate<unknown>(BODY_SCHEMAS[command.type], command.body),
+  } as Command;
 }

@@ -1,5 +1,8 @@
 import isEqual from 'fast-deep-equal';
 
+/** Some fields of a record, whichever type it has. */
+export type Values = Record<string, unknown>;
+
 /** An object with a value for each of the keys. */
 export function fromKeys<K extends string, V>(keys: readonly K[], valueOf: (key: K) => V): Record<K, V> {
   return Object.fromEntries(keys.map((key) => [key, valueOf(key)])) as Record<K, V>;
@@ -14,6 +17,13 @@ export function pick<T extends object, K extends keyof T & string>(
   keys: readonly K[],
 ): Pick<T, K> {
   return fromKeys(keys, (key) => object[key]) as Pick<T, K>;
+}
+
+export function omit<T extends object>(object: T, keys: readonly string[]): Partial<T> {
+  return pick(
+    object,
+    keysOf(object).filter((key) => !keys.includes(key)),
+  ) as Partial<T>;
 }
 
 /** A field given as undefined is left as it was, as it is once the patch has travelled as JSON. */

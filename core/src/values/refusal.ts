@@ -4,19 +4,27 @@ export interface ErrorBody {
   /** Fit to show to the user. */
   message: string;
   fields?: Record<string, string>;
+  /** On a 401: why the sign-in ended, if the server knows. */
+  reason?: SignOutReason;
 }
+
+/** `ended`: the owner signed out, or changed or reset the password. */
+export const SIGN_OUT_REASONS = ['ended', 'account_deleted'] as const;
+export type SignOutReason = (typeof SIGN_OUT_REASONS)[number];
 
 /** A considered "no", as opposed to a fault: sending the same thing again gives the same answer. */
 export class Refusal extends Error implements ErrorBody {
   readonly status: number;
   readonly code: string;
   readonly fields?: Record<string, string>;
+  readonly reason?: SignOutReason;
 
-  constructor(status: number, { code, message, fields }: ErrorBody) {
+  constructor(status: number, { code, message, fields, reason }: ErrorBody) {
     super(message);
     this.status = status;
     this.code = code;
     this.fields = fields;
+    this.reason = reason;
   }
 }
 

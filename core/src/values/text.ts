@@ -42,7 +42,11 @@ export function formatCount(count: number): string {
 }
 
 /** "1 job", "2,000 jobs". */
-export function counted(count: number, one: string, many: string = `${one}s`): string {
+export function counted(
+  count: number,
+  one: string,
+  many: string = one.replace(/([^aeiou])y$/, '$1ie') + 's',
+): string {
   return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 

@@ -23,6 +23,8 @@ const LOGIN_PAGE: Reply = { status: 200, isFromApi: false, text: '<h1>Accept the
 /** Holds every request and reply until `step` moves one on, so the seed alone decides their order. */
 export class Network {
   mishapRate: number;
+  /** The key of a write that always gets a 500. */
+  failingKey?: string;
 
   private readonly inFlight: (() => Promise<void>)[] = [];
   private readonly heldBack: Request[] = [];
@@ -66,7 +68,12 @@ export class Network {
 
   async releaseLateRequest(): Promise<void> {
     const request = this.takeAny(this.heldBack);
-    if (request) await this.server.handle(request, true);
+    if (request) await this.server.handle(request);
+  }
+
+  /** No request lingers for as long as a restore takes. */
+  dropLateRequests(): void {
+    this.heldBack.length = 0;
   }
 
   private takeAny<T>(items: T[]): T | undefined {
@@ -75,6 +82,7 @@ export class Network {
 
   private async deliver(request: Request): Promise<Reply | null> {
     const { server, random } = this;
+    if (this.failingKey && request.headers['Idempotency-Key'] === this.failingKey) return SERVER_ERROR;
     if (!random.chance(this.mishapRate)) return server.handle(request);
     const mishap = random.pick(MISHAPS);
     this.count(mishap);

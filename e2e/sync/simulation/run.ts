@@ -1,27 +1,24 @@
-import { API_PREFIX, type Session } from '@tracker/core/api/protocol';
-import { emptyLedger } from '@tracker/core/ledger/ledger';
-import type { Profile } from '@tracker/core/records/profile';
+import { API_PREFIX } from '@tracker/core/api/protocol';
+import type { Write } from '@tracker/core/sync/write';
 import { TEST_DAY } from '@tracker/core/testing/ledgers';
 import { Random } from '@tracker/core/testing/random';
-import { randomCommand } from '@tracker/core/testing/random-command';
 import { shiftDay } from '@tracker/core/values/days';
 import { Refusal } from '@tracker/core/values/refusal';
 
-import { httpApi, Unreachable } from '../../../mobile/services/api';
-import { StorageFailure } from '../../../mobile/store/account-storage';
-import type { Write } from '../../../mobile/store/queue';
-import { settle } from '../../../mobile/testing/signed-in';
+import { httpApi, Unreachable, type Api } from '../../../mobile/services/api';
+import { untilIdle } from '../../../mobile/testing/signed-in';
 import { TestPhone } from '../../../mobile/testing/test-phone';
-import { Client, succeeded } from '../../../server/testing/client';
 import type { TestServer } from '../../../server/testing/test-server';
-import { deviceFaults, fateOf, serverFaults } from './checks';
+import { deviceFaults, serverFaults } from './checks';
+import { Host } from './host';
 import { Network } from './network';
+import { SavedValues } from './saved-values';
+import { User } from './user';
 import { WatchedServer } from './watched-server';
 
 const DEVICES = 3;
-const STEPS = 220;
+const STEPS = 300;
 const MOST_STEPS_TO_REST = 5_000;
-const PASSWORD = 'brass tumbler 42';
 
 export interface Stage {
   server: TestServer;
@@ -32,93 +29,99 @@ export interface Stage {
 /** One seed: three devices on a new account, a spell of bad luck, and then a good connection. */
 export class Run {
   private readonly stage: Stage;
-  private readonly session: Session;
   private readonly random: Random;
   private readonly watched: WatchedServer;
+  private readonly host: Host;
   private readonly network: Network;
-  /** Each phone, with the writes that it has called saved. */
-  private readonly phones = new Map<TestPhone, Write[]>();
+  private readonly users: User[];
+  private readonly values = new SavedValues();
+  private readonly queued = new Map<string, Write>();
   private readonly faults: string[] = [];
+  /** Either the server loses data or devices lose their caches. With both, no copy need be left. */
+  private readonly losesData: boolean;
 
   static async play(stage: Stage, seed: number): Promise<string[]> {
-    const body = { name: 'Sam', email: `seed-${seed}@example.com`, password: PASSWORD };
-    const session = await httpApi(stage.url).signIn('register', body);
-    const run = new Run(stage, session, seed);
+    const run = new Run(stage, seed);
+    await run.host.register();
     try {
       await run.suffer();
       await run.check();
     } catch (error) {
       run.faults.push(String(error));
     }
-    await stage.server.db.deleteFrom('accounts').where('id', '=', session.profile.uid).execute();
+    await run.host.deleteAccount();
     return [...new Set(run.faults)];
   }
 
-  private constructor(stage: Stage, session: Session, seed: number) {
+  private constructor(stage: Stage, seed: number) {
     const random = new Random(seed);
     this.stage = stage;
-    this.session = session;
     this.random = random;
-    this.watched = new WatchedServer(stage.server, session.profile.uid);
+    this.losesData = seed % 2 === 0;
+    this.watched = new WatchedServer(stage.server, `seed-${seed}@example.com`);
+    this.host = new Host(stage.server, stage.url, this.watched);
     this.network = new Network(this.watched, random, stage.count);
-    for (let index = 0; index < DEVICES; index++) {
-      const phone = new TestPhone({ api: httpApi('', this.network.fetch), newId: () => random.uuid() });
+    const api = httpApi('', this.network.fetch);
+    const send: Api['send'] = (token, write, lastSeen) => {
+      this.queued.set(write.key, write as Write);
+      return api.send(token, write, lastSeen);
+    };
+    this.users = Array.from({ length: DEVICES }, () => {
+      const phone = new TestPhone({ api: { ...api, send }, newId: () => random.uuid() });
       const offset = random.pick(['-11:00', '+00:00', '+14:00']);
       phone.clock = `${shiftDay(TEST_DAY, random.pick([0, 0, -3, 2]))}T09:00:00${offset}`;
-      this.phones.set(phone, []);
-    }
+      return new User(phone, random, this.values, stage.count);
+    });
   }
 
   private async suffer(): Promise<void> {
     const { random, network } = this;
     await this.reconnect();
+    await this.host.backUp();
     for (let step = 0; step < STEPS; step++) {
-      const phone = random.pick([...this.phones.keys()]);
-      if (phone.life.isOver) {
+      const user = random.pick(this.users);
+      if (user.phone.life.isOver) {
         this.stage.count('kills');
-        await phone.restart();
+        await user.phone.restart();
       }
       if (random.chance(network.isBusy ? 0.65 : 0)) await network.step();
-      else await this.act(phone);
-      await settle();
+      else await this.act(user);
+      await untilIdle();
     }
   }
 
-  private async act(phone: TestPhone): Promise<void> {
-    const { random, network, stage } = this;
-    const roll = random.between(1, 100);
-    if (phone.state.phase !== 'signedIn' || roll <= 27) this.connect(phone);
-    else if (roll <= 82) await phone.life.outlast(this.save(phone));
-    else if (roll <= 89) phone.life.killAfterWrites(random.between(0, 7));
-    else if (roll <= 91) phone.life.kill();
-    else if (roll <= 95) await network.releaseLateRequest();
-    else if (roll <= 98) phone.storage.isFull = random.chance(0.5);
-    else {
-      stage.count('expired tokens');
-      const headers = { Authorization: `Bearer ${phone.device.account.session.token}` };
-      await this.watched.handle({ method: 'POST', url: `${API_PREFIX}/auth/logout`, headers });
-    }
+  private async act(user: User): Promise<void> {
+    const { random, network } = this;
+    const { phone } = user;
+    const roll = random.between(1, 110);
+    if (phone.state.phase !== 'signedIn' || roll <= 24) this.connect(phone);
+    else if (roll <= 27) await this.reconnect();
+    else if (roll <= 79) await phone.life.outlast(user.save());
+    else if (roll <= 91) await phone.life.outlast(user.reviewNotSynced());
+    else if (roll <= 97) phone.life.killAfterWrites(random.between(0, 7));
+    else if (roll <= 99) phone.life.kill();
+    else if (roll <= 103) await network.releaseLateRequest();
+    else if (roll <= 104) network.failingKey = phone.state.waiting.at(-1)?.key;
+    else await (this.losesData ? this.harmServer() : this.harmDevice(phone));
   }
 
-  private async save(phone: TestPhone): Promise<void> {
-    const command = randomCommand(this.random, phone.state.ledger, phone.clock.slice(0, 10));
-    try {
-      await phone.save(command);
-    } catch (error) {
-      if (error instanceof StorageFailure) return this.stage.count('saves on a full device');
-      if (error instanceof Refusal) return;
-      throw error;
-    }
-    const write = phone.state.waiting.at(-1);
-    if (write?.command.id !== command.id) throw new Error('A saved write is not last in the queue');
-    this.phones.get(phone)?.push(write);
+  private async harmServer(): Promise<void> {
+    if (this.random.chance(0.65)) return this.host.backUp();
+    this.network.dropLateRequests();
+    this.stage.count(await this.host.loseData(this.random));
+  }
+
+  private async harmDevice(phone: TestPhone): Promise<void> {
+    if (this.random.chance(0.6)) return void (phone.storage.isFull = this.random.chance(0.5));
+    this.stage.count('expired tokens');
+    const headers = { Authorization: `Bearer ${phone.device.account.session.token}` };
+    await this.watched.handle({ method: 'POST', url: `${API_PREFIX}/auth/logout`, headers });
   }
 
   /** Starts a sync or a sign-in, which then waits on the network. */
   private connect(phone: TestPhone): void {
-    const login = { email: this.session.profile.email, password: PASSWORD };
     const attempt =
-      phone.state.phase === 'signedIn' ? phone.device.sync() : phone.auth.signIn('login', login);
+      phone.state.phase === 'signedIn' ? phone.device.sync() : phone.auth.signIn('login', this.host.login);
     attempt.catch((error: unknown) => {
       const isExpected = error instanceof Unreachable || (error instanceof Refusal && error.status === 500);
       if (!isExpected) this.faults.push(String(error));
@@ -126,46 +129,52 @@ export class Run {
   }
 
   private async drain(): Promise<void> {
-    await settle();
+    await untilIdle();
     for (let step = 0; this.network.isBusy; step++) {
       if (step === MOST_STEPS_TO_REST) throw new Error('The devices never stop calling the server');
       await this.network.step();
-      await settle();
+      await untilIdle();
     }
   }
 
   private async reconnect(turns: number = 1): Promise<void> {
     for (let turn = 0; turn < turns; turn++) {
-      for (const phone of this.phones.keys()) this.connect(phone);
+      for (const { phone } of this.users) this.connect(phone);
       await this.drain();
     }
   }
 
   private async check(): Promise<void> {
-    const { faults, phones, session, stage, watched } = this;
+    const { faults, users, stage, watched } = this;
     this.network.mishapRate = 0;
-    for (const phone of phones.keys()) {
+    this.network.failingKey = undefined;
+    for (const { phone } of users) {
       phone.life.killAfterWrites(Infinity);
       phone.storage.isFull = false;
       if (phone.life.isOver) await phone.restart();
     }
     await this.drain();
     // To learn of an expiry, to sign in, to send, and to hear what the others sent.
-    await this.reconnect(4);
+    await this.reconnect(5);
+    // Typing that rests on a lost version is listed only once that is dealt with.
+    for (let user; (user = users.find((one) => one.hasLostWork)); await this.reconnect(2))
+      await user.reviewNotSynced();
 
-    const client = new Client(stage.url, session.token);
-    const { item: profile } = succeeded(await client.get<{ item: Profile }>('/profile'));
-    const onServer = { profile, records: await client.records() };
-    for (const [phone, saved] of phones) {
+    const onServer = await this.host.read();
+    for (const { phone } of users) {
       faults.push(...deviceFaults(phone.state, onServer));
       await phone.restart();
       faults.push(...deviceFaults(phone.state, onServer).map((fault) => `after a restart, ${fault}`));
-      for (const write of saved) {
-        const fate = fateOf(write, phone.state, watched);
-        if (typeof fate === 'string') stage.count(`writes ${fate}`);
-        else faults.push(fate.fault);
-      }
+      phone.state.refused.forEach(() => stage.count('writes listed'));
     }
-    faults.push(...serverFaults(emptyLedger(session.profile), [...phones.values()], watched, onServer));
+    watched.past.effects.forEach(() => stage.count('writes applied'));
+    faults.push(...serverFaults(watched.past, users, this.queued, onServer));
+    faults.push(
+      ...this.values.faults(
+        onServer,
+        users.flatMap(({ phone }) => phone.state.refused),
+        stage.count,
+      ),
+    );
   }
 }

@@ -1,3 +1,6 @@
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import { blankLedger } from '@tracker/core/testing/ledgers';
+
 import type { TestServer } from '../../../server/testing/test-server';
 
 export interface Request {
@@ -13,35 +16,27 @@ export interface Reply {
   text: string;
 }
 
-/** One write that changed the account. */
-export interface Effect {
-  key: string;
+/** What the database holds: how the account began, and the key of each write that changed it. */
+export interface Past {
+  start: Ledger;
+  effects: string[];
 }
 
 /** Passes requests to the real server, and sees from the database, not from replies, which had an effect. */
 export class WatchedServer {
-  readonly effects: Effect[] = [];
-  /** The error code last answered for each idempotency key. */
-  readonly refusalCodes = new Map<string, string>();
+  past: Past = { start: blankLedger(), effects: [] };
 
-  private readonly server: TestServer;
-  private readonly accountId: string;
+  constructor(
+    private readonly server: TestServer,
+    readonly email: string,
+  ) {}
 
-  constructor(server: TestServer, accountId: string) {
-    this.server = server;
-    this.accountId = accountId;
-  }
-
-  /** A straggler is a request that the network held back after its device had given up on it. */
-  async handle({ url, method, headers, body }: Request, isStraggler: boolean = false): Promise<Reply> {
+  async handle({ url, method, headers, body }: Request): Promise<Reply> {
     const key = headers['Idempotency-Key'];
     const before = key && (await this.changeCount());
     const reply = await this.server.fastify.inject({ url, method, headers, payload: body });
     if (reply.statusCode >= 500) throw new Error(`The server failed on ${method} ${url}`);
-    if (key && before !== (await this.changeCount())) this.effects.push({ key });
-    if (key && reply.statusCode >= 400 && reply.statusCode !== 401 && !isStraggler) {
-      this.refusalCodes.set(key, reply.json<{ code: string }>().code);
-    }
+    if (key && before !== (await this.changeCount())) this.past.effects.push(key);
     return {
       status: reply.statusCode,
       isFromApi: 'commission-tracker-api' in reply.headers,
@@ -50,7 +45,7 @@ export class WatchedServer {
   }
 
   private async changeCount(): Promise<number> {
-    const account = this.server.db.selectFrom('accounts').select('sequence').where('id', '=', this.accountId);
+    const account = this.server.db.selectFrom('accounts').select('sequence').where('email', '=', this.email);
     return (await account.executeTakeFirstOrThrow()).sequence;
   }
 }

@@ -9,6 +9,7 @@ import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 
 import { useStack } from '../routes';
+import { ChangedMeanwhile } from './ChangedMeanwhile';
 import { FormError } from './fields';
 import type { Editor } from './use-editor';
 import type { FormValues } from './use-form';
@@ -30,6 +31,15 @@ export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorS
     >
       <LeaveGuard editor={editor} />
       <FormError form={editor.form} isBanner />
+      {editor.record && (
+        <ChangedMeanwhile
+          form={editor.form}
+          of={editor.collection}
+          record={editor.record}
+          outdated={editor.outdated}
+          isBanner
+        />
+      )}
       <Page>
         {editor.isRestored && (
           <Notice

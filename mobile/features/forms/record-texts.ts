@@ -16,7 +16,7 @@ import { z } from 'zod';
 export type FieldName<T extends RecordType> = keyof EditableOf<T> & string;
 export type Texts<T extends RecordType> = Record<FieldName<T>, string>;
 
-function textOf(field: Field, value: unknown, money: MoneyFormat): string {
+export function textOf(field: Field, value: unknown, money: MoneyFormat): string {
   if (value === null || value === undefined || value === false) return '';
   if (field.kind === 'percent') return money.rateText(Number(value));
   if (field.kind !== 'cents') return String(value);

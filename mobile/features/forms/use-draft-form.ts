@@ -1,3 +1,4 @@
+import { changedFields, omit, pick, type Values } from '@tracker/core/values/objects';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { z } from 'zod';
 
@@ -12,6 +13,8 @@ export interface DraftForm<V extends FormValues, Output> {
   /** The id that a new record will get. It is fixed beforehand, so that no retry can make two. */
   newId: RefObject<string>;
   isRestored: boolean;
+  /** The draft's typing that is left out, because those fields have been saved with other values since. */
+  outdated?: FormValues;
   hasChanges(): boolean;
   /** Empties the form and drops its draft. */
   startOver(): void;
@@ -24,6 +27,8 @@ interface DraftOptions<V extends FormValues, Output> {
   name: string;
   schema: z.ZodType<Output>;
   stored: V;
+  /** The saved record that `stored` shows. */
+  record?: Values;
   /** Typing to start from, unless there is a draft. */
   prefill?: Partial<V>;
   /** Whether a record with this id exists. */
@@ -37,13 +42,16 @@ export function useDraftForm<V extends FormValues, Output>({
   name,
   schema,
   stored,
+  record,
   prefill,
   exists,
 }: DraftOptions<V, Output>): DraftForm<V, Output> {
   const [draft, setDraft] = useState(() => {
     const found = readDraft(name);
     // The app was closed between saving the record and dropping its draft.
-    return found && exists(found.id) ? undefined : found;
+    if (!found || exists(found.id)) return undefined;
+    const changed = Object.keys(changedFields(record ?? {}, found.seen ?? {}));
+    return { id: found.id, values: omit(found.values, changed), outdated: pick(found.values, changed) };
   });
   const form = useTextForm(schema, stored, (draft?.values as Partial<V> | undefined) ?? prefill);
   const [firstId] = useState(() => draft?.id ?? newId());
@@ -51,9 +59,11 @@ export function useDraftForm<V extends FormValues, Output>({
   const isFinished = useRef(false);
 
   const hasChanges = useLatest(() => !isFinished.current && Object.keys(typedFields(form)).length > 0);
-  const store = useLatest(() =>
-    storeDraft(name, hasChanges() ? { id: id.current, values: typedFields(form) as FormValues } : undefined),
-  );
+  const store = useLatest(() => {
+    const values = typedFields(form) as FormValues;
+    const seen = record && pick(record, Object.keys(values));
+    storeDraft(name, hasChanges() ? { id: id.current, values, seen } : undefined);
+  });
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = form.subscribe({
@@ -75,6 +85,7 @@ export function useDraftForm<V extends FormValues, Output>({
     form,
     newId: id,
     isRestored: draft !== undefined,
+    outdated: draft?.outdated,
     hasChanges,
     finish() {
       isFinished.current = true;

@@ -4,13 +4,17 @@ import {
   type EditableOf,
   type RecordOf,
 } from '@tracker/core/records/collections';
+import { recordKey } from '@tracker/core/records/history';
+import { review } from '@tracker/core/sync/review';
+import type { Values } from '@tracker/core/values/objects';
 import { capitalized } from '@tracker/core/values/text';
 import { useState } from 'react';
 import type { z } from 'zod';
 
 import { toast } from '@/components/toast-messages';
 import { afterPaint } from '@/services/idle';
-import { createRecord, currentLedger, discardRefused, findRefused, updateRecord } from '@/store/actions';
+import { createRecord, currentLedger, updateRecord } from '@/store/actions';
+import { closeRefused, findRefused } from '@/store/sync-actions';
 
 import { NEW, useStack } from '../routes';
 import type { Texts } from './record-texts';
@@ -32,6 +36,8 @@ interface EditorOptions<C extends Collection> {
 
 export interface Editor<V extends FormValues> extends DraftForm<V, unknown> {
   title: string;
+  collection: Collection;
+  record?: Values;
   isDeleted: boolean;
   /** It opened with nothing filled in. */
   isBlank: boolean;
@@ -45,15 +51,16 @@ export function useEditor<C extends Collection>(options: EditorOptions<C>): Edit
   const { collection, record, isDeleted, textsFor, schema, refusedKey, copy } = options;
   const { name, noun } = definitionOf(collection);
   const navigation = useStack();
+  const [card] = useState(() => findRefused(refusedKey));
   const [prefill] = useState(() => {
-    const write = findRefused(refusedKey);
-    if (!write) return copy?.texts;
-    return textsFor(record ? { ...record, ...write.command.body } : (write.record as RecordOf[C]));
+    const typed = card && review(card, currentLedger()).commands[0]?.body;
+    return typed && record ? textsFor({ ...record, ...typed }) : copy?.texts;
   });
   const draft = useDraftForm({
     name: copy ? `${name}/copy/${copy.ofId}` : `${name}/${refusedKey ?? record?.id ?? NEW}`,
     schema,
     stored: textsFor(record),
+    record,
     prefill,
     exists: (id) => currentLedger()[collection].has(id),
   });
@@ -65,9 +72,9 @@ export function useEditor<C extends Collection>(options: EditorOptions<C>): Edit
   }
 
   const save = useSubmit(draft.form, async (edited, then: () => void = close) => {
-    if (!record || isDeleted) await createRecord(collection, draft.newId.current, edited);
+    if (!record || isDeleted) await createRecord(collection, record?.id ?? draft.newId.current, edited);
     else if (draft.hasChanges()) await updateRecord(collection, record, edited);
-    await discardRefused(refusedKey);
+    if (card) await closeRefused([card]);
     toast(`${capitalized(noun)} saved`);
     then();
   });
@@ -75,7 +82,9 @@ export function useEditor<C extends Collection>(options: EditorOptions<C>): Edit
   return {
     ...draft,
     title: `${record ? 'Edit' : 'New'} ${noun}`,
-    isDeleted,
+    collection,
+    record,
+    isDeleted: isDeleted && currentLedger().tombstones.has(recordKey(collection, record?.id ?? '')),
     isBlank: !record && !prefill,
     save,
     close,

@@ -1,5 +1,6 @@
 import { BASIS_LABELS, STATUS_LABELS, type Job } from '@tracker/core/records/job';
 import { UNTYPED } from '@tracker/core/records/job-type';
+import { findNamesake } from '@tracker/core/rules/context';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,7 @@ import { layout } from '@/styles/theme';
 
 import { FormChoice, FormDate, FormNumber, FormText } from '../forms/fields';
 import { setFields, type Form } from '../forms/use-form';
+import { useLastSeen } from '../forms/use-last-seen';
 import { ClientSuggestions, type SuggestionsHandle } from './ClientSuggestions';
 import type { JobValues } from './job-form';
 import { typeChoices } from './job-type-choices';
@@ -126,11 +128,13 @@ function StatusFields({ form }: Pick<FieldsProps, 'form'>): ReactNode {
 function TypeField({ form, terms }: FieldsProps): ReactNode {
   const jobTypes = useAppState((state) => state.ledger.jobTypes);
   const [isAdding, setIsAdding] = useState(false);
-  // A draft's type may have been deleted since; the picker would show "Untyped" and hold something else.
+  const chosen = useWatch({ control: form.control, name: 'jobTypeId' });
+  const name = useLastSeen(jobTypes.get(chosen))?.name;
+  // Another device may delete the type, or have added it too. The picker would show "Untyped" and hold something else.
   useEffect(() => {
-    const chosen = form.getValues('jobTypeId');
-    if (chosen && !jobTypes.has(chosen)) setFields(form, { jobTypeId: '' });
-  }, [form, jobTypes]);
+    if (chosen && !jobTypes.has(chosen))
+      setFields(form, { jobTypeId: findNamesake(jobTypes, name)?.id ?? '' });
+  }, [form, jobTypes, chosen, name]);
   return (
     <View style={layout.pair}>
       <View style={layout.grow}>

@@ -10,6 +10,7 @@ import { newId } from '@/services/ids';
 import { createRecord, updateRecord } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
+import { ChangedMeanwhile } from '../forms/ChangedMeanwhile';
 import { FormChoice, FormError, FormNumber, FormText } from '../forms/fields';
 import { useSubmit } from '../forms/use-form';
 import { useRecordForm } from '../forms/use-record-form';
@@ -41,6 +42,7 @@ export function JobTypeSheet({ jobType, onSaved, onClose }: JobTypeSheetProps): 
       footer={<Button label="Save type" onPress={submit} />}
     >
       <FormError form={form} />
+      {jobType && <ChangedMeanwhile form={form} of="jobTypes" record={jobType} />}
       <FormText form={form} of="jobTypes" name="name" autoFocus onSubmitEditing={() => submit()} />
       <View style={layout.pair}>
         <View style={layout.grow}>

@@ -4,17 +4,17 @@ import type { MoneyFormat } from '@tracker/core/values/money';
 
 import { confirm } from '@/components/ConfirmDialog';
 import { toast } from '@/components/toast-messages';
-import { deleteRecord, save } from '@/store/actions';
+import { deleteRecord, updateRecord } from '@/store/actions';
 
 export function isOpen(job: Job): boolean {
   return job.status === 'scheduled' || job.status === 'in_progress';
 }
 
 export async function completeJob(job: Job, money: MoneyFormat): Promise<void> {
-  const setStatus = (status: Job['status']): Promise<void> =>
-    save({ type: 'job.update', id: job.id, body: { status } });
-  await setStatus('completed');
-  toast(`Completed: ${money.format(job.commissionAmount)} earned`, () => setStatus(job.status));
+  await updateRecord('jobs', job, { status: 'completed' });
+  const undo = (): Promise<void> =>
+    updateRecord('jobs', { ...job, status: 'completed' }, { status: job.status });
+  toast(`Completed: ${money.format(job.commissionAmount)} earned`, undo);
 }
 
 /** Says whether the user went through with it. */

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/Sheet';
 import { toast } from '@/components/toast-messages';
 import { updateRecord } from '@/store/actions';
 
+import { ChangedMeanwhile } from '../forms/ChangedMeanwhile';
 import { FormError } from '../forms/fields';
 import { useSubmit } from '../forms/use-form';
 import { useRecordForm } from '../forms/use-record-form';
@@ -26,6 +27,7 @@ export function EditPayoutSheet({ payout, onClose }: { payout: Payout; onClose()
       footer={<Button label="Save" onPress={submit} />}
     >
       <FormError form={form} />
+      <ChangedMeanwhile form={form} of="payouts" record={payout} />
       <PayoutFields form={form} />
     </Sheet>
   );

@@ -10,11 +10,13 @@ import { useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
 import { useMoney } from '@/components/money-context';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { toast } from '@/components/toast-messages';
 import { useLatest } from '@/components/use-latest';
 import { newId } from '@/services/ids';
-import { discardRefused, findRefused, save } from '@/store/actions';
+import { save } from '@/store/actions';
+import { closeRefused, findRefused } from '@/store/sync-actions';
 
 import { FormError, FormNumber } from '../forms/fields';
 import { textsSchema } from '../forms/record-texts';
@@ -32,6 +34,13 @@ interface MarkPaidSheetProps {
   onClose(): void;
 }
 
+const MOST_NAMED = 5;
+
+function whyLeftOut(job: Job | undefined): string {
+  if (!job) return 'One was deleted.';
+  return `${job.client} is ${{ none: 'not completed', pending: 'not selected', paid: 'already paid' }[job.payoutStatus]}.`;
+}
+
 export function MarkPaidSheet({
   ledger,
   today,
@@ -44,14 +53,14 @@ export function MarkPaidSheet({
   const [jobIds, setJobIds] = useState(() => selection.jobs.map(({ id }) => id));
   const jobs = useMemo(() => findAll(ledger.jobs, jobIds), [ledger.jobs, jobIds]);
   const amount = money.format(commissionSum(jobs));
-  const refused = findRefused(refusedKey)?.command;
+  const [card] = useState(() => findRefused(refusedKey));
+  const refused = card?.command.type === 'payout.create' ? card.command : undefined;
+  const leftOut = refused?.body.jobIds.filter((id) => !jobIds.includes(id)) ?? [];
   const schema = useMemo(() => textsSchema('payouts', money, PAYOUT_FORM_FIELDS), [money]);
   const form = useTextForm(
     schema,
     { paidDate: today, note: '', received: '' },
-    refused?.type === 'payout.create'
-      ? { paidDate: refused.body.paidDate, note: refused.body.note ?? '' }
-      : {},
+    refused && { paidDate: refused.body.paidDate, note: refused.body.note ?? '' },
   );
   const received = money.readAmount(useDeferredValue(useWatch({ control: form.control, name: 'received' })));
   const isChecking = received.ok && received.value !== null;
@@ -65,9 +74,9 @@ export function MarkPaidSheet({
   });
 
   const submit = useSubmit(form, async ({ paidDate, note }) => {
-    const id = newId();
+    const id = refused?.id ?? newId();
     await save({ type: 'payout.create', id, body: { jobIds, paidDate, note } });
-    await discardRefused(refusedKey);
+    if (card) await closeRefused([card]);
     selection.replace([]);
     onClose();
     toast(`${amount} marked paid`, () => save({ type: 'payout.delete', id, body: {} }));
@@ -85,6 +94,16 @@ export function MarkPaidSheet({
         </>
       }
     >
+      {leftOut.length > 0 && (
+        <Notice
+          signal="waiting"
+          message={`This leaves out ${counted(leftOut.length, 'job')} that you had marked paid.`}
+          detail={leftOut
+            .slice(0, MOST_NAMED)
+            .map((id) => whyLeftOut(ledger.jobs.get(id)))
+            .join(' ')}
+        />
+      )}
       <PayoutFields form={form} />
       <FormNumber
         form={form}

@@ -58,7 +58,12 @@ export function JobTypesCard(): ReactNode {
         </View>
       ))}
       <Button label="Add type" icon="add" kind="outline" onPress={() => setEditing({})} />
-      {editing && <JobTypeSheet jobType={editing.jobType} onClose={() => setEditing(null)} />}
+      {editing && (
+        <JobTypeSheet
+          jobType={jobTypes.find(({ id }) => id === editing.jobType?.id) ?? editing.jobType}
+          onClose={() => setEditing(null)}
+        />
+      )}
     </Card>
   );
 }

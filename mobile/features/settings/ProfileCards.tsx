@@ -11,6 +11,7 @@ import { toast } from '@/components/toast-messages';
 import { updateRecord } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
+import { ChangedMeanwhile } from '../forms/ChangedMeanwhile';
 import { FormChoice, FormError, FormNumber, FormText } from '../forms/fields';
 import { useSubmit } from '../forms/use-form';
 import { useRecordForm } from '../forms/use-record-form';
@@ -37,6 +38,7 @@ export function ProfileCard({ profile }: { profile: Profile }): ReactNode {
         choices={CURRENCY_CHOICES}
       />
       <FormError form={form} />
+      <ChangedMeanwhile form={form} of="profile" record={profile} />
       <Button label="Save profile" onPress={submit} />
     </Card>
   );
@@ -59,6 +61,7 @@ export function DefaultsCard({ profile }: { profile: Profile }): ReactNode {
         </View>
       </View>
       <FormError form={form} />
+      <ChangedMeanwhile form={form} of="profile" record={profile} />
       <Button label="Save defaults" onPress={submit} />
     </Card>
   );

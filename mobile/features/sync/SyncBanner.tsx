@@ -1,3 +1,4 @@
+import { isLost } from '@tracker/core/sync/not-synced';
 import { counted, formatCount } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
 
@@ -21,8 +22,12 @@ export function SyncBanner(): ReactNode {
   const syncError = useAppState((state) => state.syncError);
   const waiting = useAppState((state) => (state.syncError ? state.waiting.length : 0));
   const refused = useAppState((state) => state.refused.length + state.unreadable);
+  const hasLost = useAppState((state) => state.refused.some(isLost));
+  const stuck = useAppState((state) => state.stuck);
   const progress = useAppState((state) => state.progress);
   const [isRetrying, setIsRetrying] = useState(false);
+
+  const reviewAction = { label: 'Review', onPress: (): void => navigation.navigate('notSynced') };
 
   function retry(): void {
     setIsRetrying(true);
@@ -44,7 +49,8 @@ export function SyncBanner(): ReactNode {
           isBanner
           signal="bad"
           message={`Not synced: ${counted(refused, 'change')}`}
-          action={{ label: 'Review', onPress: () => navigation.navigate('notSynced') }}
+          detail={hasLost ? 'The server has lost work that this device can put back.' : undefined}
+          action={reviewAction}
         />
       )}
       {syncError && (
@@ -52,9 +58,9 @@ export function SyncBanner(): ReactNode {
           isBanner
           signal="waiting"
           icon="cloud-offline-outline"
-          message={SYNC_ERRORS[syncError]}
+          message={stuck ? `The server keeps failing on “${stuck.title}”` : SYNC_ERRORS[syncError]}
           detail={waiting > 0 ? `${formatCount(waiting)} waiting` : undefined}
-          action={{ label: 'Retry', onPress: retry, busy: isRetrying }}
+          action={stuck ? reviewAction : { label: 'Retry', onPress: retry, busy: isRetrying }}
         />
       )}
     </>

@@ -1,17 +1,14 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import { newProfile, type Profile } from '@tracker/core/records/profile';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
-import { conflict, Refusal } from '@tracker/core/values/refusal';
+import { conflict, Refusal, type SignOutReason } from '@tracker/core/values/refusal';
 
 import type { AccountRow, Db } from '../database/tables';
+import { newStamp } from '../ledger/cursors';
 
-export function signedOut(): Refusal {
-  return new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue' });
-}
-
-export function newEpoch(): string {
-  return randomBytes(8).toString('hex');
+export function signedOut(reason?: SignOutReason): Refusal {
+  return new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue', reason });
 }
 
 export function profileOf(account: AccountRow): Profile {
@@ -33,7 +30,7 @@ export async function insertAccount(
       profile: JSON.stringify(profile),
       profile_sequence: 1,
       sequence: 1,
-      epoch: newEpoch(),
+      stamp: newStamp(),
       counts: '{}',
     })
     .onConflict((clash) => clash.column('email').doNothing())
@@ -48,7 +45,11 @@ export function findAccountByEmail(db: Db, email: string): Promise<AccountRow | 
 }
 
 export function readAccount(db: Db, id: string): Promise<AccountRow> {
-  return db.selectFrom('accounts').selectAll().where('id', '=', id).executeTakeFirstOrThrow(signedOut);
+  return db
+    .selectFrom('accounts')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => signedOut());
 }
 
 /** Runs `work` in a transaction that holds the account's row lock, so its writes happen one at a time. */
@@ -64,7 +65,7 @@ export function withAccountLocked<T>(
       .set((row) => ({ sequence: row.ref('sequence') }))
       .where('id', '=', id)
       .returningAll()
-      .executeTakeFirstOrThrow(signedOut);
+      .executeTakeFirstOrThrow(() => signedOut());
     return work(transaction, account);
   });
 }

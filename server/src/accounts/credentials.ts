@@ -8,6 +8,7 @@ import { MINUTE } from '../time';
 import { readAccount, signedOut, withAccountLocked } from './accounts';
 import { hashPassword, isPassword, requireUncommon } from './passwords';
 import { countAttempt, forgetAttempts } from './throttle';
+import { endSignIns } from './tokens';
 
 const RECENT_SIGN_IN = 5 * MINUTE;
 
@@ -23,11 +24,9 @@ export async function replacePassword(
     .set({ password_hash: passwordHash })
     .where('id', '=', account.id)
     .execute();
-  await transaction
-    .deleteFrom('tokens')
-    .where('account_id', '=', account.id)
-    .where('digest', '!=', kept?.digest ?? '')
-    .execute();
+  await endSignIns(transaction, 'ended', (row) =>
+    row('account_id', '=', account.id).and('digest', '!=', kept?.digest ?? ''),
+  );
   await transaction.deleteFrom('reset_links').where('account_id', '=', account.id).execute();
   await forgetAttempts(transaction, account.email);
 }
@@ -60,6 +59,7 @@ export async function deleteAccount(
   await requirePassword(services, signIn, password, 'password');
   await whileSignedIn(services, signIn, async (transaction, account) => {
     await forgetAttempts(transaction, account.email);
+    await endSignIns(transaction, 'account_deleted', (row) => row('account_id', '=', account.id));
     // The foreign keys take the rest of the account's rows with it.
     await transaction.deleteFrom('accounts').where('id', '=', account.id).execute();
   });
@@ -89,7 +89,7 @@ function whileSignedIn(
       .selectFrom('tokens')
       .select('digest')
       .where('digest', '=', signIn.digest)
-      .executeTakeFirstOrThrow(signedOut);
+      .executeTakeFirstOrThrow(() => signedOut());
     await work(transaction, account);
   });
 }

@@ -1,4 +1,4 @@
-import { sql, type ColumnDefinitionBuilder, type Kysely, type Migration } from 'kysely';
+import { sql, type ColumnDefinitionBuilder, type Kysely, type Migration, type RawBuilder } from 'kysely';
 
 export type Engine = 'sqlite' | 'postgres';
 
@@ -6,6 +6,11 @@ const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => c
 const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().primaryKey();
 const owned = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
   column.notNull().references('accounts.id').onDelete('cascade');
+
+/** Ids and days sort by their bytes on both engines, whatever the database's language. */
+function keyType(engine: Engine): RawBuilder<unknown> {
+  return engine === 'postgres' ? sql`text collate "C"` : sql`text`;
+}
 
 /** Applied in the order of their names. A released migration is never changed: add another. */
 export function migrationsFor(engine: Engine): Record<string, Migration> {
@@ -17,12 +22,12 @@ export function migrationsFor(engine: Engine): Record<string, Migration> {
         await db.schema.alterTable('throttles').renameColumn('subject', 'email_digest').execute();
       },
     },
+    '003-histories': { up: (db) => keepHistories(db, engine) },
   };
 }
 
 async function createFirstTables({ schema }: Kysely<unknown>, engine: Engine): Promise<void> {
-  // Ids and days sort by their bytes on both engines, whatever the database's language.
-  const key = engine === 'postgres' ? sql`text collate "C"` : sql`text`;
+  const key = keyType(engine);
   const steps = [
     schema
       .createTable('accounts')
@@ -98,4 +103,27 @@ async function countByCollection(db: Kysely<unknown>): Promise<void> {
     ), '') || '}'`.execute(db);
   await accounts.dropColumn('job_count').execute();
   await accounts.dropColumn('manual_entry_count').execute();
+}
+
+async function keepHistories(db: Kysely<unknown>, engine: Engine): Promise<void> {
+  const { schema } = db;
+  const key = keyType(engine);
+  const steps = [
+    // Every cursor so far carries the epoch, so as the last write's stamp it keeps them valid.
+    schema.alterTable('accounts').renameColumn('epoch', 'stamp'),
+    schema.alterTable('records').addColumn('tombstone', 'text'),
+    schema
+      .createTable('earlier_stamps')
+      .addColumn('account_id', key, owned)
+      .addColumn('sequence', 'bigint', required)
+      .addColumn('stamp', 'text', required)
+      .addPrimaryKeyConstraint('earlier_stamps_key', ['account_id', 'sequence']),
+    schema
+      .createTable('ended_tokens')
+      .addColumn('digest', key, primary)
+      .addColumn('reason', 'text', required)
+      .addColumn('expires_at', 'bigint', required),
+  ];
+  for (const step of steps) await step.execute();
+  await sql`update records set tombstone = '' where body is null and is_derived = 0`.execute(db);
 }

@@ -4,7 +4,7 @@ import type { Db } from './tables';
 const IDEMPOTENCY_KEY_LIFE = 180 * DAY;
 
 export async function pruneExpired(db: Db, now: number): Promise<void> {
-  for (const table of ['tokens', 'reset_links', 'throttles'] as const) {
+  for (const table of ['tokens', 'ended_tokens', 'reset_links', 'throttles'] as const) {
     await db.deleteFrom(table).where('expires_at', '<=', now).execute();
   }
   await db

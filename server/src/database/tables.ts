@@ -1,12 +1,15 @@
 import type { Collection } from '@tracker/core/records/collections';
+import type { SignOutReason } from '@tracker/core/values/refusal';
 import type { Kysely } from 'kysely';
 
 /** Times are milliseconds since 1970. */
 export interface Tables {
   accounts: AccountRow;
+  earlier_stamps: EarlierStampRow;
   records: RecordRow;
   idempotency_keys: IdempotencyKeyRow;
   tokens: TokenRow;
+  ended_tokens: EndedTokenRow;
   reset_links: ResetLinkRow;
   throttles: ThrottleRow;
 }
@@ -24,10 +27,17 @@ export interface AccountRow {
   profile_sequence: number;
   /** The change counter: one step for each record put or removed. */
   sequence: number;
-  /** Replaced after a restore, when the counter's old values lose their meaning. */
-  epoch: string;
+  /** The random stamp of the last write. */
+  stamp: string;
   /** JSON: how many records each collection holds, for the account's limits. */
   counts: string;
+}
+
+/** What `accounts` held before each write. */
+export interface EarlierStampRow {
+  account_id: string;
+  sequence: number;
+  stamp: string;
 }
 
 /** One record of any collection. The columns beside `body` exist only to find it. */
@@ -38,6 +48,8 @@ export interface RecordRow {
   sequence: number;
   /** The record as JSON. Null once deleted: the row stays so that devices learn of it. */
   body: string | null;
+  /** The history of a deleted record. */
+  tombstone: string | null;
   day: string | null;
   job_type_id: string | null;
   /** 1 for an entry that comes from a job. */
@@ -57,6 +69,13 @@ export interface TokenRow {
   digest: string;
   account_id: string;
   signed_in_at: number;
+  expires_at: number;
+}
+
+/** It names no account, so it can outlive one. */
+export interface EndedTokenRow {
+  digest: string;
+  reason: SignOutReason;
   expires_at: number;
 }
 

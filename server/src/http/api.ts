@@ -8,6 +8,8 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { CURSOR } from '../ledger/cursors';
+
 /** A Fastify instance whose handlers take their types from their zod schemas. */
 export type Api = FastifyInstance<
   RawServerDefault,
@@ -27,3 +29,11 @@ export const recordId = z
   .regex(/^[\w-]{1,60}$/, 'Must be the id of a record');
 
 export const idParams = z.object({ id: recordId });
+
+export const cursorSchema = z.string().regex(CURSOR, 'Must be the "next" of an earlier reply');
+
+export const lastSeenHeader = z.object({
+  'last-seen': cursorSchema
+    .describe('A cursor. If the database no longer knows it, the answer is 410')
+    .optional(),
+});

@@ -1,16 +1,16 @@
 import { routeOf } from '@tracker/core/api/routes';
 import { idSchema, momentSchema } from '@tracker/core/records/schemas';
-import { COMMAND_TYPES, recordTypeOf, verbOf } from '@tracker/core/rules/commands';
-import { BODY_SCHEMAS } from '@tracker/core/rules/validation';
+import { COMMAND_TYPES, recordTypeOf, verbOf, type CommandExtras } from '@tracker/core/rules/commands';
+import { BODY_SCHEMAS, EXTRAS_SCHEMAS } from '@tracker/core/rules/validation';
 import { z } from 'zod';
 
 import { write } from '../ledger/write';
 import type { Services } from '../services';
-import { idParams, type Api } from './api';
+import { idParams, lastSeenHeader, type Api } from './api';
 import { accountIdOf } from './authentication';
 import { changesSchema, RECORD_SCHEMAS } from './reply-schemas';
 
-const writeHeaders = z.object({
+const writeHeaders = lastSeenHeader.extend({
   'idempotency-key': z
     .string()
     .regex(/^[ -~]{1,200}$/, 'Use 1 to 200 ASCII characters')
@@ -24,7 +24,7 @@ export function addCommandRoutes(api: Api, services: Services): void {
     const { method, path } = routeOf(type);
     const recordType = recordTypeOf(type);
     const isCreation = verbOf(type) === 'create';
-    const fields: z.ZodObject = BODY_SCHEMAS[type];
+    const fields: z.ZodObject = BODY_SCHEMAS[type].extend(EXTRAS_SCHEMAS[recordType].shape);
     const status = isCreation ? 201 : 200;
     api.route({
       method,
@@ -36,18 +36,32 @@ export function addCommandRoutes(api: Api, services: Services): void {
         ...(path.includes(':id') && { params: idParams }),
         body: isCreation ? fields.extend({ id: idSchema.optional() }) : fields,
         response: {
-          [status]: z.strictObject({ item: RECORD_SCHEMAS[recordType].nullable(), changes: changesSchema }),
+          [status]: z.strictObject({
+            item: RECORD_SCHEMAS[recordType].nullable(),
+            changes: changesSchema,
+            cursor: z.string(),
+          }),
         },
       },
       handler: async (request, reply) => {
-        const { id, ...body } = { ...request.body, ...(request.params as { id?: string }) };
-        const { 'idempotency-key': idempotencyKey, 'acted-at': actedAt } = request.headers;
+        const { id, seen, restores, ...body } = {
+          ...(request.body as CommandExtras),
+          ...(request.params as { id?: string }),
+        };
+        const {
+          'idempotency-key': idempotencyKey,
+          'acted-at': actedAt,
+          'last-seen': lastSeen,
+        } = request.headers;
         const written = await write(services, accountIdOf(request), {
           type,
           id,
           body,
           idempotencyKey,
           actedAt,
+          seen,
+          restores,
+          lastSeen,
         });
         return reply.code(status).send(written);
       },

@@ -40,14 +40,14 @@ function refusalFor(error: unknown): Refusal {
 }
 
 export function answerError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
-  const { status, code, message, fields } = refusalFor(error);
+  const { status, code, message, fields, reason } = refusalFor(error);
   // The route's pattern, never the address asked for, which can hold a reset link's token.
   if (status >= 500) request.log.error({ route: request.routeOptions.url, fault: loggable(error) }, code);
   if (status === 503) reply.header('retry-after', 5);
   if (status === 401) reply.header('www-authenticate', 'Bearer');
   if (error instanceof Throttled) reply.header('retry-after', error.retryAfterSeconds);
   reply.removeHeader('content-disposition');
-  reply.code(status).headers(API_HEADERS).type('application/json').send({ code, message, fields });
+  reply.code(status).headers(API_HEADERS).type('application/json').send({ code, message, fields, reason });
 }
 
 /** For what Node refuses before there is a request to reply to. */

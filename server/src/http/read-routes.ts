@@ -9,10 +9,10 @@ import { z } from 'zod';
 
 import { profileOf, readAccount } from '../accounts/accounts';
 import { exportCsv } from '../ledger/export';
-import { CURSOR, readChanges } from '../ledger/feed';
+import { readChanges } from '../ledger/feed';
 import { findRecords, listRecords } from '../ledger/records';
 import type { Services } from '../services';
-import { idParams, recordId, type Api } from './api';
+import { cursorSchema, idParams, lastSeenHeader, recordId, type Api } from './api';
 import { accountIdOf } from './authentication';
 import { changesPageSchema, RECORD_SCHEMAS } from './reply-schemas';
 
@@ -20,7 +20,7 @@ const LIMIT_RULE = `Must be a whole number from 1 to ${formatCount(LIMITS.pageSi
 const limit = z.coerce.number(LIMIT_RULE).int(LIMIT_RULE).min(1, LIMIT_RULE).max(LIMITS.pageSize, LIMIT_RULE);
 const listQuery = z.object({ limit: limit.default(500), after: recordId.optional() });
 const feedQuery = z.object({
-  since: z.string().regex(CURSOR, 'Must be the "next" of an earlier reply').optional(),
+  since: cursorSchema.optional(),
   limit: limit.default(2_000),
   entries: z.enum(['all', 'manual']).default('all'),
 });
@@ -47,7 +47,8 @@ export function addReadRoutes(api: Api, { db }: Services): void {
     api.get(`${path}/:id`, {
       schema: { tags: [collection], params: idParams, response: { 200: z.strictObject({ item: record }) } },
       handler: async (request) => {
-        const [item] = await findRecords(db, accountIdOf(request), collection, [request.params.id]);
+        const found = await findRecords(db, accountIdOf(request), { [collection]: [request.params.id] });
+        const [item] = found[collection];
         if (!item) throw notFound(noun);
         return { item };
       },
@@ -59,9 +60,11 @@ export function addReadRoutes(api: Api, { db }: Services): void {
       summary: 'What changed after a cursor',
       tags: ['sync'],
       querystring: feedQuery,
+      headers: lastSeenHeader,
       response: { 200: changesPageSchema },
     },
-    handler: (request) => readChanges(db, accountIdOf(request), request.query),
+    handler: (request) =>
+      readChanges(db, accountIdOf(request), { ...request.query, lastSeen: request.headers['last-seen'] }),
   });
 
   const csv = { description: 'UTF-8, with a header row', content: { 'text/csv': { schema: z.string() } } };

@@ -10,7 +10,7 @@ import {
 } from '@tracker/core/records/collections';
 import { replySchema } from '@tracker/core/records/schemas';
 import { fromKeys, keysOf } from '@tracker/core/values/objects';
-import type { ErrorBody } from '@tracker/core/values/refusal';
+import { SIGN_OUT_REASONS, type ErrorBody } from '@tracker/core/values/refusal';
 import { capitalized } from '@tracker/core/values/text';
 import { z } from 'zod';
 
@@ -30,6 +30,7 @@ export const changesSchema = z
     profile: profile.optional(),
     ...lists,
     deleted: z.record(z.enum(COLLECTIONS), z.array(z.string())),
+    tombstones: z.array(z.strictObject({ id: z.string(), history: z.string() })),
   })
   .meta({ id: 'Changes' }) satisfies z.ZodType<Changes>;
 
@@ -48,5 +49,6 @@ export const errorSchema = z
     code: z.string(),
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
+    reason: z.enum(SIGN_OUT_REASONS).optional(),
   })
   .meta({ id: 'Error' }) satisfies z.ZodType<ErrorBody>;

@@ -10,7 +10,14 @@ import { fromKeys } from '@tracker/core/values/objects';
 
 import { profileOf } from '../accounts/accounts';
 import type { AccountRow, Db } from '../database/tables';
+import { latestCursor, newStamp } from './cursors';
 import { putRecords, queryRecords } from './records';
+
+export interface Applied {
+  changes: Changes;
+  /** The feed's cursor once they are in it. */
+  cursor: string;
+}
 
 /** The one place where records are written. The transaction must hold the account's lock. */
 export async function applyCommand(
@@ -18,31 +25,37 @@ export async function applyCommand(
   account: AccountRow,
   command: Command,
   actedAt: Moment,
-): Promise<Changes> {
+): Promise<Applied> {
   const counts = JSON.parse(account.counts) as StoredAccount['counts'];
   const find: StoredAccount['find'] = (query) => queryRecords(transaction, account.id, query);
   const records = await loadRecords(command, { profile: profileOf(account), counts, find });
-  const changes = decide(command, records, { actedAt, revision: account.sequence + 1 });
+  const stamp = newStamp();
+  const changes = decide(command, records, { actedAt, revision: account.sequence + 1, stamp });
   const { profile } = changes;
   const sequence = (await putRecords(transaction, account.id, changes, account.sequence)) + (profile ? 1 : 0);
   await transaction
     .updateTable('accounts')
     .set({
       sequence,
+      stamp,
       profile: profile ? JSON.stringify(profile) : account.profile,
       profile_sequence: profile ? sequence : account.profile_sequence,
       counts: JSON.stringify(countsAfter(records, changes)),
     })
     .where('id', '=', account.id)
     .execute();
-  return changes;
+  await transaction
+    .insertInto('earlier_stamps')
+    .values({ account_id: account.id, sequence: account.sequence, stamp: account.stamp })
+    .execute();
+  return { changes, cursor: latestCursor({ stamp, sequence }) };
 }
 
 /** A job's own entries don't count toward the account's limit. */
 function countsAfter(before: Records, changes: Changes): StoredAccount['counts'] {
   return fromKeys(COLLECTIONS, (collection) => {
     const added = changes[collection].filter(({ id }) => !jobIdOfEntry(id) && !before[collection].get(id));
-    const removed = changes.deleted[collection].filter((id) => !jobIdOfEntry(id));
+    const removed = changes.deleted[collection].filter((id) => before[collection].get(id));
     return before[collection].size + added.length - removed.length;
   });
 }

@@ -1,8 +1,9 @@
-import type { Changes } from '@tracker/core/records/changes';
+import { changesOf, type Changes } from '@tracker/core/records/changes';
 import { COLLECTIONS, definitionOf, type Collection, type RecordOf } from '@tracker/core/records/collections';
+import { recordKey } from '@tracker/core/records/history';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
-import type { Query } from '@tracker/core/rules/queries';
+import type { Query, StoredAccount } from '@tracker/core/rules/queries';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { batchesOf } from '../batches';
@@ -35,19 +36,31 @@ export function recordsIn<C extends Collection>(
   return rows.map(({ body }) => upgradeRecord(collection, JSON.parse(body) as object));
 }
 
-/** Those of the ids that exist, in the order given. */
-export async function findRecords<C extends Collection>(
+export function changesIn(rows: Pick<RecordRow, 'collection' | 'id' | 'body' | 'tombstone'>[]): Changes {
+  const changes = changesOf();
+  const lists: Record<Collection, object[]> = changes;
+  for (const { collection, id, body, tombstone } of rows) {
+    if (body !== null) lists[collection].push(...recordsIn(collection, [{ body }]));
+    else changes.deleted[collection].push(id);
+    if (tombstone !== null) changes.tombstones.push({ id: recordKey(collection, id), history: tombstone });
+  }
+  return changes;
+}
+
+/** The present state of those records: each one, or its deletion. */
+export async function findRecords(
   db: Db,
   accountId: string,
-  collection: C,
-  ids: readonly string[],
-): Promise<RecordOf[C][]> {
-  const found = new Map<string, RecordOf[C]>();
-  for (const batch of batchesOf(ids, BATCH)) {
-    const rows = await liveRowsOf(db, accountId, collection).where('id', 'in', batch).execute();
-    for (const record of recordsIn(collection, rows)) found.set(record.id, record);
+  ids: Partial<Record<Collection, readonly string[]>>,
+): Promise<Changes> {
+  const rows = [];
+  for (const collection of COLLECTIONS) {
+    for (const batch of batchesOf(ids[collection] ?? [], BATCH)) {
+      const query = rowsOf(db, accountId).where('collection', '=', collection).where('id', 'in', batch);
+      rows.push(...(await query.select(['collection', 'id', 'body', 'tombstone']).execute()));
+    }
   }
-  return ids.flatMap((id) => found.get(id) ?? []);
+  return changesIn(rows);
 }
 
 export async function listRecords<C extends Collection>(
@@ -73,8 +86,11 @@ export async function queryRecords(
   db: Db,
   accountId: string,
   { collection, ids, jobTypeId }: Query,
-): Promise<RecordOf[Collection][]> {
-  if (ids) return findRecords(db, accountId, collection, ids);
+): ReturnType<StoredAccount['find']> {
+  if (ids) {
+    const found = await findRecords(db, accountId, { [collection]: ids });
+    return { records: found[collection], tombstones: found.tombstones };
+  }
   // Only a job that still exists has a type.
   const rows = jobTypeId
     ? rowsOf(db, accountId)
@@ -82,7 +98,7 @@ export async function queryRecords(
         .select('body')
         .$narrowType<{ body: string }>()
     : liveRowsOf(db, accountId, collection);
-  return recordsIn(collection, await rows.execute());
+  return { records: recordsIn(collection, await rows.execute()), tombstones: [] };
 }
 
 async function upsert(db: Db, rows: RecordRow[]): Promise<void> {
@@ -93,6 +109,7 @@ async function upsert(db: Db, rows: RecordRow[]): Promise<void> {
       clash.columns(['account_id', 'collection', 'id']).doUpdateSet((row) => ({
         sequence: row.ref('excluded.sequence'),
         body: row.ref('excluded.body'),
+        tombstone: row.ref('excluded.tombstone'),
         day: row.ref('excluded.day'),
         job_type_id: row.ref('excluded.job_type_id'),
       })),
@@ -108,12 +125,14 @@ export async function putRecords(
   lastSequence: number,
 ): Promise<number> {
   let sequence = lastSequence;
+  const tombstones = new Map(changes.tombstones.map(({ id, history }) => [id, history]));
   const rowOf = (collection: Collection, id: string, record?: RecordOf[Collection]): RecordRow => ({
     account_id: accountId,
     collection,
     id,
     sequence: ++sequence,
     body: record ? JSON.stringify(record) : null,
+    tombstone: tombstones.get(recordKey(collection, id)) ?? null,
     day: (record && definitionOf(collection).dateOf?.(record)) ?? null,
     job_type_id: record && 'jobTypeId' in record ? record.jobTypeId : null,
     is_derived: jobIdOfEntry(id) ? 1 : 0,

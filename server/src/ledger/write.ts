@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { changesOf, findChanged, type Changes } from '@tracker/core/records/changes';
+import { findChanged, type Changes } from '@tracker/core/records/changes';
 import { COLLECTIONS, type Collection, type RecordOf } from '@tracker/core/records/collections';
 import type { Profile } from '@tracker/core/records/profile';
-import { recordTypeOf, type Command, type CommandType } from '@tracker/core/rules/commands';
+import {
+  recordTypeOf,
+  type Command,
+  type CommandExtras,
+  type CommandType,
+} from '@tracker/core/rules/commands';
 import type { Moment } from '@tracker/core/values/days';
 import { keyReused, Refusal, refusedEarlier } from '@tracker/core/values/refusal';
 
@@ -11,10 +16,11 @@ import { profileOf, withAccountLocked } from '../accounts/accounts';
 import type { AccountRow, Db, IdempotencyKeyRow } from '../database/tables';
 import { digestOf } from '../digest';
 import type { Services } from '../services';
-import { applyCommand } from './apply-command';
+import { applyCommand, type Applied } from './apply-command';
+import { latestCursor, sequenceAt } from './cursors';
 import { findRecords } from './records';
 
-export interface WriteRequest {
+export interface WriteRequest extends CommandExtras {
   type: CommandType;
   /** Absent where the server chooses it. */
   id?: string;
@@ -22,12 +28,13 @@ export interface WriteRequest {
   body: object;
   idempotencyKey?: string;
   actedAt?: Moment;
+  /** A cursor that the database must still know. */
+  lastSeen?: string;
 }
 
-export interface WriteReply {
+export interface WriteReply extends Applied {
   /** Null if the record no longer exists. */
   item: RecordOf[Collection] | Profile | null;
-  changes: Changes;
 }
 
 /** Which records a command touched. It holds none of their content, so deleting a record leaves no copy. */
@@ -43,9 +50,10 @@ export async function write(
   request: WriteRequest,
 ): Promise<WriteReply> {
   const now = clock();
-  const { type, body, idempotencyKey: key } = request;
+  const { type, body, seen, restores, lastSeen, idempotencyKey: key } = request;
   const fingerprint = fingerprintOf(request);
   const outcome = await withAccountLocked(db, accountId, async (transaction, account) => {
+    if (lastSeen) await sequenceAt(transaction, account, lastSeen);
     const earlier = key ? await findKey(transaction, accountId, key) : undefined;
     const isRepeat = earlier?.fingerprint === fingerprint;
     if (earlier && earlier.receipt !== REFUSED) {
@@ -55,7 +63,7 @@ export async function write(
     }
 
     const id = request.id ?? randomUUID();
-    const command = { type, id, body } as Command;
+    const command = { type, id, body, seen, restores } as Command;
     // The rules refuse before anything is written, so the transaction can go on to record that.
     const result = await applyCommand(
       transaction,
@@ -66,7 +74,7 @@ export async function write(
     // Throwing undoes it. Applied late, it would stand beside whatever the user did in its place.
     if (isRepeat) throw result instanceof Refusal ? result : refusedEarlier();
     if (key) {
-      const receipt = result instanceof Refusal ? REFUSED : JSON.stringify(receiptOf(id, result));
+      const receipt = result instanceof Refusal ? REFUSED : JSON.stringify(receiptOf(id, result.changes));
       await putKey(transaction, {
         account_id: accountId,
         key,
@@ -85,8 +93,8 @@ export async function write(
  * A retry must match what an earlier release stored. It does because a parsed body holds only the keys that
  * were sent, in the order of the record's fields: schemas add no defaults, and released fields keep their order.
  */
-function fingerprintOf({ type, id, body }: WriteRequest): string {
-  return digestOf(JSON.stringify([type, id, body]));
+function fingerprintOf({ type, id, body, seen, restores }: WriteRequest): string {
+  return digestOf(JSON.stringify([type, id, { ...body, seen, restores }]));
 }
 
 function findKey(db: Db, accountId: string, key: string): Promise<IdempotencyKeyRow | undefined> {
@@ -114,8 +122,8 @@ function keepRefusal(error: unknown): Refusal {
   throw error;
 }
 
-function replyOf(type: CommandType, id: string, changes: Changes): WriteReply {
-  return { item: findChanged(changes, recordTypeOf(type), id) ?? null, changes };
+function replyOf(type: CommandType, id: string, applied: Applied): WriteReply {
+  return { item: findChanged(applied.changes, recordTypeOf(type), id) ?? null, ...applied };
 }
 
 function receiptOf(id: string, changes: Changes): Receipt {
@@ -133,14 +141,8 @@ async function currentState(
   account: AccountRow,
   type: CommandType,
   receipt: Receipt,
-): Promise<Changes> {
-  const changes = changesOf(recordTypeOf(type) === 'profile' ? { profile: profileOf(account) } : {});
-  for (const collection of COLLECTIONS) {
-    const ids = receipt[collection] ?? [];
-    const records = await findRecords(db, account.id, collection, ids);
-    const liveIds = new Set(records.map((record) => record.id));
-    Object.assign(changes, { [collection]: records });
-    changes.deleted[collection] = ids.filter((id) => !liveIds.has(id));
-  }
-  return changes;
+): Promise<Applied> {
+  const changes = await findRecords(db, account.id, receipt);
+  if (recordTypeOf(type) === 'profile') changes.profile = profileOf(account);
+  return { changes, cursor: latestCursor(account) };
 }

@@ -1,16 +1,17 @@
-import { newEpoch } from '../accounts/accounts';
 import { openConfiguredDatabase } from '../database/open';
 import type { Db } from '../database/tables';
+import { newStamp } from '../ledger/cursors';
 import type { Settings } from '../settings';
 
 export interface RestoreOptions {
   signOut: boolean;
 }
 
-/** Makes every device load its records again, and ends reset links that may since have been used. */
+/** Makes every device compare its records with the server's, and ends reset links that may since have been used. */
 export async function beginNewHistory(db: Db, { signOut }: RestoreOptions): Promise<void> {
   await db.transaction().execute(async (transaction) => {
-    await transaction.updateTable('accounts').set({ epoch: newEpoch() }).execute();
+    await transaction.updateTable('accounts').set({ stamp: newStamp() }).execute();
+    await transaction.deleteFrom('earlier_stamps').execute();
     await transaction.deleteFrom('reset_links').execute();
     if (signOut) await transaction.deleteFrom('tokens').execute();
   });

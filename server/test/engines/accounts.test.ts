@@ -1,4 +1,5 @@
 import { pruneExpired } from '../../src/database/prune';
+import { digestOf } from '../../src/digest';
 import { DAY, MINUTE } from '../../src/time';
 import {
   FUEL,
@@ -129,6 +130,10 @@ test("deleting an account needs the password and removes every row of the user's
     body: { code: 'wrong_password' },
   });
   expect((await user.post('/auth/delete-account', { password: PASSWORD })).status).toBe(200);
+  // All that stays is what tells the account's other devices, and it names nobody.
+  expect(await server.db.deleteFrom('ended_tokens').returningAll().execute()).toEqual([
+    { digest: digestOf(user.token), reason: 'account_deleted', expires_at: expect.any(Number) },
+  ]);
   expect(await everyRow(server.db)).toBe(before);
   expect([(await user.get('/profile')).status, (await logIn(server, user.email)).status]).toEqual([401, 401]);
 });

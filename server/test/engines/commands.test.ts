@@ -36,7 +36,7 @@ test.each([1, 2, 3])('random commands do on the server what they do on the phone
     const { status, body } = await user.send(command, { 'acted-at': actedAt, 'idempotency-key': `${step}` });
     let expected = command.type.endsWith('create') ? 201 : 200;
     try {
-      ledger = run(ledger, { command, actedAt }, body.item?.revision);
+      ledger = run(ledger, { command, actedAt }, body.item?.revision, body.cursor?.split('.')[0]);
     } catch (refusal) {
       if (!(refusal instanceof Refusal)) throw refusal;
       expected = refusal.status;
