@@ -21,7 +21,13 @@ export function ErrorScreen(): ReactNode {
   );
 }
 
-export class CrashGuard extends Component<{ children: ReactNode }, { hasCrashed: boolean }> {
+interface CrashGuardProps {
+  /** Shown in place of children that threw. */
+  fallback: ReactNode;
+  children: ReactNode;
+}
+
+export class CrashGuard extends Component<CrashGuardProps, { hasCrashed: boolean }> {
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError(): { hasCrashed: boolean } {
@@ -29,6 +35,6 @@ export class CrashGuard extends Component<{ children: ReactNode }, { hasCrashed:
   }
 
   override render(): ReactNode {
-    return this.state.hasCrashed ? <ErrorScreen /> : this.props.children;
+    return this.state.hasCrashed ? this.props.fallback : this.props.children;
   }
 }

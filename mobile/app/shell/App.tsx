@@ -1,12 +1,14 @@
 import { moneyFormat } from '@tracker/core/values/money';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { startTransition, Suspense, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { CrashGuard, ErrorScreen } from '@/components/ErrorScreen';
 import { loadIcons } from '@/components/Icon';
 import { MoneyContext } from '@/components/money-context';
+import { NextFrame } from '@/components/NextFrame';
 import { Toast } from '@/components/Toast';
 import { FirstLoad } from '@/features/sync/FirstLoad';
 import { forgetDocuments } from '@/services/documents';
@@ -16,10 +18,11 @@ import { deviceLocale } from '@/services/locale';
 import { useAppState } from '@/store/hooks';
 import { keepRemindersPlanned } from '@/store/reminders';
 import { loadStore, startSyncing } from '@/store/start';
+import { layout } from '@/styles/theme';
 
+import { LazyScreen } from './LazyScreen';
 import { launchLinkOnce } from './linking';
 import { Navigation } from './Navigation';
-import { loadScreens, warmUpScreens } from './on-demand';
 import { Theme } from './Theme';
 
 type Start = 'starting' | 'ready' | 'failed';
@@ -29,18 +32,16 @@ function useStart(): Start {
   useEffect(() => {
     // Words alone carry the app until the icons arrive, so nothing waits for them.
     loadIcons().catch(() => undefined);
-    void loadStore()
-      .then(
-        () => setStart('ready'),
-        () => setStart('failed'),
-      )
-      .then(afterPaint)
-      .then(hideSplash)
-      .then(loadScreens)
-      .then(warmUpScreens)
-      .then(keepAvailableOffline);
+    loadStore().then(
+      // In a transition, a first screen that is lazy shows as soon as it arrives, with no fallback held.
+      () => startTransition(() => setStart('ready')),
+      () => setStart('failed'),
+    );
     return keepRemindersPlanned();
   }, []);
+  useEffect(() => {
+    if (start !== 'starting') void afterPaint().then(hideSplash).then(keepAvailableOffline);
+  }, [start]);
   return start;
 }
 
@@ -61,13 +62,29 @@ function Screens(): ReactNode {
   );
 }
 
+/** Fetches the other screens once the first shows. A failure is reported when one of them is opened. */
+function PreloadScreens(): ReactNode {
+  return (
+    <NextFrame>
+      <CrashGuard fallback={null}>
+        <Suspense>
+          <LazyScreen />
+        </Suspense>
+      </CrashGuard>
+    </NextFrame>
+  );
+}
+
 export function App(): ReactNode {
   const start = useStart();
   return (
     <SafeAreaProvider>
       <Theme>
-        <CrashGuard>
-          {start === 'ready' && <Screens />}
+        <CrashGuard fallback={<ErrorScreen />}>
+          <Suspense fallback={<ActivityIndicator aria-label="Loading" style={layout.fill} />}>
+            {start === 'ready' && <Screens />}
+          </Suspense>
+          {start === 'ready' && <PreloadScreens />}
           {start === 'failed' && <ErrorScreen />}
           <Toast />
           <ConfirmDialog />

@@ -12,8 +12,9 @@ import { navigationTheme } from '@/styles/library-themes';
 import { usePalette } from '@/styles/theme';
 
 import { DashboardScreen } from '../dashboard';
+import { LazyScreen } from './LazyScreen';
 import { linkingFor, type TakeLink } from './linking';
-import { onDemand } from './on-demand';
+import type { ScreenName } from './OtherScreen';
 import { screenLayer, STACK_PRESENTATION } from './ScreenLayer';
 import { shownTabs, TabBar } from './TabBar';
 
@@ -22,7 +23,15 @@ type StackScreen = [name: keyof StackRoutes, title: string, component: Component
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const TAB_SCREENS = TABS.map((tab) => [tab, tab === 'dashboard' ? DashboardScreen : onDemand(tab)] as const);
+function lazyScreen(name: ScreenName): ComponentType<object> {
+  return function NamedScreen(props: object): ReactNode {
+    return <LazyScreen {...props} name={name} />;
+  };
+}
+
+const TAB_SCREENS = TABS.map(
+  (tab) => [tab, tab === 'dashboard' ? DashboardScreen : lazyScreen(tab)] as const,
+);
 
 function TabsScreen(): ReactNode {
   const [firstTab] = useState(() => shownTabs(currentLedger().profile)[0]);
@@ -42,7 +51,7 @@ function TabsScreen(): ReactNode {
 }
 
 function screen(name: Exclude<keyof StackRoutes, 'tabs'>, title: string): StackScreen {
-  return [name, title, onDemand(name)];
+  return [name, title, lazyScreen(name)];
 }
 
 // A reset link has to open whether or not someone is signed in.
