@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { Chip as PaperChip } from 'react-native-paper';
 
-import { controlSurface, layout, themed } from '@/styles/theme';
-import { SIZE } from '@/styles/tokens';
+import { controlSurface, themed } from '@/styles/theme';
+import { SIZE, TYPE } from '@/styles/tokens';
 
-import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 
@@ -16,6 +16,7 @@ interface ChipProps {
   isRemovable?: boolean;
 }
 
+/** The Tap around it takes the press, since Paper's chip can't tell a browser that it is checked. */
 export function Chip({ label, onPress, isSelected, isRemovable }: ChipProps): ReactNode {
   const styles = useStyles();
   const isLit = isSelected || isRemovable;
@@ -25,13 +26,29 @@ export function Chip({ label, onPress, isSelected, isRemovable }: ChipProps): Re
       aria-checked={isSelected}
       aria-label={isRemovable ? `Remove filter: ${label}` : label}
       onPress={onPress}
-      style={[styles.chip, isLit && styles.lit]}
     >
-      {isSelected && <Icon name="checkmark" size={16} tone="onTint" />}
-      <AppText variant="label" tone={isLit ? 'onTint' : 'plain'} numberOfLines={1} style={layout.shrink}>
-        {label}
-      </AppText>
-      {isRemovable && <Icon name="close" size={16} tone="onTint" />}
+      <View style={styles.face}>
+        <PaperChip
+          mode="outlined"
+          pointerEvents="none"
+          accessibilityRole="none"
+          icon={isSelected ? () => <Icon name="checkmark" size={16} tone="onTint" /> : undefined}
+          style={[styles.chip, isLit && styles.lit, isSelected && styles.checked]}
+          textStyle={[
+            styles.label,
+            isLit && styles.litLabel,
+            isSelected && styles.afterCheck,
+            isRemovable && styles.beforeCross,
+          ]}
+        >
+          {label}
+        </PaperChip>
+        {isRemovable && (
+          <View style={styles.cross}>
+            <Icon name="close" size={16} tone="onTint" />
+          </View>
+        )}
+      </View>
     </Tap>
   );
 }
@@ -52,18 +69,22 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  chip: {
-    ...controlSurface(palette),
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-    minHeight: SIZE.target,
-    minWidth: SIZE.target,
-    maxWidth: 280,
-    paddingHorizontal: 12,
-  },
+  face: { justifyContent: 'center', pointerEvents: 'none' },
+  chip: { ...controlSurface(palette), minHeight: SIZE.target, minWidth: SIZE.target, maxWidth: 280 },
   lit: { backgroundColor: palette.tint.brand, borderColor: palette.mark.brand },
+  checked: { paddingLeft: 4 },
+  label: {
+    ...TYPE.label,
+    flexShrink: 1,
+    color: palette.ink.plain,
+    marginLeft: 12,
+    marginRight: 12,
+    marginVertical: (SIZE.target - TYPE.label.lineHeight) / 2 - 1,
+  },
+  litLabel: { color: palette.ink.onTint },
+  afterCheck: { marginLeft: 4 },
+  beforeCross: { marginRight: 32 },
+  cross: { position: 'absolute', right: 13 },
   scroller: { flexGrow: 0, flexShrink: 0 },
   row: { gap: 8, paddingHorizontal: SIZE.gutter },
 }));

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import Animated from 'react-native-reanimated';
 
 import { controlSurface, layout, themed } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
 
 import { AppText } from './AppText';
-import { Tap } from './Tap';
+import { onSpaceBar } from './space-bar';
+import { usePressSpring } from './use-press-spring';
 
 interface SegmentsProps<T extends string> {
   label: string;
@@ -14,33 +17,56 @@ interface SegmentsProps<T extends string> {
   onChange(value: T): void;
 }
 
+/** Not Paper's SegmentedButtons, which can't be radios, cut their labels short and are 40 high. */
 export function Segments<T extends string>({ label, labels, value, onChange }: SegmentsProps<T>): ReactNode {
-  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={layout.row}>
       {(Object.keys(labels) as T[]).map((option) => (
-        <Tap
+        <Segment
           key={option}
-          role="radio"
-          aria-checked={option === value}
-          aria-label={labels[option]}
+          label={labels[option]}
+          isActive={option === value}
           onPress={() => onChange(option)}
-          style={[styles.segment, option === value && styles.active]}
-        >
-          <AppText variant="label" tone={option === value ? 'onSolid' : 'plain'} style={layout.centered}>
-            {labels[option]}
-          </AppText>
-        </Tap>
+        />
       ))}
     </View>
   );
 }
 
+interface SegmentProps {
+  label: string;
+  isActive: boolean;
+  onPress(): void;
+}
+
+function Segment({ label, isActive, onPress }: SegmentProps): ReactNode {
+  const styles = useStyles();
+  const press = usePressSpring();
+  return (
+    <Animated.View style={[styles.place, press.style]}>
+      <TouchableRipple
+        {...press.handlers}
+        {...onSpaceBar(onPress)}
+        role="radio"
+        aria-checked={isActive}
+        aria-label={label}
+        rippleColor="transparent"
+        onPress={onPress}
+        style={[styles.segment, isActive && styles.active]}
+      >
+        <AppText variant="label" tone={isActive ? 'onSolid' : 'plain'} style={layout.centered}>
+          {label}
+        </AppText>
+      </TouchableRipple>
+    </Animated.View>
+  );
+}
+
 const useStyles = themed((palette) => ({
+  place: { flex: 1, alignSelf: 'stretch' },
   segment: {
     ...controlSurface(palette),
-    flex: 1,
-    alignSelf: 'stretch',
+    flexGrow: 1,
     justifyContent: 'center',
     minHeight: SIZE.target,
     paddingHorizontal: 4,

@@ -1,10 +1,11 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { layout, themed } from '@/styles/theme';
-import { SIZE } from '@/styles/tokens';
+import { SIZE, SPRING } from '@/styles/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -20,6 +21,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const RISE = 80;
+
 /** Open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, holdsTyping, children }: SheetProps): ReactNode {
   const styles = useStyles();
@@ -27,6 +30,9 @@ export function Sheet({ title, onClose, footer, holdsTyping, children }: SheetPr
   const navigation = useContext(NavigationContext);
   // A link or the browser's Back can change the screen under it.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+  const drop = useSharedValue(RISE);
+  useEffect(() => drop.set(withSpring(0, SPRING.slide)), [drop]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   return (
     <Modal
       transparent
@@ -42,7 +48,7 @@ export function Sheet({ title, onClose, footer, holdsTyping, children }: SheetPr
         behavior="padding"
         style={[styles.scrim, { paddingTop: top + SIZE.gutter }]}
       >
-        <View style={[styles.sheet, { paddingBottom: bottom }]}>
+        <Animated.View style={[styles.sheet, { paddingBottom: bottom }, rising]}>
           <View style={styles.header}>
             <AppText role="heading" aria-level={2} variant="section" numberOfLines={2} style={layout.grow}>
               {title}
@@ -51,7 +57,7 @@ export function Sheet({ title, onClose, footer, holdsTyping, children }: SheetPr
           </View>
           <Page>{children}</Page>
           {footer && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
         {!holdsTyping && <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />}
       </KeyboardAvoidingView>
     </Modal>

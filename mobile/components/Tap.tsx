@@ -1,33 +1,28 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'onPress'> {
+import { onSpaceBar } from './space-bar';
+import { usePressSpring } from './use-press-spring';
+
+export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
 
-/** Anything that can be tapped and isn't a plain button. It dims while pressed. */
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+/** Anything that can be tapped and isn't a plain button. */
 export function Tap({ role = 'button', style, onPress, ...rest }: TapProps): ReactNode {
-  // On the web only buttons answer the space bar by themselves.
-  const keys = role !== 'button' && {
-    onKeyDown(event: KeyboardEvent): void {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      onPress();
-    },
-  };
+  const press = usePressSpring(rest.disabled);
   return (
-    <Pressable
+    <AnimatedPressable
       {...rest}
-      {...keys}
+      {...press.handlers}
+      {...(role !== 'button' && onSpaceBar(onPress))}
       role={role}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, rest.disabled && styles.disabled]}
+      style={[style, press.style]}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  pressed: { opacity: 0.6 },
-  disabled: { opacity: 0.4 },
-});

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { layout, themed } from '@/styles/theme';
+import { themed } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
 
 import { AppText } from './AppText';
@@ -31,31 +32,38 @@ export function Toast(): ReactNode {
   return (
     <View role="status" style={[styles.place, undo ? { bottom: bottom + ABOVE_BARS } : { top: top + 8 }]}>
       {message && (
-        <View
-          style={[
-            styles.toast,
-            message.isFailure && styles.failure,
-            undo ? styles.touchable : layout.untouchable,
-          ]}
+        <Snackbar
+          visible
+          // Paper's own timer wouldn't start again for a message that replaces another.
+          duration={Infinity}
+          onDismiss={dismissToast}
+          elevation={0}
+          accessibilityLiveRegion="none"
+          pointerEvents={undo ? 'auto' : 'none'}
+          wrapperStyle={styles.wrapper}
+          style={[styles.toast, message.isFailure && styles.failure]}
+          contentStyle={styles.content}
         >
-          <Icon name={message.isFailure ? 'alert-circle' : 'checkmark-circle'} size={20} tone="onSolid" />
-          <AppText variant="label" tone="onSolid" style={styles.text}>
-            {message.text}
-          </AppText>
-          {undo && (
-            <Tap
-              style={styles.undo}
-              onPress={() => {
-                dismissToast();
-                reportFailure(undo());
-              }}
-            >
-              <AppText variant="strong" tone="onSolid" style={styles.underlined}>
-                Undo
-              </AppText>
-            </Tap>
-          )}
-        </View>
+          <View style={styles.line}>
+            <Icon name={message.isFailure ? 'alert-circle' : 'checkmark-circle'} size={20} tone="onSolid" />
+            <AppText variant="label" tone="onSolid" style={styles.text}>
+              {message.text}
+            </AppText>
+            {undo && (
+              <Tap
+                style={styles.undo}
+                onPress={() => {
+                  dismissToast();
+                  reportFailure(undo());
+                }}
+              >
+                <AppText variant="strong" tone="onSolid" style={styles.underlined}>
+                  Undo
+                </AppText>
+              </Tap>
+            )}
+          </View>
+        </Snackbar>
       )}
     </View>
   );
@@ -69,19 +77,17 @@ const useStyles = themed((palette) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  wrapper: { position: 'relative', width: 'auto', maxWidth: '100%', paddingBottom: 0 },
   toast: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    maxWidth: '100%',
+    margin: 0,
     minHeight: SIZE.target,
-    paddingHorizontal: 14,
     borderRadius: SIZE.cardRadius,
     backgroundColor: palette.solid.good,
     boxShadow: '0px 4px 12px rgba(0, 0, 0, 0.25)',
   },
   failure: { backgroundColor: palette.solid.bad },
-  touchable: { pointerEvents: 'auto' },
+  content: { flex: -1, marginHorizontal: 14, marginVertical: 0 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZE.target },
   text: { flexShrink: 1, paddingVertical: 8 },
   undo: { minHeight: SIZE.control, justifyContent: 'center', paddingHorizontal: 14, marginRight: -14 },
   underlined: { textDecorationLine: 'underline' },

@@ -1,8 +1,9 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTheme } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
-import type { Palette } from './tokens';
+import { TYPE, type Palette } from './tokens';
 
 // Importing Paper's themes, or even their type, would bring the whole library into the first script.
 type PaperTheme = import('react-native-paper').MD3Theme;
@@ -10,7 +11,8 @@ type PaperTheme = import('react-native-paper').MD3Theme;
 /** Call it outside any Paper provider, where `useTheme` gives Paper's default to build on. */
 export function usePaperTheme(palette: Palette): PaperTheme {
   const base = useTheme();
-  return useMemo(() => paperTheme(base, palette), [base, palette]);
+  const scale = useReducedMotion() ? 0 : 1;
+  return useMemo(() => ({ ...paperTheme(base, palette), animation: { scale } }), [base, palette, scale]);
 }
 
 function paperTheme(base: PaperTheme, palette: Palette): PaperTheme {
@@ -19,6 +21,7 @@ function paperTheme(base: PaperTheme, palette: Palette): PaperTheme {
     ...base,
     dark: palette.isDark,
     roundness: 2,
+    fonts: { ...base.fonts, labelLarge: { ...TYPE.label, fontFamily: 'System', letterSpacing: 0 } },
     colors: {
       ...base.colors,
       primary: palette.mark.brand,

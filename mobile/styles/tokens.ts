@@ -82,6 +82,12 @@ export const SIZE = {
   column: 640,
 } as const;
 
+/** Reanimated skips a spring when the device asks for reduced motion. */
+export const SPRING = {
+  press: { duration: 150, dampingRatio: 0.6 },
+  slide: { duration: 200, dampingRatio: 1 },
+} as const;
+
 export const TYPE = {
   title: { fontSize: 28, lineHeight: 34, fontWeight: '700' },
   section: { fontSize: 20, lineHeight: 26, fontWeight: '700' },

@@ -92,6 +92,8 @@ function mockExpo(handset: Handset): void {
 
 function mockViews(handset: Handset): void {
   require('react-native-gesture-handler/jestSetup');
+  // Reanimated itself stays real; its worklets run on the one thread that Jest has.
+  jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'));
   jest.doMock(
     'react-native-safe-area-context',
     () => require('react-native-safe-area-context/jest/mock').default,
