@@ -104,10 +104,9 @@ const ICON_SHIFT = 16;
 
 const useStyles = themed((palette) => ({
   frame: { minWidth: SIZE.target, borderRadius: SIZE.controlRadius, backgroundColor: 'transparent' },
-  roundFrame: { flexGrow: 1, width: SIZE.target, height: SIZE.target, margin: 0, overflow: 'visible' },
+  roundFrame: { width: SIZE.target, height: SIZE.target, margin: 0, overflow: 'visible' },
   button: {
     flexDirection: 'column',
-    minHeight: SIZE.control,
     paddingHorizontal: 16,
     paddingVertical: 4,
     borderRadius: SIZE.controlRadius,

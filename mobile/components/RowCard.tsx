@@ -76,6 +76,16 @@ export function RowCard({
   );
 }
 
+/** Opens a row's menu. Paper's icon button, built once a row, slows a list's opening. */
+export function RowMenuButton({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tap aria-label={label} onPress={onPress} style={styles.menuButton}>
+      <Icon name="ellipsis-vertical" />
+    </Tap>
+  );
+}
+
 const useStyles = themed((palette) => ({
   card: {
     ...cardSurface(palette),
@@ -97,5 +107,12 @@ const useStyles = themed((palette) => ({
     paddingLeft: 10,
   },
   bodyToEdge: { paddingRight: 12 },
+  menuButton: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZE.target,
+    marginLeft: -8,
+  },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, marginTop: 2 },
 }));

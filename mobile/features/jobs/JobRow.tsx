@@ -1,10 +1,10 @@
 import type { Job } from '@tracker/core/records/job';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
+import { RowMenuButton } from '@/components/RowCard';
 import { Sheet } from '@/components/Sheet';
 import { SwipeRow } from '@/components/SwipeRow';
 
@@ -22,16 +22,7 @@ export const JobRow = memo(function JobRow({ job, onMenu }: { job: Job; onMenu(j
     >
       <JobCard
         job={job}
-        trailing={
-          <Button
-            label={`Actions for ${job.client}`}
-            icon="ellipsis-vertical"
-            iconOnly
-            kind="text"
-            style={styles.menuButton}
-            onPress={() => onMenu(job)}
-          />
-        }
+        trailing={<RowMenuButton label={`Actions for ${job.client}`} onPress={() => onMenu(job)} />}
       />
     </SwipeRow>
   );
@@ -68,5 +59,3 @@ export function JobMenu({ job, onClose }: { job: Job; onClose(): void }): ReactN
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ menuButton: { alignSelf: 'stretch', marginLeft: -8 } });
