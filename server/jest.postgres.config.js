@@ -1,7 +1,7 @@
 module.exports = {
   ...require('./jest.config'),
   displayName: 'server, PostgreSQL',
-  roots: ['<rootDir>/test/engines'],
+  roots: ['<rootDir>/test/engines', '<rootDir>/test/postgres'],
   globals: { ENGINE: 'postgres' },
   globalSetup: '<rootDir>/test/start-postgres.ts',
   globalTeardown: '<rootDir>/test/stop-postgres.ts',

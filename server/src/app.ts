@@ -6,17 +6,21 @@ import Fastify, { type FastifyServerOptions } from 'fastify';
 
 import { HASH_COST, type HashCost } from './accounts/passwords';
 import { Background } from './background';
-import { pruneExpired } from './database/prune';
 import type { Db } from './database/tables';
+import { Health } from './health';
 import type { Api } from './http/api';
 import { answerBrokenHttp, answerError } from './http/errors';
 import { addApiRoutes } from './http/routes';
 import { addSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
+import { WORK_PER_MINUTE, WorkLimit } from './ledger/work-limit';
 import { createMailer } from './mail';
 import type { Services } from './services';
 import type { Settings } from './settings';
-import { HOUR, MINUTE, type Clock } from './time';
+import { MINUTE, SECOND, type Clock } from './time';
+import { scheduleUpkeep } from './upkeep';
+
+const STALL_TIME = 30 * SECOND;
 
 export interface AppOptions {
   /** The app closes it when it closes. */
@@ -25,6 +29,8 @@ export interface AppOptions {
   logger: FastifyServerOptions['logger'];
   clock?: Clock;
   hashCost?: HashCost;
+  workPerMinute?: number;
+  stallTime?: number;
 }
 
 export interface App {
@@ -38,6 +44,8 @@ export async function createApp({
   logger,
   clock = () => new Date(),
   hashCost = HASH_COST,
+  workPerMinute = WORK_PER_MINUTE,
+  stallTime = STALL_TIME,
 }: AppOptions): Promise<App> {
   const fastify: Api = Fastify({
     logger,
@@ -48,22 +56,27 @@ export async function createApp({
     frameworkErrors: answerError,
     clientErrorHandler: answerBrokenHttp,
   });
-  const background = new Background(fastify.log);
+  const health = new Health(db);
+  const background = new Background(fastify.log, health);
   const services: Services = {
     db,
     settings,
     clock,
     hashCost,
-    sendMail: createMailer(settings),
+    sendMail: createMailer(settings, background.stopping),
     publicUrl: () => settings.publicUrl ?? localUrl(fastify, settings),
-    later: (what, task) => background.start(what, task),
+    background,
+    health,
+    workLimit: new WorkLimit(settings.rateLimits ? workPerMinute : Number.MAX_SAFE_INTEGER),
   };
 
   fastify.setErrorHandler(answerError);
-  pruneWhileListening(fastify, services);
+  fastify.addHook('onError', async (_request, _reply, error) => health.note(error));
+  scheduleUpkeep(fastify, services);
+  dropStalledReplies(fastify, stallTime);
   closeConnectionsOnShutdown(fastify);
   fastify.addHook('onClose', async () => {
-    await background.settled();
+    await background.stop();
     await db.destroy();
   });
   addSecurityHeaders(fastify, settings);
@@ -80,14 +93,12 @@ export function localUrl({ server }: Api, { host, port }: Settings): string {
   return `http://${name}:${(server.address() as AddressInfo | null)?.port ?? port}`;
 }
 
-function pruneWhileListening(fastify: Api, { db, clock, later }: Services): void {
-  const prune = (): void => later('prune expired rows', () => pruneExpired(db, clock().getTime()));
-  let timer: NodeJS.Timeout | undefined;
-  fastify.addHook('onListen', async () => {
-    prune();
-    timer = setInterval(prune, HOUR).unref();
+/** A reply stays in memory until it is read. The time counts from its last progress, so a slow line is safe. */
+function dropStalledReplies(fastify: Api, stallTime: number): void {
+  fastify.addHook('onSend', (_request, { raw }, _payload, done) => {
+    raw.setTimeout(stallTime, () => raw.destroy());
+    done();
   });
-  fastify.addHook('preClose', async () => clearInterval(timer));
 }
 
 /** Node closes only the connections that are idle at that moment, and would wait out the others' keep-alive. */

@@ -14,12 +14,19 @@ export function outboxIn(dataDir: string): string {
   return join(dataDir, 'outbox');
 }
 
-export function makePrivateFolder(folder: string): void {
+/** As part of a file's name, where Windows allows no colon. */
+export function fileTime(time: Date): string {
+  return time.toISOString().replaceAll(':', '-');
+}
+
+export function makePrivateFolder(folder: string, setting: string = 'DATA_DIR'): void {
   try {
     mkdirSync(folder, { recursive: true, mode: PRIVATE_FOLDER });
     // A folder that holds other things, such as /tmp, isn't ours to close. Our files in it are private anyway.
     if (readdirSync(folder).length === 0) chmodSync(folder, PRIVATE_FOLDER);
   } catch (error) {
-    throw new HostError(`Can't use ${folder} for data (${reasonOf(error)}). Set DATA_DIR to another folder`);
+    throw new HostError(
+      `Can't use ${folder} for data (${reasonOf(error)}). Set ${setting} to another folder`,
+    );
   }
 }

@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { createTransport } from 'nodemailer';
 import MimeNode from 'nodemailer/lib/mime-node';
 
-import { makePrivateFolder, outboxIn, PRIVATE_FILE } from './data-folder';
+import { fileTime, makePrivateFolder, outboxIn, PRIVATE_FILE } from './data-folder';
+import { isLoopback } from './loopback';
 import type { Settings } from './settings';
+import { SECOND } from './time';
 
 export interface Mail {
   to: string;
@@ -17,10 +21,25 @@ export interface Mail {
 
 export type SendMail = (mail: Mail) => Promise<void>;
 
-export function createMailer({ smtpUrl, mailFrom, dataDir }: Settings): SendMail {
+const SMTP_TIMEOUTS = { connectionTimeout: 15 * SECOND, socketTimeout: 30 * SECOND };
+const SHUTDOWN_GRACE = 3 * SECOND;
+
+export function createMailer({ smtpUrl, mailFrom, dataDir }: Settings, stopping: AbortSignal): SendMail {
   if (!smtpUrl) return (mail) => writeToOutbox(outboxIn(dataDir), compose(mailFrom, mail).raw);
-  const transport = createTransport(smtpUrl);
-  return async (mail) => void (await transport.sendMail(compose(mailFrom, mail)));
+  const requireTLS = !isLoopback(new URL(smtpUrl).hostname);
+  const transport = createTransport({ url: smtpUrl, requireTLS, ...SMTP_TIMEOUTS });
+  return (mail) => giveUpAtShutdown(transport.sendMail(compose(mailFrom, mail)), stopping);
+}
+
+/** Nodemailer can't cancel a mail, and a server that hangs must not hold up the shutdown. */
+async function giveUpAtShutdown(sending: Promise<unknown>, stopping: AbortSignal): Promise<void> {
+  const ended = new AbortController();
+  const giveUp = async ({ signal }: AbortController): Promise<never> => {
+    if (!stopping.aborted) await once(stopping, 'abort', { signal });
+    await pause(SHUTDOWN_GRACE, undefined, { signal });
+    throw new Error('The mail server had not answered by shutdown');
+  };
+  await Promise.race([sending, giveUp(ended)]).finally(() => ended.abort());
 }
 
 /** The body is left unencoded: quoted-printable would break a link for whoever copies it from the outbox. */
@@ -37,7 +56,7 @@ function compose(
 
 async function writeToOutbox(outbox: string, raw: string): Promise<void> {
   makePrivateFolder(outbox);
-  const file = join(outbox, `${new Date().toISOString().replaceAll(':', '-')}-${randomUUID()}`);
+  const file = join(outbox, `${fileTime(new Date())}-${randomUUID()}`);
   await writeFile(`${file}.part`, raw, { mode: PRIVATE_FILE });
   await rename(`${file}.part`, `${file}.eml`);
 }

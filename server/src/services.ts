@@ -1,5 +1,8 @@
 import type { HashCost } from './accounts/passwords';
+import type { Background } from './background';
 import type { Db } from './database/tables';
+import type { Health } from './health';
+import type { WorkLimit } from './ledger/work-limit';
 import type { SendMail } from './mail';
 import type { Settings } from './settings';
 import type { Clock } from './time';
@@ -12,6 +15,7 @@ export interface Services {
   hashCost: HashCost;
   sendMail: SendMail;
   publicUrl: () => string;
-  /** Runs `task` after the reply has gone. Shutting down waits for it. */
-  later: (what: string, task: () => Promise<void>) => void;
+  background: Background;
+  health: Health;
+  workLimit: WorkLimit;
 }

@@ -1,22 +1,27 @@
 import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 
+import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
 import { z } from 'zod';
 
 import { HostError } from './faults';
+import { isLoopback } from './loopback';
 
 export interface Settings {
   port: number;
   host: string;
   dataDir: string;
+  backupDir: string;
   webDir: string;
   databaseUrl?: string;
   /** Without a closing slash. */
   publicUrl?: string;
   smtpUrl?: string;
   mailFrom: string;
-  /** The proxies' addresses, or false. */
-  trustProxy: false | string[];
+  /** The proxies' addresses, a test for them, or false. */
+  trustProxy: false | string[] | typeof isLocalProxy;
+  /** Otherwise, the only emails that may register. */
+  registration: 'open' | string[];
   rateLimits: boolean;
 }
 
@@ -43,10 +48,21 @@ function isProxy(proxy: string): boolean {
   return NAMED_RANGES.includes(proxy) || isIP(proxy) !== 0 || addressRange.safeParse(proxy).success;
 }
 
+/** Only the last hop: what comes before it in the header is the client's own word. */
+function isLocalProxy(peer: string | undefined, hop: number): boolean {
+  return hop === 0 && isLoopback(peer ?? '');
+}
+
+const emailList = z
+  .string()
+  .transform((setting) => (setting === 'closed' ? [] : setting.split(',')))
+  .pipe(z.array(AUTH_SCHEMAS.register.shape.email));
+
 const variables = z.object({
   PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0, PORT_RULE).max(65_535, PORT_RULE).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string(),
+  BACKUP_DIR: z.string().optional(),
   WEB_DIR: z.string(),
   DATABASE_URL: address(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database'),
   PUBLIC_URL: address(/^https?:\/\/[^/?#@]+\/?$/, 'https://pay.example.com, with no path'),
@@ -54,9 +70,16 @@ const variables = z.object({
   MAIL_FROM: z.string().includes('@', 'must be a mail address').optional(),
   TRUST_PROXY: z
     .string()
-    .default('off')
     .transform(proxiesOf)
-    .refine((proxies) => !proxies || proxies.every(isProxy), "must be on, off or the proxies' addresses"),
+    .refine((proxies) => !proxies || proxies.every(isProxy), "must be on, off or the proxies' addresses")
+    .optional(),
+  REGISTRATION: z
+    .string()
+    .default('open')
+    .refine(
+      (setting) => setting === 'open' || emailList.safeParse(setting).success,
+      'must be open, closed or emails with commas between them',
+    ),
   RATE_LIMITS: z.enum(['on', 'off'], 'must be on or off').default('on'),
 });
 
@@ -74,12 +97,14 @@ export function readSettings(
     port: data.PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
+    backupDir: data.BACKUP_DIR ? resolve(data.BACKUP_DIR) : resolve(data.DATA_DIR, 'backups'),
     webDir: resolve(data.WEB_DIR),
     databaseUrl: data.DATABASE_URL,
     publicUrl: data.PUBLIC_URL && new URL(data.PUBLIC_URL).origin,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM ?? 'Commission Tracker <no-reply@localhost>',
-    trustProxy: data.TRUST_PROXY,
+    trustProxy: data.TRUST_PROXY ?? (isLoopback(data.HOST) && isLocalProxy),
+    registration: data.REGISTRATION === 'open' ? 'open' : emailList.parse(data.REGISTRATION),
     rateLimits: data.RATE_LIMITS === 'on',
   };
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { Client, succeeded } from '../testing/client';
 import { createDatabase } from '../testing/postgres';
+import { runHistory } from '../testing/seed';
 import { spawnServer } from '../testing/spawn-server';
 import { makeTempFolder, removeFolder } from '../testing/temp-folder';
 import { startTestServer } from '../testing/test-server';
@@ -33,13 +35,14 @@ export async function freshDatabase() {
 }
 
 /** A listening server in this process, with a clock that the test moves and a log that it can read. */
-export async function serverFor(env = {}) {
+export async function serverFor(env = {}, options = {}) {
   let now = Date.parse('2026-03-10T12:00:00Z');
   const log = [];
   const server = await startTestServer({
     env: { ...(env.DATA_DIR ? {} : await freshDatabase()), ...env },
     clock: () => new Date(now),
     logger: { level: 'warn', stream: { write: (line) => log.push(line) } },
+    ...options,
   });
   afterTest(server.close);
   const url = await server.listen();
@@ -69,6 +72,21 @@ export async function signInAgain(server, email, password = PASSWORD) {
 
 export async function create(client, path, body) {
   return succeeded(await client.post(path, body)).item;
+}
+
+/** Many jobs at once, through the write path but without HTTP. Gives their ids. */
+export async function addJobs({ db }, { uid }, count, body = DONE_JOB) {
+  const ids = times(count, () => randomUUID());
+  const history = ids.map((id) => ({
+    command: { type: 'job.create', id, body },
+    actedAt: '2026-03-01T12:00:00Z',
+  }));
+  await db.transaction().execute((transaction) => runHistory(transaction, uid, history));
+  return ids;
+}
+
+export async function until(isSo) {
+  while (!(await isSo())) await pause(20);
 }
 
 /** One record of each kind, by the path of its collection. */

@@ -13,7 +13,9 @@ export const FROM_SOURCE = throughTsx(join(__dirname, '../src/cli.ts'));
 // A developer's own settings must never send a test to a real database or mail server.
 const UNSET = {
   HOST: '',
+  BACKUP_DIR: '',
   DATABASE_URL: '',
+  REGISTRATION: '',
   PUBLIC_URL: '',
   SMTP_URL: '',
   MAIL_FROM: '',

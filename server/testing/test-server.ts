@@ -8,7 +8,7 @@ import type { Db } from '../src/database/tables';
 import { readSettings } from '../src/settings';
 import { removeFolder } from './temp-folder';
 
-export interface TestServerOptions extends Partial<Pick<AppOptions, 'clock' | 'logger'>> {
+export interface TestServerOptions extends Partial<Omit<AppOptions, 'settings'>> {
   /** The server's settings. With DATA_DIR or DATABASE_URL it uses that database, otherwise one in memory. */
   env?: Record<string, string>;
 }
@@ -26,16 +26,18 @@ const CHEAPEST_HASH = { memoryCost: 8, timeCost: 1 };
 /** The real server in this process, with no rate limits, no log and a cheap password hash. */
 export async function startTestServer({
   env = {},
-  clock,
   logger = false,
+  ...options
 }: TestServerOptions = {}): Promise<TestServer> {
   // Made only if a mail is written.
   const scratch = join(tmpdir(), `commission-tracker-${randomUUID()}`);
   const settings = readSettings({ RATE_LIMITS: 'off', ...env }, { DATA_DIR: scratch, WEB_DIR: scratch });
-  const db = await (env.DATA_DIR || env.DATABASE_URL
-    ? openConfiguredDatabase(settings)
-    : openDatabase('sqlite', ':memory:'));
-  const app = await createApp({ db, settings, logger, clock, hashCost: CHEAPEST_HASH });
+  const db =
+    options.db ??
+    (await (env.DATA_DIR || env.DATABASE_URL
+      ? openConfiguredDatabase(settings)
+      : openDatabase('sqlite', ':memory:')));
+  const app = await createApp({ db, settings, logger, hashCost: CHEAPEST_HASH, ...options });
   return {
     ...app,
     db,

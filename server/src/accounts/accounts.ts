@@ -3,9 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { newProfile, type Profile } from '@tracker/core/records/profile';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import { conflict, Refusal, type SignOutReason } from '@tracker/core/values/refusal';
+import AsyncLock from 'async-lock';
 
 import type { AccountRow, Db } from '../database/tables';
 import { newStamp } from '../ledger/cursors';
+import { SECOND } from '../time';
+
+// An account's writes queue here, so that while it is locked they hold one connection and not the whole pool.
+const turns = new AsyncLock({ timeout: 15 * SECOND });
 
 export function signedOut(reason?: SignOutReason): Refusal {
   return new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue', reason });
@@ -32,6 +37,7 @@ export async function insertAccount(
       sequence: 1,
       stamp: newStamp(),
       counts: '{}',
+      is_deleted: 0,
     })
     .onConflict((clash) => clash.column('email').doNothing())
     .returningAll()
@@ -49,6 +55,7 @@ export function readAccount(db: Db, id: string): Promise<AccountRow> {
     .selectFrom('accounts')
     .selectAll()
     .where('id', '=', id)
+    .where('is_deleted', '=', 0)
     .executeTakeFirstOrThrow(() => signedOut());
 }
 
@@ -58,14 +65,18 @@ export function withAccountLocked<T>(
   id: string,
   work: (transaction: Db, account: AccountRow) => Promise<T>,
 ): Promise<T> {
-  return db.transaction().execute(async (transaction) => {
-    // An update that changes nothing locks the row on both engines; SQLite has no FOR UPDATE.
-    const account = await transaction
-      .updateTable('accounts')
-      .set((row) => ({ sequence: row.ref('sequence') }))
-      .where('id', '=', id)
-      .returningAll()
-      .executeTakeFirstOrThrow(() => signedOut());
-    return work(transaction, account);
-  });
+  return turns.acquire(id, () =>
+    db.transaction().execute(async (transaction) => work(transaction, await lockAccount(transaction, id))),
+  );
+}
+
+/** An update that changes nothing locks the row on both engines; SQLite has no FOR UPDATE. */
+function lockAccount(transaction: Db, id: string): Promise<AccountRow> {
+  return transaction
+    .updateTable('accounts')
+    .set({ is_deleted: 0 })
+    .where('id', '=', id)
+    .where('is_deleted', '=', 0)
+    .returningAll()
+    .executeTakeFirstOrThrow(() => signedOut());
 }

@@ -1,16 +1,21 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import type { AuthBody } from '@tracker/core/api/auth-schemas';
 import { ERROR_CODES } from '@tracker/core/api/protocol';
 import { Refusal } from '@tracker/core/values/refusal';
 
 import type { AccountRow, Db, TokenRow } from '../database/tables';
 import type { Services } from '../services';
-import { MINUTE } from '../time';
+import { MINUTE, SECOND } from '../time';
 import { readAccount, signedOut, withAccountLocked } from './accounts';
+import { eraseDeletedAccounts, markDeleted } from './deletion';
 import { hashPassword, isPassword, requireUncommon } from './passwords';
 import { countAttempt, forgetAttempts } from './throttle';
 import { endSignIns } from './tokens';
 
 const RECENT_SIGN_IN = 5 * MINUTE;
+// Erasing a very large account takes longer than the app waits for a reply.
+const ERASURE_WAIT = 10 * SECOND;
 
 /** Ends every reset link, and every sign-in but `kept`. */
 export async function replacePassword(
@@ -57,12 +62,9 @@ export async function deleteAccount(
   { password }: AuthBody<'delete-account'>,
 ): Promise<void> {
   await requirePassword(services, signIn, password, 'password');
-  await whileSignedIn(services, signIn, async (transaction, account) => {
-    await forgetAttempts(transaction, account.email);
-    await endSignIns(transaction, 'account_deleted', (row) => row('account_id', '=', account.id));
-    // The foreign keys take the rest of the account's rows with it.
-    await transaction.deleteFrom('accounts').where('id', '=', account.id).execute();
-  });
+  await whileSignedIn(services, signIn, markDeleted);
+  const erased = services.background.start('erase deleted accounts', () => eraseDeletedAccounts(services));
+  await Promise.race([erased, pause(ERASURE_WAIT, undefined, { ref: false })]);
 }
 
 async function requirePassword(

@@ -5,40 +5,9 @@ import { Refusal } from '@tracker/core/values/refusal';
 import type { Db } from '../database/tables';
 import { digestOf } from '../digest';
 import type { Services } from '../services';
-import { MINUTE } from '../time';
-import { findAccountByEmail, withAccountLocked } from './accounts';
+import { withAccountLocked } from './accounts';
 import { replacePassword } from './credentials';
 import { hashPassword, requireUncommon } from './passwords';
-import { countAttempt } from './throttle';
-import { newSecret } from './tokens';
-
-const LINK_MINUTES = 30;
-
-export async function mailResetLink(services: Services, email: string): Promise<void> {
-  const { db, clock, sendMail, publicUrl } = services;
-  await countAttempt(services, 'resetMail', email);
-  const account = await findAccountByEmail(db, email);
-  if (!account) return;
-  const token = newSecret();
-  const expires_at = clock().getTime() + LINK_MINUTES * MINUTE;
-  await db
-    .insertInto('reset_links')
-    .values({ digest: digestOf(token), account_id: account.id, expires_at })
-    .execute();
-  const paragraphs = [
-    'Open this link to choose a new password for Commission Tracker:',
-    `${publicUrl()}/reset-password?token=${token}`,
-    'On a phone that has the app, this link opens it:',
-    `commissiontracker://reset-password?token=${token}`,
-    `The links work once, for ${LINK_MINUTES} minutes.`,
-    "If you didn't ask for this, ignore it. Your password stays as it is.",
-  ];
-  await sendMail({
-    to: email,
-    subject: 'Reset your Commission Tracker password',
-    text: paragraphs.join('\n\n'),
-  });
-}
 
 export async function resetPassword(
   { db, clock, hashCost }: Services,

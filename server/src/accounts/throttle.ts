@@ -22,9 +22,9 @@ export const ACCOUNT_LIMITS = {
 export class Throttled extends Refusal {
   readonly retryAfterSeconds: number;
 
-  constructor(wait: number) {
-    const message = `Too many attempts. Try again in ${counted(Math.ceil(wait / MINUTE), 'minute')}`;
-    super(429, { code: 'too_many_attempts', message });
+  constructor(wait: number, what: 'attempts' | 'changes' = 'attempts') {
+    const message = `Too many ${what}. Try again in ${counted(Math.ceil(wait / MINUTE), 'minute')}`;
+    super(429, { code: `too_many_${what}`, message });
     this.retryAfterSeconds = Math.ceil(wait / 1000);
   }
 }

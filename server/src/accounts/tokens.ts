@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import type { SignOutReason } from '@tracker/core/values/refusal';
 import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
+import { ignoreOutage } from '../database/outage';
 import type { Db, Tables, TokenRow } from '../database/tables';
 import { digestOf } from '../digest';
 import { DAY, HOUR } from '../time';
@@ -47,7 +48,8 @@ export async function checkToken(db: Db, token: string, now: number): Promise<To
       .updateTable('tokens')
       .set({ expires_at: now + IDLE_LIFE })
       .where('digest', '=', digest)
-      .execute();
+      .execute()
+      .catch(ignoreOutage);
   }
   return found;
 }

@@ -6,6 +6,7 @@ const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => c
 const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().primaryKey();
 const owned = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder =>
   column.notNull().references('accounts.id').onDelete('cascade');
+const flag = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().defaultTo(0);
 
 /** Ids and days sort by their bytes on both engines, whatever the database's language. */
 function keyType(engine: Engine): RawBuilder<unknown> {
@@ -23,6 +24,8 @@ export function migrationsFor(engine: Engine): Record<string, Migration> {
       },
     },
     '003-histories': { up: (db) => keepHistories(db, engine) },
+    '004-work-to-resume': { up: (db) => keepWorkToResume(db) },
+    '005-known-addresses-and-deletions': { up: (db) => keepAddressesAndDeletions(db, engine) },
   };
 }
 
@@ -126,4 +129,31 @@ async function keepHistories(db: Kysely<unknown>, engine: Engine): Promise<void>
   ];
   for (const step of steps) await step.execute();
   await sql`update records set tombstone = '' where body is null and is_derived = 0`.execute(db);
+}
+
+async function keepWorkToResume({ schema }: Kysely<unknown>): Promise<void> {
+  const steps = [
+    schema.alterTable('accounts').addColumn('unfinished', 'text'),
+    schema.alterTable('accounts').addColumn('is_deleted', 'smallint', flag),
+    schema.alterTable('reset_links').addColumn('retry_at', 'bigint'),
+    schema.alterTable('reset_links').addColumn('has_failed', 'smallint', flag),
+  ];
+  for (const step of steps) await step.execute();
+}
+
+async function keepAddressesAndDeletions({ schema }: Kysely<unknown>, engine: Engine): Promise<void> {
+  const key = keyType(engine);
+  const steps = [
+    schema
+      .createTable('known_addresses')
+      .addColumn('digest', key, primary)
+      .addColumn('account_id', key, owned)
+      .addColumn('signed_in_at', 'bigint', required),
+    schema.createIndex('known_addresses_by_account').on('known_addresses').column('account_id'),
+    schema
+      .createTable('deleted_accounts')
+      .addColumn('id_digest', key, primary)
+      .addColumn('has_traces', 'smallint', flag),
+  ];
+  for (const step of steps) await step.execute();
 }

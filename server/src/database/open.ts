@@ -1,29 +1,69 @@
-import { closeSync, openSync } from 'node:fs';
+import { closeSync, existsSync, openSync } from 'node:fs';
 
-import { Kysely, Migrator } from 'kysely';
+import { Kysely, Migrator, sql } from 'kysely';
 
 import { makePrivateFolder, PRIVATE_FILE, sqliteFileIn } from '../data-folder';
 import { HostError, reasonOf } from '../faults';
 import type { Settings } from '../settings';
+import { backUpBeforeMigration } from './backups';
 import { migrationsFor, type Engine } from './migrations';
-import { postgresDialect } from './postgres';
+import { postgresDialect, REQUEST_TIMEOUTS } from './postgres';
 import { sqliteDialect } from './sqlite';
+import { requireSoundFile } from './sqlite-checks';
 import type { Db, Tables } from './tables';
 
-export async function openConfiguredDatabase({ databaseUrl, dataDir }: Settings): Promise<Db> {
-  if (databaseUrl) return openDatabase('postgres', databaseUrl);
+/** The database for serving requests, which is created if there is none. */
+export async function openConfiguredDatabase(settings: Settings): Promise<Db> {
+  const { databaseUrl, dataDir } = settings;
+  if (databaseUrl) {
+    // A migration may take far longer than a request is allowed to.
+    await (await openDatabase('postgres', databaseUrl)).destroy();
+    return new Kysely<Tables>({ dialect: postgresDialect(databaseUrl, REQUEST_TIMEOUTS) });
+  }
   makePrivateFolder(dataDir);
   const file = sqliteFileIn(dataDir);
   // SQLite would make it readable by all, and gives its journals the same mode.
-  closeSync(openSync(file, 'a', PRIVATE_FILE));
-  return openDatabase('sqlite', file);
+  if (!existsSync(file)) closeSync(openSync(file, 'a', PRIVATE_FILE));
+  return openDatabase('sqlite', file, (db) => prepareUpgrade(db, settings));
+}
+
+/** For a command that would do nothing, and seem to succeed, on the empty database of a mistyped setting. */
+export async function openExistingDatabase(settings: Settings): Promise<Db> {
+  if (settings.databaseUrl) {
+    return openDatabase('postgres', settings.databaseUrl, (db) => requireAccounts(db, 'DATABASE_URL'));
+  }
+  await requireExistingFile(settings.dataDir);
+  return openConfiguredDatabase(settings);
+}
+
+export async function requireExistingFile(dataDir: string): Promise<void> {
+  const file = sqliteFileIn(dataDir);
+  if (!existsSync(file)) throw new HostError(`There is no database at ${file}. Check DATA_DIR`);
+  requireSoundFile(file);
+  const db = new Kysely<Tables>({ dialect: sqliteDialect(file) });
+  await requireAccounts(db, 'DATA_DIR').finally(() => db.destroy());
+}
+
+export async function hasAccounts(db: Db): Promise<boolean> {
+  const tables = await db.introspection.getTables();
+  if (!tables.some(({ name }) => name === 'accounts')) return false;
+  return (await db.selectFrom('accounts').select('id').limit(1).execute()).length > 0;
+}
+
+async function requireAccounts(db: Db, setting: string): Promise<void> {
+  if (!(await hasAccounts(db))) throw new HostError(`That database holds no accounts. Check ${setting}`);
 }
 
 /** Connects and brings the tables up to date. `location` is a file, `:memory:` or a PostgreSQL address. */
-export async function openDatabase(engine: Engine, location: string): Promise<Db> {
+export async function openDatabase(
+  engine: Engine,
+  location: string,
+  beforeMigrating?: (db: Db) => Promise<void>,
+): Promise<Db> {
   let db: Db | undefined;
   try {
     db = new Kysely<Tables>({ dialect: (engine === 'postgres' ? postgresDialect : sqliteDialect)(location) });
+    await beforeMigrating?.(db);
     await migrate(db, engine);
     return db;
   } catch (error) {
@@ -35,9 +75,21 @@ export async function openDatabase(engine: Engine, location: string): Promise<Db
   }
 }
 
+function migratorFor(db: Db, engine: Engine): Migrator {
+  return new Migrator({ db, provider: { getMigrations: async () => migrationsFor(engine) } });
+}
+
+async function prepareUpgrade(db: Db, settings: Settings): Promise<void> {
+  const migrations = await migratorFor(db, 'sqlite').getMigrations();
+  const next = migrations.find(({ executedAt }) => !executedAt);
+  if (!next || next === migrations[0]) return;
+  await backUpBeforeMigration(settings, next.name, new Date());
+  // Release 1.0.0 left what it deleted in the file's free space.
+  await sql`vacuum`.execute(db);
+}
+
 async function migrate(db: Db, engine: Engine): Promise<void> {
-  const provider = { getMigrations: async () => migrationsFor(engine) };
-  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  const { error } = await migratorFor(db, engine).migrateToLatest();
   if (!error) return;
   if (/previously executed migration .* is missing/.test(reasonOf(error))) {
     throw new HostError('This database comes from a newer release. Upgrade commission-tracker to use it');

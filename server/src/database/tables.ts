@@ -5,6 +5,8 @@ import type { Kysely } from 'kysely';
 /** Times are milliseconds since 1970. */
 export interface Tables {
   accounts: AccountRow;
+  deleted_accounts: DeletedAccountRow;
+  known_addresses: KnownAddressRow;
   earlier_stamps: EarlierStampRow;
   records: RecordRow;
   idempotency_keys: IdempotencyKeyRow;
@@ -31,6 +33,25 @@ export interface AccountRow {
   stamp: string;
   /** JSON: how many records each collection holds, for the account's limits. */
   counts: string;
+  /** JSON: a command too large for one transaction, which must end before the account does anything else. */
+  unfinished: string | null;
+  /** 1 from the moment of its deletion until all its rows are erased. */
+  is_deleted: 0 | 1;
+}
+
+/** Keeps a restore from bringing the account back. */
+export interface DeletedAccountRow {
+  id_digest: string;
+  /** 1 from when its rows are erased until SQLite's file is next rewritten. */
+  has_traces: 0 | 1;
+}
+
+/** A network address that the owner has signed in from. */
+export interface KnownAddressRow {
+  /** Of the email and the address together. */
+  digest: string;
+  account_id: string;
+  signed_in_at: number;
 }
 
 /** What `accounts` held before each write. */
@@ -83,6 +104,10 @@ export interface ResetLinkRow {
   digest: string;
   account_id: string;
   expires_at: number;
+  /** When to mail it again. Null once the mail has gone. */
+  retry_at: number | null;
+  /** 1 between a failed attempt and the next. */
+  has_failed: 0 | 1;
 }
 
 export interface ThrottleRow {

@@ -4,7 +4,8 @@ import type { FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 
 import { changePassword, deleteAccount } from '../accounts/credentials';
-import { mailResetLink, resetPassword } from '../accounts/reset';
+import { resetPassword } from '../accounts/reset';
+import { mailResetLink } from '../accounts/reset-mail';
 import { logIn, register } from '../accounts/sign-in';
 import { THROTTLE_WINDOW } from '../accounts/throttle';
 import { revokeToken } from '../accounts/tokens';
@@ -48,11 +49,13 @@ function addRoute<A extends AuthAction>(
 }
 
 export function addVisitorRoutes(api: Api, services: Services): void {
-  addRoute(api, 'register', 'Create an account and sign in', (body) => register(services, body));
+  addRoute(api, 'register', 'Create an account and sign in', (body, request) =>
+    register(services, body, normalizeIP(request.ip)),
+  );
   addRoute(api, 'login', 'Sign in', (body, request) => logIn(services, body, normalizeIP(request.ip)));
   addRoute(api, 'forgot-password', 'Mail a reset link', async ({ email }) => {
     // Nothing is looked up before the reply, so neither its words nor its timing depend on the address.
-    services.later('send a reset mail', () => mailResetLink(services, email));
+    void services.background.start('send a reset mail', () => mailResetLink(services, email));
     return { message: 'If that email has an account, a reset link is on its way' };
   });
   addRoute(api, 'reset-password', 'Set a password with a reset link', (body) =>

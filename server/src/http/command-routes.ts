@@ -4,7 +4,7 @@ import { COMMAND_TYPES, recordTypeOf, verbOf, type CommandExtras } from '@tracke
 import { BODY_SCHEMAS, EXTRAS_SCHEMAS } from '@tracker/core/rules/validation';
 import { z } from 'zod';
 
-import { write } from '../ledger/write';
+import { write, type WriteReply } from '../ledger/write';
 import type { Services } from '../services';
 import { idParams, lastSeenHeader, type Api } from './api';
 import { accountIdOf } from './authentication';
@@ -63,7 +63,11 @@ export function addCommandRoutes(api: Api, services: Services): void {
           restores,
           lastSeen,
         });
-        return reply.code(status).send(written);
+        // Fastify sends a stream as it is, though its types know only the schema.
+        return reply
+          .code(status)
+          .type('application/json; charset=utf-8')
+          .send(written as WriteReply);
       },
     });
   }

@@ -1,14 +1,14 @@
 import rateLimit from '@fastify/rate-limit';
 import { API_PREFIX } from '@tracker/core/api/protocol';
 import { serializerCompiler } from 'fastify-type-provider-zod';
-import { sql } from 'kysely';
 import { z } from 'zod';
 
 import { Throttled } from '../accounts/throttle';
+import { finishCommand } from '../ledger/apply-command';
 import type { Services } from '../services';
 import { API_HEADERS, type Api } from './api';
 import { addAccountRoutes, addVisitorRoutes } from './auth-routes';
-import { requireSignIn } from './authentication';
+import { accountIdOf, requireSignIn } from './authentication';
 import { addCommandRoutes } from './command-routes';
 import { readInput } from './input';
 import { addOpenApi } from './openapi';
@@ -29,7 +29,7 @@ export async function addApiRoutes(api: Api, services: Services): Promise<void> 
   }
 
   const checkHealth = async (): Promise<{ status: 'ok' }> => {
-    await sql`select 1`.execute(services.db);
+    await services.health.check();
     return { status: 'ok' };
   };
   api.get('/health', checkHealth);
@@ -45,6 +45,7 @@ export async function addApiRoutes(api: Api, services: Services): Promise<void> 
       addVisitorRoutes(open, services);
       await open.register(async (signedIn: Api) => {
         requireSignIn(signedIn, services);
+        finishCommandsBeforeReads(signedIn, services);
         addAccountRoutes(signedIn, services);
         addCommandRoutes(signedIn, services);
         addReadRoutes(signedIn, services);
@@ -52,4 +53,11 @@ export async function addApiRoutes(api: Api, services: Services): Promise<void> 
     },
     { prefix: API_PREFIX },
   );
+}
+
+/** So that no read shows half of a command. A write sees to this itself, under the account's lock. */
+function finishCommandsBeforeReads(api: Api, { db }: Services): void {
+  api.addHook('preHandler', async (request) => {
+    if (request.method === 'GET') await finishCommand(db, accountIdOf(request));
+  });
 }

@@ -1,4 +1,6 @@
-import type { Changes } from '@tracker/core/records/changes';
+import { setImmediate as otherRequestsTurn } from 'node:timers/promises';
+
+import { changesOf, type Changes } from '@tracker/core/records/changes';
 import { COLLECTIONS } from '@tracker/core/records/collections';
 import type { Command } from '@tracker/core/rules/commands';
 import type { Records } from '@tracker/core/rules/context';
@@ -8,10 +10,11 @@ import { loadRecords, type StoredAccount } from '@tracker/core/rules/queries';
 import type { Moment } from '@tracker/core/values/days';
 import { fromKeys } from '@tracker/core/values/objects';
 
-import { profileOf } from '../accounts/accounts';
+import { profileOf, readAccount, withAccountLocked } from '../accounts/accounts';
 import type { AccountRow, Db } from '../database/tables';
 import { latestCursor, newStamp } from './cursors';
-import { putRecords, queryRecords } from './records';
+import { BATCH, putRecords, queryRecords } from './records';
+import type { CountWork } from './work-limit';
 
 export interface Applied {
   changes: Changes;
@@ -19,20 +22,37 @@ export interface Applied {
   cursor: string;
 }
 
-/** The one place where records are written. The transaction must hold the account's lock. */
+interface Unfinished {
+  command: Command;
+  actedAt: Moment;
+}
+
+/**
+ * The one place where records are written. The transaction must hold the account's lock.
+ * Of a command that moves more than a batch of a type's jobs, it stores one batch and leaves the rest,
+ * with the deletion itself, to `finishCommand`.
+ */
 export async function applyCommand(
   transaction: Db,
   account: AccountRow,
   command: Command,
   actedAt: Moment,
+  countWork?: CountWork,
 ): Promise<Applied> {
   const counts = JSON.parse(account.counts) as StoredAccount['counts'];
-  const find: StoredAccount['find'] = (query) => queryRecords(transaction, account.id, query);
+  let isUnfinished = false;
+  const find: StoredAccount['find'] = async (query) => {
+    const found = await queryRecords(transaction, account.id, query);
+    if (query.collection === 'jobs') countWork?.(found.records.length);
+    if (query.jobTypeId && found.records.length === BATCH) isUnfinished = true;
+    return found;
+  };
   const records = await loadRecords(command, { profile: profileOf(account), counts, find });
   const stamp = newStamp();
   const changes = decide(command, records, { actedAt, revision: account.sequence + 1, stamp });
-  const { profile } = changes;
-  const sequence = (await putRecords(transaction, account.id, changes, account.sequence)) + (profile ? 1 : 0);
+  const stored = isUnfinished ? changesOf({ jobs: changes.jobs }) : changes;
+  const { profile } = stored;
+  const sequence = (await putRecords(transaction, account.id, stored, account.sequence)) + (profile ? 1 : 0);
   await transaction
     .updateTable('accounts')
     .set({
@@ -40,7 +60,8 @@ export async function applyCommand(
       stamp,
       profile: profile ? JSON.stringify(profile) : account.profile,
       profile_sequence: profile ? sequence : account.profile_sequence,
-      counts: JSON.stringify(countsAfter(records, changes)),
+      counts: JSON.stringify(countsAfter(records, stored)),
+      unfinished: isUnfinished ? JSON.stringify({ command, actedAt } satisfies Unfinished) : null,
     })
     .where('id', '=', account.id)
     .execute();
@@ -49,6 +70,21 @@ export async function applyCommand(
     .values({ account_id: account.id, sequence: account.sequence, stamp: account.stamp })
     .execute();
   return { changes, cursor: latestCursor({ stamp, sequence }) };
+}
+
+/**
+ * Runs what is left of the account's last command, a transaction a batch so that other accounts go on.
+ * Every request of the account does this first, after a crash too, which makes the command all or nothing.
+ */
+export async function finishCommand(db: Db, accountId: string, countWork?: CountWork): Promise<void> {
+  while ((await readAccount(db, accountId)).unfinished) {
+    await otherRequestsTurn();
+    await withAccountLocked(db, accountId, async (transaction, account) => {
+      if (!account.unfinished) return;
+      const { command, actedAt } = JSON.parse(account.unfinished) as Unfinished;
+      await applyCommand(transaction, account, command, actedAt, countWork);
+    });
+  }
 }
 
 /** A job's own entries don't count toward the account's limit. */

@@ -3,7 +3,7 @@ import type { ChangesPage } from '@tracker/core/api/protocol';
 import { profileOf, readAccount } from '../accounts/accounts';
 import type { Db } from '../database/tables';
 import { cursorAt, sequenceAt } from './cursors';
-import { changesIn, rowsOf } from './records';
+import { changesIn, readPage, rowsOf } from './records';
 
 export interface FeedQuery {
   since?: string;
@@ -24,20 +24,18 @@ export function readChanges(
     const account = await readAccount(transaction, accountId);
     const from = since === undefined ? 0 : await sequenceAt(transaction, account, since);
     if (lastSeen) await sequenceAt(transaction, account, lastSeen);
-    const rows = await rowsOf(transaction, accountId)
+    const changed = rowsOf(transaction, accountId)
       .select(['collection', 'id', 'body', 'tombstone', 'sequence'])
       .where('sequence', '>', from)
       .$if(entries === 'manual', (query) => query.where('is_derived', '=', 0))
-      .orderBy('sequence')
-      .limit(limit + 1)
-      .execute();
-    const [firstLeftOut] = rows.splice(limit);
+      .orderBy('sequence');
+    const { rows, firstLeftOut } = await readPage(changed, limit);
     const reached = firstLeftOut ? firstLeftOut.sequence - 1 : account.sequence;
     return {
       ...changesIn(rows),
       profile: account.profile_sequence > from ? profileOf(account) : undefined,
       next: await cursorAt(transaction, account, reached),
-      more: firstLeftOut !== undefined,
+      more: firstLeftOut !== undefined || account.unfinished !== null,
       progress: reached / account.sequence,
     };
   });

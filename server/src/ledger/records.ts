@@ -10,7 +10,8 @@ import { batchesOf } from '../batches';
 import type { Db, RecordRow, Tables } from '../database/tables';
 
 // Keeps a statement's parameters within both engines' limits.
-const BATCH = 500;
+export const BATCH = 500;
+export const PAGE_BYTES = 1024 * 1024;
 
 /** Where every read of records starts, so that none reaches beyond the account. */
 export function rowsOf(db: Db, accountId: string): SelectQueryBuilder<Tables, 'records', object> {
@@ -27,6 +28,24 @@ export function liveRowsOf(
     .where('body', 'is not', null)
     .select('body')
     .$narrowType<{ body: string }>();
+}
+
+/** The first of some ordered rows: at most `limit`, and no more once they hold PAGE_BYTES. */
+export async function readPage<Row>(
+  query: SelectQueryBuilder<Tables, 'records', Row>,
+  limit: number,
+): Promise<{ rows: Row[]; firstLeftOut?: Row }> {
+  const sizes = await query
+    .clearSelect()
+    .select(({ fn }) => fn<number | null>('octet_length', ['body']).as('bytes'))
+    .limit(limit)
+    .execute();
+  let total = 0;
+  const last = sizes.findIndex(({ bytes }) => (total += bytes ?? 0) >= PAGE_BYTES);
+  const count = last === -1 ? limit : last + 1;
+  const rows: Row[] = await query.limit(count + 1).execute();
+  const [firstLeftOut] = rows.splice(count);
+  return { rows, firstLeftOut };
 }
 
 export function recordsIn<C extends Collection>(
@@ -69,19 +88,17 @@ export async function listRecords<C extends Collection>(
   collection: C,
   { limit, after = '' }: { limit: number; after?: string },
 ): Promise<{ items: RecordOf[C][]; next: string | null }> {
-  const rows = await liveRowsOf(db, accountId, collection)
-    .where('id', '>', after)
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  const items = recordsIn(collection, rows.slice(0, limit));
-  return { items, next: rows.length > limit ? (items.at(-1)?.id ?? null) : null };
+  const query = liveRowsOf(db, accountId, collection).where('id', '>', after).orderBy('id');
+  const { rows, firstLeftOut } = await readPage(query, limit);
+  const items = recordsIn(collection, rows);
+  return { items, next: firstLeftOut ? (items.at(-1)?.id ?? null) : null };
 }
 
 export async function allJobTypes(db: Db, accountId: string): Promise<RecordOf['jobTypes'][]> {
   return recordsIn('jobTypes', await liveRowsOf(db, accountId, 'jobTypes').execute());
 }
 
+/** Of a type's jobs, which may be all that the account has, it gives one batch. */
 export async function queryRecords(
   db: Db,
   accountId: string,
@@ -96,6 +113,7 @@ export async function queryRecords(
     ? rowsOf(db, accountId)
         .where('job_type_id', '=', jobTypeId)
         .select('body')
+        .limit(BATCH)
         .$narrowType<{ body: string }>()
     : liveRowsOf(db, accountId, collection);
   return { records: recordsIn(collection, await rows.execute()), tombstones: [] };

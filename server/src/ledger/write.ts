@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { Readable } from 'node:stream';
 
-import { findChanged, type Changes } from '@tracker/core/records/changes';
-import { COLLECTIONS, type Collection, type RecordOf } from '@tracker/core/records/collections';
+import { findChanged } from '@tracker/core/records/changes';
+import type { Collection, RecordOf } from '@tracker/core/records/collections';
 import type { Profile } from '@tracker/core/records/profile';
 import {
   recordTypeOf,
@@ -13,12 +14,15 @@ import type { Moment } from '@tracker/core/values/days';
 import { keyReused, Refusal, refusedEarlier } from '@tracker/core/values/refusal';
 
 import { profileOf, withAccountLocked } from '../accounts/accounts';
-import type { AccountRow, Db, IdempotencyKeyRow } from '../database/tables';
+import type { AccountRow, Db } from '../database/tables';
 import { digestOf } from '../digest';
 import type { Services } from '../services';
-import { applyCommand, type Applied } from './apply-command';
+import { applyCommand, finishCommand, type Applied } from './apply-command';
 import { latestCursor, sequenceAt } from './cursors';
+import { longReply } from './long-reply';
+import { findKey, putKey, receiptOf, REFUSED, type Receipt } from './receipts';
 import { findRecords } from './records';
+import type { CountWork } from './work-limit';
 
 export interface WriteRequest extends CommandExtras {
   type: CommandType;
@@ -37,56 +41,88 @@ export interface WriteReply extends Applied {
   item: RecordOf[Collection] | Profile | null;
 }
 
-/** Which records a command touched. It holds none of their content, so deleting a record leaves no copy. */
-type Receipt = { id: string } & { [C in Collection]?: string[] };
+interface Written extends Applied {
+  receipt: Receipt;
+  isRepeat: boolean;
+}
 
-/** The receipt of a request that the rules refused. A corrected request may take over its key. */
-const REFUSED = 'refused';
-
-/** Runs one command in one transaction, at most once for its idempotency key. */
+/** Runs one command, at most once for its idempotency key. A reply with many jobs is a stream of its JSON. */
 export async function write(
-  { db, clock }: Services,
+  { db, clock, workLimit }: Services,
   accountId: string,
   request: WriteRequest,
-): Promise<WriteReply> {
-  const now = clock();
-  const { type, body, seen, restores, lastSeen, idempotencyKey: key } = request;
-  const fingerprint = fingerprintOf(request);
-  const outcome = await withAccountLocked(db, accountId, async (transaction, account) => {
-    if (lastSeen) await sequenceAt(transaction, account, lastSeen);
-    const earlier = key ? await findKey(transaction, accountId, key) : undefined;
-    const isRepeat = earlier?.fingerprint === fingerprint;
-    if (earlier && earlier.receipt !== REFUSED) {
-      if (!isRepeat) throw keyReused();
-      const receipt = JSON.parse(earlier.receipt) as Receipt;
-      return replyOf(type, receipt.id, await currentState(transaction, account, type, receipt));
-    }
-
-    const id = request.id ?? randomUUID();
-    const command = { type, id, body, seen, restores } as Command;
-    // The rules refuse before anything is written, so the transaction can go on to record that.
-    const result = await applyCommand(
-      transaction,
-      account,
-      command,
-      request.actedAt ?? now.toISOString(),
-    ).catch(keepRefusal);
-    // Throwing undoes it. Applied late, it would stand beside whatever the user did in its place.
-    if (isRepeat) throw result instanceof Refusal ? result : refusedEarlier();
-    if (key) {
-      const receipt = result instanceof Refusal ? REFUSED : JSON.stringify(receiptOf(id, result.changes));
-      await putKey(transaction, {
-        account_id: accountId,
-        key,
-        fingerprint,
-        receipt,
-        created_at: now.getTime(),
-      });
-    }
-    return result instanceof Refusal ? result : replyOf(type, id, result);
-  });
+): Promise<WriteReply | Readable> {
+  const countWork = await workLimit.admit(accountId);
+  const outcome = await whenFinished(db, accountId, (transaction, account) =>
+    writeOnce(transaction, account, request, clock(), countWork),
+  );
   if (outcome instanceof Refusal) throw outcome;
-  return outcome;
+  const { receipt, isRepeat, changes, cursor } = outcome;
+  const item = findChanged(changes, recordTypeOf(request.type), receipt.id) ?? null;
+  const { jobsSince } = receipt;
+  if (jobsSince === undefined) return { item, changes, cursor };
+
+  await finishCommand(db, accountId, countWork);
+  const { jobs: _jobs, ...others } = await findRecords(db, accountId, receipt);
+  // The first time, its jobs were counted as the rules read them.
+  const pieces = longReply(db, accountId, { item, others, jobsSince }, isRepeat ? countWork : undefined);
+  return Readable.from(pieces, { objectMode: false });
+}
+
+/** Runs `work` under the account's lock, once no earlier command is unfinished. */
+async function whenFinished<T extends object>(
+  db: Db,
+  accountId: string,
+  work: (transaction: Db, account: AccountRow) => Promise<T>,
+): Promise<T> {
+  for (;;) {
+    const result = await withAccountLocked(db, accountId, async (transaction, account) =>
+      account.unfinished ? undefined : work(transaction, account),
+    );
+    if (result) return result;
+    await finishCommand(db, accountId);
+  }
+}
+
+async function writeOnce(
+  transaction: Db,
+  account: AccountRow,
+  request: WriteRequest,
+  now: Date,
+  countWork: CountWork,
+): Promise<Written | Refusal> {
+  const { type, body, seen, restores, lastSeen, idempotencyKey: key, actedAt = now.toISOString() } = request;
+  const fingerprint = fingerprintOf(request);
+  if (lastSeen) await sequenceAt(transaction, account, lastSeen);
+  const earlier = key ? await findKey(transaction, account.id, key) : undefined;
+  const isRepeat = earlier?.fingerprint === fingerprint;
+  if (earlier && earlier.receipt !== REFUSED) {
+    if (!isRepeat) throw keyReused();
+    const receipt = JSON.parse(earlier.receipt) as Receipt;
+    countWork(receipt.jobs?.length ?? 0);
+    return { receipt, isRepeat, ...(await currentState(transaction, account, type, receipt)) };
+  }
+
+  const id = request.id ?? randomUUID();
+  const command = { type, id, body, seen, restores } as Command;
+  // The rules refuse before anything is written, so the transaction can go on to record that.
+  const result = await applyCommand(transaction, account, command, actedAt, countWork).then(
+    (applied) => ({ ...applied, isRepeat, receipt: receiptOf(id, applied.changes, account.sequence) }),
+    keepRefusal,
+  );
+  // Throwing undoes it. Applied late, it would stand beside whatever the user did in its place.
+  if (isRepeat) throw result instanceof Refusal ? result : refusedEarlier();
+  if (key) {
+    const receipt = result instanceof Refusal ? REFUSED : JSON.stringify(result.receipt);
+    await putKey(transaction, {
+      account_id: account.id,
+      key,
+      fingerprint,
+      receipt,
+      created_at: now.getTime(),
+    });
+  }
+  return result;
 }
 
 /**
@@ -97,42 +133,9 @@ function fingerprintOf({ type, id, body, seen, restores }: WriteRequest): string
   return digestOf(JSON.stringify([type, id, { ...body, seen, restores }]));
 }
 
-function findKey(db: Db, accountId: string, key: string): Promise<IdempotencyKeyRow | undefined> {
-  return db
-    .selectFrom('idempotency_keys')
-    .selectAll()
-    .where('account_id', '=', accountId)
-    .where('key', '=', key)
-    .executeTakeFirst();
-}
-
-async function putKey(db: Db, row: IdempotencyKeyRow): Promise<void> {
-  const { fingerprint, receipt, created_at } = row;
-  await db
-    .insertInto('idempotency_keys')
-    .values(row)
-    .onConflict((clash) =>
-      clash.columns(['account_id', 'key']).doUpdateSet({ fingerprint, receipt, created_at }),
-    )
-    .execute();
-}
-
 function keepRefusal(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
   throw error;
-}
-
-function replyOf(type: CommandType, id: string, applied: Applied): WriteReply {
-  return { item: findChanged(applied.changes, recordTypeOf(type), id) ?? null, ...applied };
-}
-
-function receiptOf(id: string, changes: Changes): Receipt {
-  const receipt: Receipt = { id };
-  for (const collection of COLLECTIONS) {
-    const ids = [...changes[collection].map((record) => record.id), ...changes.deleted[collection]];
-    if (ids.length > 0) receipt[collection] = ids;
-  }
-  return receipt;
 }
 
 /** A repeat gets the records as they are now: the first answer could undo later changes on the device. */

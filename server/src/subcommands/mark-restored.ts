@@ -1,7 +1,9 @@
-import { openConfiguredDatabase } from '../database/open';
+import { openExistingDatabase } from '../database/open';
 import type { Db } from '../database/tables';
 import { newStamp } from '../ledger/cursors';
 import type { Settings } from '../settings';
+
+export const SIGNED_OUT = 'Every sign-in was ended. Devices keep their records, and sign in again';
 
 export interface RestoreOptions {
   signOut: boolean;
@@ -17,8 +19,9 @@ export async function beginNewHistory(db: Db, { signOut }: RestoreOptions): Prom
   });
 }
 
-export async function markRestored(settings: Settings, options: RestoreOptions): Promise<string[]> {
-  const db = await openConfiguredDatabase(settings);
-  await beginNewHistory(db, options).finally(() => db.destroy());
-  return ['Marked as restored. Devices will load their records again'];
+export async function markRestored(settings: Settings): Promise<string[]> {
+  const db = await openExistingDatabase(settings);
+  // Nothing tells which of the backup's sign-ins were ended after it was made.
+  await beginNewHistory(db, { signOut: true }).finally(() => db.destroy());
+  return ['Marked as restored', SIGNED_OUT];
 }

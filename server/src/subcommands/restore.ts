@@ -2,16 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
-import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 
-import { makePrivateFolder, sqliteFileIn } from '../data-folder';
+import { fileTime, makePrivateFolder, sqliteFileIn } from '../data-folder';
+import { copyDatabase } from '../database/copy';
 import { openDatabase } from '../database/open';
+import { withSqlite } from '../database/sqlite';
+import { findFlaw, requireUnused } from '../database/sqlite-checks';
 import type { Db } from '../database/tables';
-import { codeOf, HostError, reasonOf } from '../faults';
+import { digestOf } from '../digest';
+import { HostError, reasonOf } from '../faults';
 import type { Settings } from '../settings';
-import { copyDatabase } from './backup';
-import { beginNewHistory, type RestoreOptions } from './mark-restored';
+import { beginNewHistory, SIGNED_OUT, type RestoreOptions } from './mark-restored';
 
 const SQLITE_SUFFIXES = ['-wal', '-shm', ''];
 
@@ -28,18 +30,21 @@ export async function restore(
   const staged = join(dataDir, `restoring-${randomUUID()}.sqlite`);
   const report = [`Restored from ${resolve(file)}`];
   try {
-    stageBackup(file, staged);
+    await stageBackup(file, staged);
+    const isSound = existsSync(current) && !findFlaw(current);
     requireUnused(current);
     const db = await openDatabase('sqlite', staged);
     try {
-      if (!(await carryOverCredentials(db, current)))
-        report.push('Passwords and sign-ins are those of the backup');
-      await beginNewHistory(db, options);
+      const isCarriedOver = isSound && (await carryOverAccounts(db, current));
+      if (!isCarriedOver) report.push('Passwords are those of the backup');
+      const signOut = options.signOut || !isCarriedOver;
+      if (signOut) report.push(SIGNED_OUT);
+      await beginNewHistory(db, { signOut });
     } finally {
       await db.destroy();
     }
     if (existsSync(current)) {
-      const kept = join(dataDir, `replaced-${new Date().toISOString().replaceAll(':', '-')}.sqlite`);
+      const kept = join(dataDir, `replaced-${fileTime(new Date())}.sqlite`);
       for (const suffix of SQLITE_SUFFIXES)
         if (existsSync(current + suffix)) renameSync(current + suffix, kept + suffix);
       report.push(`The database that it replaces is kept as ${kept}`);
@@ -58,57 +63,51 @@ function removeDatabase(file: string): void {
 }
 
 /** Copying reads every page, so a damaged backup fails here. */
-function stageBackup(file: string, staged: string): void {
+async function stageBackup(file: string, staged: string): Promise<void> {
   if (!existsSync(file)) throw new HostError(`There is no backup at ${file}`);
   try {
-    copyDatabase(file, staged);
-    withSqlite(staged, (sqlite) => sqlite.prepare('select 1 from accounts, kysely_migration'));
+    await copyDatabase(file, staged);
+    withSqlite(staged, {}, (sqlite) => sqlite.prepare('select 1 from accounts, kysely_migration'));
   } catch (error) {
     throw new HostError(`${file} is not a usable backup: ${reasonOf(error)}`);
   }
 }
 
-function requireUnused(file: string): void {
-  if (!existsSync(file)) return;
-  try {
-    withSqlite(file, (sqlite) => sqlite.exec('pragma locking_mode = exclusive; begin exclusive; commit'));
-  } catch (error) {
-    // Any other error means that it is damaged, which is the usual reason for a restore.
-    if (codeOf(error) === 'SQLITE_BUSY')
-      throw new HostError('The database is in use. Stop the server, then restore');
-  }
-}
-
-function withSqlite(file: string, use: (sqlite: Sqlite.Database) => void): void {
-  const sqlite = new Sqlite(file, { fileMustExist: true, timeout: 0 });
-  try {
-    use(sqlite);
-  } finally {
-    sqlite.close();
-  }
-}
-
 /**
- * A restore takes back records, not passwords: devices stay signed in, and a sign-in that was ended
- * stays ended. False if the replaced database is missing or can't be read.
+ * A restore takes back records, not passwords or deletions: devices stay signed in, a sign-in that was ended
+ * stays ended, and a deleted account stays deleted. False if the replaced database has no tables.
  */
-async function carryOverCredentials(db: Db, replaced: string): Promise<boolean> {
-  if (!existsSync(replaced)) return false;
-  try {
-    await sql`attach database ${replaced} as replaced`.execute(db);
-    await db.transaction().execute(async (transaction) => {
-      await sql`update main.accounts set password_hash = newer.password_hash
-        from replaced.accounts as newer where newer.id = accounts.id`.execute(transaction);
-      await sql`delete from main.tokens where account_id in (select id from replaced.accounts)`.execute(
-        transaction,
-      );
-      await sql`insert into main.tokens
-        select * from replaced.tokens where account_id in (select id from main.accounts)`.execute(
-        transaction,
-      );
-    });
-    return true;
-  } catch {
-    return false;
+async function carryOverAccounts(db: Db, replaced: string): Promise<boolean> {
+  await sql`attach database ${replaced} as replaced`.execute(db);
+  const { rows } = await sql<{ name: string }>`select name from replaced.sqlite_schema`.execute(db);
+  const has = (table: string): boolean => rows.some(({ name }) => name === table);
+  if (!has('accounts')) return false;
+  const steps = [
+    sql`update main.accounts set password_hash = newer.password_hash
+      from replaced.accounts as newer where newer.id = accounts.id`,
+    // Also those of an account that the replaced database lacks, since nothing vouches for them.
+    sql`delete from main.tokens`,
+    sql`insert into main.tokens select * from replaced.tokens where account_id in (select id from main.accounts)`,
+    // Release 1.0.0 had neither table.
+    ...['ended_tokens', 'deleted_accounts']
+      .filter(has)
+      .map(
+        (name) =>
+          sql`insert or replace into ${sql.id('main', name)} select * from ${sql.id('replaced', name)}`,
+      ),
+  ];
+  for (const step of steps) await step.execute(db);
+  await dropDeletedAccounts(db);
+  return true;
+}
+
+/** An account that is merely missing stays: the replaced database may be the empty one that followed a loss. */
+async function dropDeletedAccounts(db: Db): Promise<void> {
+  const deletions = await db.selectFrom('deleted_accounts').selectAll().execute();
+  const digests = new Set(deletions.map(({ id_digest }) => id_digest));
+  for (const { id } of await db.selectFrom('accounts').select('id').execute()) {
+    if (digests.has(digestOf(id))) await db.deleteFrom('accounts').where('id', '=', id).execute();
   }
+  // Leaves no trace of them in the file.
+  await sql`vacuum`.execute(db);
 }

@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { readdirSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import { setTimeout as pause } from 'node:timers/promises';
 
 import { brokenInvariants } from '@tracker/core/testing/invariants';
-import { sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 
+import { postgresDialect } from '../../src/database/postgres';
+import { DAY } from '../../src/time';
 import { Client } from '../../testing/client';
 import { killRepeatedly } from '../../testing/kill-rounds';
 import { createDatabase, startCluster } from '../../testing/postgres';
@@ -20,6 +23,7 @@ import {
   processFor,
   Replica,
   serverFor,
+  signInAgain,
   signUp,
   statusesOf,
   times,
@@ -101,15 +105,39 @@ test('a database from a newer release is refused', async () => {
   });
 });
 
-test('mark-restored makes devices reload, and signs them out only if asked', async () => {
+test('mark-restored ends sign-ins in the way that leaves devices their records, and makes them reload', async () => {
   const env = await freshDatabase();
-  const user = await signUp(await serverFor(env));
+  const server = await serverFor(env);
+  const user = await signUp(server);
   const since = await user.pull();
   await runCli(['mark-restored'], { env });
-  expect((await user.get(`/changes?since=${since}`)).status).toBe(410);
-  expect((await user.get('/changes')).status).toBe(200);
-  await runCli(['mark-restored', '--sign-out'], { env });
-  expect((await user.get('/changes')).status).toBe(401);
+  expect((await user.get('/changes')).body).toEqual({ code: 'unauthorized', message: expect.any(String) });
+  const device = await signInAgain(server, user.email);
+  expect((await device.get(`/changes?since=${since}`)).status).toBe(410);
+});
+
+test('mark-restored refuses a database that is missing or empty', async () => {
+  const env = await freshDatabase();
+  const refusal = { code: 1, stderr: expect.stringContaining(IS_POSTGRES ? 'DATABASE_URL' : 'DATA_DIR') };
+  expect(await runCli(['mark-restored'], { env })).toMatchObject(refusal);
+  expect(readdirSync(env.DATA_DIR)).toEqual([]);
+  await serverFor(env);
+  expect(await runCli(['mark-restored'], { env })).toMatchObject(refusal);
+});
+
+test('while nothing can be written, reads and exports work with a token that is due for renewal', async () => {
+  const env = await freshDatabase();
+  const first = await serverFor(env);
+  const { token } = await signUp(first);
+  const readOnly = `${env.DATABASE_URL}&options=-c%20default_transaction_read_only%3Don`;
+  const db = IS_POSTGRES ? new Kysely({ dialect: postgresDialect(readOnly) }) : first.db;
+  if (!IS_POSTGRES) await sql`pragma query_only = on`.execute(db);
+  const server = await serverFor(env, { db });
+  server.pass(DAY);
+  const user = new Client(server.url, token);
+  expect((await user.post('/entries', FUEL)).status).toBe(503);
+  const reads = ['/profile', '/changes', '/export/jobs.csv'].map((path) => user.get(path));
+  expect(await statusesOf(reads)).toEqual([200, 200, 200]);
 });
 
 if (IS_POSTGRES) {

@@ -3,8 +3,19 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 import { MINUTE } from '../../src/time';
+import { Client } from '../../testing/client';
 import { readOutbox, resetTokenIn } from '../../testing/outbox';
-import { afterTest, logIn, serverFor, signUp, statusesOf, times } from '../fixtures';
+import {
+  afterTest,
+  freshDatabase,
+  logIn,
+  processFor,
+  serverFor,
+  signUp,
+  statusesOf,
+  times,
+  until,
+} from '../fixtures';
 
 const NEW_PASSWORD = 'nickel wafer 77';
 
@@ -95,4 +106,72 @@ test('a refused mail is logged without its address', async () => {
   expect((await askForLink(server, email)).status).toBe(200);
   expect(server.log).toEqual([expect.stringContaining('Could not send a reset mail')]);
   expect(server.log[0]).not.toContain(email);
+});
+
+/** A mail server that is down until the test says otherwise. */
+async function flakySmtp() {
+  const smtp = { isDown: true, mails: [] };
+  const settings = await smtpSettings({
+    onConnect: (_session, done) =>
+      done(smtp.isDown && Object.assign(new Error('Later'), { responseCode: 421 })),
+    onData: async (stream, _session, done) => done(void smtp.mails.push(await text(stream))),
+  });
+  return { smtp, env: { ...(await freshDatabase()), ...settings, RATE_LIMITS: 'on' } };
+}
+
+test("mail that failed doesn't use up the limit", async () => {
+  const { smtp, env } = await flakySmtp();
+  const server = await serverFor(env);
+  const { email } = await signUp(server);
+  for (let request = 0; request < 3; request++) await askForLink(server, email);
+  smtp.isDown = false;
+  for (let request = 0; request < 5; request++) await askForLink(server, email);
+  expect(smtp.mails).toHaveLength(3);
+});
+
+test('mail that failed is retried while its link lives, after a restart too', async () => {
+  const { smtp, env } = await flakySmtp();
+  const first = await serverFor(env);
+  const [late, user] = [await signUp(first), await signUp(first)];
+  await askForLink(first, late.email);
+  first.pass(10 * MINUTE);
+  await askForLink(first, user.email);
+  await first.close();
+  smtp.isDown = false;
+
+  const second = await serverFor(env, { clock: () => new Date('2026-03-10T12:35:00Z') });
+  await second.background.settled();
+  expect(smtp.mails).toEqual([expect.stringContaining(user.email)]);
+  expect(smtp.mails[0]).toContain('for 5 minutes');
+  const reset = { token: resetTokenIn(smtp.mails[0]), password: NEW_PASSWORD };
+  expect((await second.visitor.post('/auth/reset-password', reset)).status).toBe(200);
+});
+
+test("a mail server that hangs doesn't spoil a shutdown, and the mail goes after the next start", async () => {
+  const mails = [];
+  const onData = async (stream, _session, done) => mails.push(await text(stream)) > 1 && done();
+  const env = { ...(await freshDatabase()), ...(await smtpSettings({ onData, closeTimeout: 100 })) };
+  const server = await processFor(env);
+  await new Client(server.url).post('/auth/forgot-password', { email: (await signUp(server)).email });
+  await until(() => mails.length === 1);
+  expect((await server.stop('SIGTERM')).code).toBe(0);
+  await (await serverFor(env, { clock: () => new Date() })).background.settled();
+  expect(mails).toHaveLength(2);
+});
+
+test('beyond loopback, nothing goes to a mail server without STARTTLS', async () => {
+  const heard = jest.fn((_what, _session, done) => done(null, { user: 'sam' }));
+  const { SMTP_URL, MAIL_FROM } = await smtpSettings({
+    allowInsecureAuth: true,
+    onAuth: heard,
+    onMailFrom: heard,
+  });
+  // The same server, by an address that isn't loopback's.
+  const server = await serverFor({
+    SMTP_URL: SMTP_URL.replace('127.0.0.1', 'sam:secret@0.0.0.0'),
+    MAIL_FROM,
+  });
+  await askForLink(server, (await signUp(server)).email);
+  expect(heard).not.toHaveBeenCalled();
+  expect(server.log[0]).toContain('ETLS');
 });

@@ -1,20 +1,27 @@
-import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { chmodSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { sqliteFileIn } from '../../src/data-folder';
+import { BACKUP_DAYS, backUpIfDue } from '../../src/database/backups';
+import { withSqlite } from '../../src/database/sqlite';
+import { readSettings } from '../../src/settings';
+import { DAY } from '../../src/time';
 import { Client } from '../../testing/client';
-import { withDataFolder } from '../../testing/seed';
+import { loadFormat1 } from '../../testing/format-1';
+import { seedAccount, withDataFolder } from '../../testing/seed';
 import { runCli } from '../../testing/spawn-server';
 import {
   create,
   DONE_JOB,
   freshDatabase,
   logIn,
+  PASSWORD,
   processFor,
   serverFor,
   signInAgain,
   signUp,
   tempFolder,
+  times,
 } from '../fixtures';
 
 async function backedUpWhileRunning() {
@@ -41,7 +48,7 @@ test('a restore takes back records but not sign-ins, and keeps the database that
   const device = new Client(restored.url, newPhone.token);
   expect((await device.get(`/changes?since=${since}`)).body.code).toBe('cursor_expired');
   expect((await device.get('/changes')).body.jobs).toEqual([job]);
-  expect((await new Client(restored.url, lostPhone.token).get('/profile')).status).toBe(401);
+  expect((await new Client(restored.url, lostPhone.token).get('/profile')).body.reason).toBe('ended');
   expect((await logIn(restored, lostPhone.email)).status).toBe(401);
 
   const elsewhere = tempFolder();
@@ -56,11 +63,91 @@ test('a backup replaces a ruined database, and a ruined backup replaces nothing'
   const cutShort = `${file}.cut`;
   writeFileSync(cutShort, readFileSync(file).subarray(0, 10_000));
   expect((await runCli(['restore', cutShort], { env })).stderr).toContain('is not a usable backup');
-  expect(readdirSync(env.DATA_DIR)).toEqual(['tracker.sqlite']);
+  expect(readdirSync(env.DATA_DIR)).toEqual(['backups', 'tracker.sqlite']);
 
   writeFileSync(sqliteFileIn(env.DATA_DIR), 'ruined '.repeat(1_000));
-  expect((await runCli(['restore', file], { env })).stdout).toContain('sign-ins are those of the backup');
-  expect(await new Client((await serverFor(env)).url, user.token).list('jobs')).toEqual([job]);
+  expect((await runCli(['restore', file], { env })).stdout).toContain('Every sign-in was ended');
+  expect(await (await signInAgain(await serverFor(env), user.email)).list('jobs')).toEqual([job]);
+});
+
+test.each([
+  ['no database', async () => undefined],
+  ['an empty database', async (env) => (await serverFor(env)).close()],
+  ["another database, of 1.0.0's", loadFormat1],
+])(
+  'a restore over %s ends the sign-ins, with no reason that would erase a device',
+  async (_what, prepare) => {
+    const { user, job, file } = await backedUpWhileRunning();
+    const env = await freshDatabase();
+    await prepare(env);
+    expect(await runCli(['restore', file], { env })).toMatchObject({ code: 0, stderr: '' });
+    const restored = await serverFor(env);
+    const { status, body } = await new Client(restored.url, user.token).get('/profile');
+    expect([status, body.reason]).toEqual([401, undefined]);
+    expect(await (await signInAgain(restored, user.email)).list('jobs')).toEqual([job]);
+  },
+);
+
+test("a restore doesn't bring back a deleted account", async () => {
+  const { env, server, user, file } = await backedUpWhileRunning();
+  await user.post('/auth/delete-account', { password: PASSWORD });
+  await server.stop();
+  await runCli(['restore', file], { env });
+  expect(readFileSync(sqliteFileIn(env.DATA_DIR)).includes(user.email)).toBe(false);
+  const restored = await serverFor(env);
+  expect((await logIn(restored, user.email)).status).toBe(401);
+  expect((await new Client(restored.url, user.token).get('/profile')).body.reason).toBe('account_deleted');
+});
+
+test('backup refuses a database that is missing or empty', async () => {
+  const env = await freshDatabase();
+  const backUp = () => runCli(['backup', join(tempFolder(), 'backup.sqlite')], { env });
+  const refusal = { code: 1, stderr: expect.stringContaining('Check DATA_DIR') };
+  expect(await backUp()).toMatchObject(refusal);
+  await serverFor(env);
+  expect(await backUp()).toMatchObject(refusal);
+});
+
+test('a backup is made at start if one is due, and it can be restored', async () => {
+  const env = { DATA_DIR: tempFolder(), BACKUP_DIR: tempFolder() };
+  const { email } = await withDataFolder(env.DATA_DIR, seedAccount);
+  for (let start = 0; start < 2; start++) await (await serverFor(env)).close();
+  const name = 'tracker-2026-03-10T12-00-00.000Z-daily.sqlite';
+  expect(readdirSync(env.BACKUP_DIR)).toEqual([name]);
+  const elsewhere = await freshDatabase();
+  await runCli(['restore', join(env.BACKUP_DIR, name)], { env: elsewhere });
+  expect((await logIn(await serverFor(elsewhere), email)).status).toBe(200);
+});
+
+test('backups are daily, and a deleted account leaves them in time', async () => {
+  const settings = readSettings({}, { DATA_DIR: tempFolder(), WEB_DIR: '' });
+  const server = await serverFor({ DATA_DIR: settings.dataDir });
+  await server.background.settled();
+  expect(existsSync(settings.backupDir)).toBe(false);
+  const user = await signUp(server);
+  const upkeepAt = (day) => backUpIfDue(server.db, settings, new Date(day * DAY));
+  const files = () =>
+    readdirSync(settings.backupDir).map((name) => readFileSync(join(settings.backupDir, name)));
+  await upkeepAt(0);
+  writeFileSync(join(settings.backupDir, 'tracker-mine.sqlite'), "The host's own");
+  await user.post('/auth/delete-account', { password: PASSWORD });
+  for (let day = 0; day < BACKUP_DAYS; day += 0.5) await upkeepAt(day);
+  expect(files().filter((file) => file.includes(user.email))).toHaveLength(1);
+  await upkeepAt(BACKUP_DAYS);
+  expect(files().map((file) => file.includes(user.email))).toEqual(times(BACKUP_DAYS + 1, () => false));
+});
+
+test('a migration is preceded by a backup, and waits if none can be made', async () => {
+  const env = await freshDatabase();
+  await loadFormat1(env);
+  await expect(serverFor({ ...env, BACKUP_DIR: __filename })).rejects.toThrow('was not upgraded');
+  await serverFor(env);
+  const folder = join(env.DATA_DIR, 'backups');
+  const name = readdirSync(folder).find((each) => each.includes('before-002'));
+  const migrations = withSqlite(join(folder, name), {}, (sqlite) =>
+    sqlite.prepare('select name from kysely_migration').pluck().all(),
+  );
+  expect(migrations).toEqual(['001-first-tables']);
 });
 
 test('data and backups are private, and a backup overwrites nothing', async () => {

@@ -29,12 +29,12 @@ test('a mistake gives one clear line', async () => {
   }
 });
 
-test('by default it listens on loopback only, with limits on and no proxy trusted', () => {
+test('by default it listens on loopback only, with limits on and backups beside the data', () => {
   expect(readSettings({ HOST: '' }, DEFAULTS)).toMatchObject({
     host: '127.0.0.1',
     port: 3000,
     rateLimits: true,
-    trustProxy: false,
+    backupDir: '/data/backups',
   });
 });
 
@@ -47,6 +47,7 @@ test.each([
   ['SMTP_URL', 'smtp://mail.example.com'],
   ['TRUST_PROXY', 'yes please'],
   ['RATE_LIMITS', 'no'],
+  ['REGISTRATION', 'shut'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value }, DEFAULTS)).toThrow(name);
 });
