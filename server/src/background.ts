@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setImmediate as afterTheReply } from 'node:timers/promises';
 
 import { Refusal } from '@tracker/core/values/refusal';
@@ -16,7 +17,10 @@ export class Background {
   constructor(
     private readonly log: FastifyBaseLogger,
     private readonly health: Health,
-  ) {}
+  ) {
+    // Each task may listen, and Node would warn of a leak from the eleventh.
+    setMaxListeners(0, this.stopping);
+  }
 
   /** Runs `task` after the reply has gone. It never rejects: a failure is logged. */
   start(what: string, task: () => Promise<unknown>): Promise<unknown> {

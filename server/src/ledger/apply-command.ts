@@ -9,12 +9,16 @@ import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
 import { loadRecords, type StoredAccount } from '@tracker/core/rules/queries';
 import type { Moment } from '@tracker/core/values/days';
 import { fromKeys } from '@tracker/core/values/objects';
+import AsyncLock from 'async-lock';
 
 import { profileOf, readAccount, withAccountLocked } from '../accounts/accounts';
 import type { AccountRow, Db } from '../database/tables';
 import { latestCursor, newStamp } from './cursors';
 import { BATCH, putRecords, queryRecords } from './records';
 import type { CountWork } from './work-limit';
+
+// One of an account's waiting requests runs the batches. If all did, others would wait for a batch of each.
+const finishers = new AsyncLock();
 
 export interface Applied {
   changes: Changes;
@@ -77,14 +81,18 @@ export async function applyCommand(
  * Every request of the account does this first, after a crash too, which makes the command all or nothing.
  */
 export async function finishCommand(db: Db, accountId: string, countWork?: CountWork): Promise<void> {
-  while ((await readAccount(db, accountId)).unfinished) {
-    await otherRequestsTurn();
-    await withAccountLocked(db, accountId, async (transaction, account) => {
-      if (!account.unfinished) return;
-      const { command, actedAt } = JSON.parse(account.unfinished) as Unfinished;
-      await applyCommand(transaction, account, command, actedAt, countWork);
-    });
-  }
+  const isUnfinished = async (): Promise<boolean> => (await readAccount(db, accountId)).unfinished !== null;
+  if (!(await isUnfinished())) return;
+  await finishers.acquire(accountId, async () => {
+    while (await isUnfinished()) {
+      await otherRequestsTurn();
+      await withAccountLocked(db, accountId, async (transaction, account) => {
+        if (!account.unfinished) return;
+        const { command, actedAt } = JSON.parse(account.unfinished) as Unfinished;
+        await applyCommand(transaction, account, command, actedAt, countWork);
+      });
+    }
+  });
 }
 
 /** A job's own entries don't count toward the account's limit. */

@@ -135,7 +135,7 @@ test("deleting an account needs the password and removes every row of the user's
     { digest: digestOf(user.token), reason: 'account_deleted', expires_at: expect.any(Number) },
   ]);
   expect(await server.db.deleteFrom('deleted_accounts').returningAll().execute()).toEqual([
-    { id_digest: digestOf(user.uid) },
+    { id_digest: digestOf(user.uid), has_traces: expect.any(Number) },
   ]);
   expect(await everyRow(server.db)).toBe(before);
   expect([(await user.get('/profile')).status, (await logIn(server, user.email)).status]).toEqual([401, 401]);
