@@ -37,6 +37,17 @@ test.each([
   expect(failed.mock.lastCall[0].timedOut).toBe(true);
 });
 
+test("a body that an abort doesn't end, as with Expo's fetch on Android, still times out", async () => {
+  jest.useFakeTimers();
+  const reply = { status: 200, headers: new Headers(API_HEADERS), json: () => new Promise(() => undefined) };
+  const failed = jest.fn();
+  void httpApi('', async () => reply)
+    .changes('token', null)
+    .catch(failed);
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(failed.mock.lastCall[0].timedOut).toBe(true);
+});
+
 test.each([
   ['a Wi-Fi login page', (response) => response.writeHead(200).end('<h1>Accept the terms</h1>')],
   ["a portal's JSON", (response) => response.writeHead(200).end('{}')],

@@ -51,32 +51,34 @@ interface Call {
 export const TIMEOUT_MS = 15_000;
 
 export function httpApi(address: string, fetcher: Fetch = (url, request) => fetch(url, request)): Api {
+  async function exchange(path: string, request: RequestInit): Promise<{ status: number; answer: unknown }> {
+    const reply = await fetcher(address + API_PREFIX + path, request);
+    // A Wi-Fi login page or a proxy can answer anything, even 200 or 404, without the write arriving.
+    if (!reply.headers.has('Commission-Tracker-Api')) throw new Unreachable();
+    return { status: reply.status, answer: await reply.json() };
+  }
+
   async function call<T>(method: string, path: string, { token, body, lastSeen, headers }: Call): Promise<T> {
     const timeout = new AbortController();
     const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-    let status: number;
-    let answer: unknown;
-    try {
-      const reply = await fetcher(address + API_PREFIX + path, {
-        method,
-        signal: timeout.signal,
-        body: body && JSON.stringify(body),
-        headers: {
-          ...(body && { 'Content-Type': 'application/json' }),
-          ...(token && { Authorization: `Bearer ${token}` }),
-          ...(lastSeen && { 'Last-Seen': lastSeen }),
-          ...headers,
-        },
-      });
-      // A Wi-Fi login page or a proxy can answer anything, even 200 or 404, without the write arriving.
-      if (!reply.headers.has('Commission-Tracker-Api')) throw new Unreachable();
-      status = reply.status;
-      answer = await reply.json();
-    } catch {
-      throw new Unreachable(timeout.signal.aborted);
-    } finally {
-      clearTimeout(timer);
-    }
+    // On Android, Expo's fetch may never settle the reading of a body that was aborted.
+    const timedOut = new Promise<never>((_resolve, reject) =>
+      timeout.signal.addEventListener('abort', reject),
+    );
+    const answered = exchange(path, {
+      method,
+      signal: timeout.signal,
+      body: body && JSON.stringify(body),
+      headers: {
+        ...(body && { 'Content-Type': 'application/json' }),
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(lastSeen && { 'Last-Seen': lastSeen }),
+        ...headers,
+      },
+    });
+    const { status, answer } = await Promise.race([answered, timedOut])
+      .catch(() => Promise.reject(new Unreachable(timeout.signal.aborted)))
+      .finally(() => clearTimeout(timer));
     if (status >= 400) throw new Refusal(status, answer as ErrorBody);
     return answer as T;
   }
