@@ -52,7 +52,11 @@ const config: ExpoConfig = {
   plugins: [
     './plugins/storage-limit',
     './plugins/notification-icon',
-    ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepository] } }],
+    [
+      'expo-build-properties',
+      // Built with Xcode 27, an app without scenes stops at launch.
+      { android: { extraMavenRepos: [notifeeRepository] }, ios: { enableSceneSupport: true } },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: BRAND }],
     '@react-native-community/datetimepicker',

@@ -115,11 +115,27 @@ function checkAndroid(project: string): void {
   const manifest = read(project, 'app/src/main/AndroidManifest.xml');
   assert.ok(manifest.includes(`android:scheme="${SCHEME}"`), 'Android: no link scheme');
   assert.ok(manifest.includes('android:allowBackup="false"'), 'Android: backups are on');
+  // With predictive back, Back would close the app without asking about unsaved changes.
+  assert.ok(manifest.includes('android:enableOnBackInvokedCallback="false"'), 'Android: predictive back');
   assert.doesNotMatch(manifest, /usesCleartextTraffic="true"/);
   assert.match(read(project, 'app/src/debug/AndroidManifest.xml'), /usesCleartextTraffic="true"/);
   assert.match(read(project, 'app/src/main/res/drawable/ic_notification.xml'), /<vector/);
   assert.deepEqual(mergedPermissions(manifest), PERMISSIONS);
+  const manual = read(ROOT, 'docs/phone-builds.md');
+  for (const name of PERMISSIONS) assert.ok(manual.includes(`\`${name}\``), `The docs don't explain ${name}`);
   report(`android project: ${PERMISSIONS.join(', ')}`);
+}
+
+/** Gradle compiles this file from node_modules, so its patch must be there. */
+function checkStoragePatch(): void {
+  const supplier = read(
+    MODULES,
+    '@react-native-async-storage/async-storage/android/src/main/java',
+    'com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+  );
+  const [opening = ''] = /boolean ensureDatabase\(\).*?\n {2}}/s.exec(supplier) ?? [];
+  assert.match(opening, /getWritableDatabase/);
+  assert.doesNotMatch(opening, /deleteDatabase|throw /, "AsyncStorage isn't patched: run npm install");
 }
 
 function checkIos(project: string): void {
@@ -129,7 +145,9 @@ function checkIos(project: string): void {
   assert.match(info, /NSAllowsLocalNetworking<\/key>\s*<true\/>/);
   assert.deepEqual(info.match(/\w+UsageDescription|UIBackgroundModes/g) ?? [], []);
   assert.doesNotMatch(read(project, 'CommissionTracker/CommissionTracker.entitlements'), /<key>/);
-  report('ios project: no usage strings, background modes or entitlements');
+  assert.match(info, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</);
+  assert.match(read(project, 'CommissionTracker/AppDelegate.swift'), /ExpoReactNativeFactoryProvider/);
+  report('ios project: scenes, and no usage strings, background modes or entitlements');
 }
 
 /** Prebuild writes beside the app's settings, so it gets a copy of them. */
@@ -145,6 +163,7 @@ function checkNativeProjects(folder: string): void {
 runScript(async () => {
   const scratch = mkdtempSync(join(tmpdir(), 'commission-tracker-phone-'));
   try {
+    checkStoragePatch();
     checkNativeProjects(join(scratch, 'projects'));
     checkBundles(join(scratch, 'bundles'));
   } finally {

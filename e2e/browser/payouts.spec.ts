@@ -17,7 +17,9 @@ const OWED = [
 async function catchPrinting(page: Page) {
   const printed: string[] = [];
   await page.exposeFunction('onPrinted', (html: string) => printed.push(html));
-  await page.addInitScript('window.print = () => top.onPrinted(document.documentElement.outerHTML)');
+  await page.addInitScript(
+    `window.print = () => onPrinted('<!doctype html>' + document.getElementById('printed-page').shadowRoot.innerHTML)`,
+  );
   return async () => {
     await expect.poll(() => printed).toHaveLength(1);
     const paper = await page.context().newPage();

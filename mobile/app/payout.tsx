@@ -79,7 +79,7 @@ export function PayoutScreen({ route, navigation }: ScreenProps<'payout'>): Reac
         renderRow={({ job }) => (
           <EarningRow
             {...{ job, today }}
-            onPress={() => navigation.push('jobEditor', { id: job.id })}
+            onPress={() => navigation.navigate('jobEditor', { id: job.id })}
             trailing={
               <Button
                 label={`Revert ${job.client}`}

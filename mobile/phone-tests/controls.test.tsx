@@ -3,7 +3,7 @@ import { recordsOf } from '@tracker/core/testing/ledgers';
 import { dayOf } from '@tracker/core/values/days';
 
 import { SIZE } from '@/styles/tokens';
-import { Handset, IS_ANDROID } from '@/testing/phone/handset';
+import { GERMANY, Handset, IS_ANDROID } from '@/testing/phone/handset';
 import { launchSignedIn, sendElsewhere } from '@/testing/phone/steps';
 
 const jobsOf = (user) => recordsOf(user.account.ledger).jobs;
@@ -11,7 +11,7 @@ const jobsOf = (user) => recordsOf(user.account.ledger).jobs;
 test("the pickers and a comma keypad fill a job, on the phone's own calendar day", async () => {
   const { app, user } = await launchSignedIn(
     [addJobType(1, { name: 'Rekey', commissionRate: 25 })],
-    Object.assign(new Handset(), { languageTag: 'de-DE' }),
+    Object.assign(new Handset(), { locale: { languageTag: 'de-DE', ...GERMANY } }),
   );
   await app.tap('Add job');
   await app.fill({ Client: 'Harbor Cafe', 'Job total': '1.200,40' });
@@ -32,6 +32,19 @@ test("the pickers and a comma keypad fill a job, on the phone's own calendar day
       scheduledDate: '2026-11-01',
     },
   ]);
+});
+
+test("amounts follow the phone's number format, whatever its language", async () => {
+  const handset = Object.assign(new Handset(), { locale: { languageTag: 'en-US', ...GERMANY } });
+  const { app, user } = await launchSignedIn([], handset);
+  await app.tap('Tracker', 'Add entry');
+  await app.fill({ Amount: '1,250', Category: 'Tools' });
+  await app.tap('Save');
+  expect(app.shows('Use at most two decimals')).toBe(true);
+  await app.fill({ Amount: '1.250' });
+  await app.tap('Save');
+  expect(recordsOf(user.account.ledger).entries).toMatchObject([{ amount: 125_000 }]);
+  expect(app.shows(/^Tools, expense \$1\.250,00/)).toBe(true);
 });
 
 test('pickers open from inside a sheet and return to it', async () => {

@@ -1,5 +1,6 @@
 import { addCompletedJob, addJob } from '@tracker/core/testing/commands';
 
+import { GERMANY } from '@/testing/phone/handset';
 import { launchSignedIn } from '@/testing/phone/steps';
 
 test('a CSV reaches the share sheet offline, with a row for each job', async () => {
@@ -46,4 +47,14 @@ test('signing out removes the files that were shared', async () => {
   expect(folder.list()).toHaveLength(2);
   await app.tap('Sign out');
   expect(folder.exists).toBe(false);
+});
+
+test("a PDF is on the region's paper, upright or on its side", async () => {
+  const { app, handset } = await launchSignedIn();
+  const { offerPdf } = jest.requireActual('@/services/documents');
+  await app.after(() => offerPdf('Letter', ''));
+  Object.assign(handset.locale, GERMANY);
+  await app.after(() => offerPdf('A4', ''));
+  await app.after(() => offerPdf('A4', '', { isLandscape: true }));
+  expect(handset.paperSizes).toEqual(['612 × 792', '595 × 842', '842 × 595']);
 });

@@ -60,6 +60,16 @@ test('reminders follow the ledger and the calendar, and end at sign-out', async 
   expect(notifications.triggers.size).toBe(0);
 });
 
+test.each([[35, 'even while idle'], ...(IS_ANDROID ? [[30, 'when awake']] : [])])(
+  "with both on, Monday's doesn't wait behind six weeks of daily ones (API level %i)",
+  async (level, delivery) => {
+    const handset = permitted();
+    handset.notifications.ANDROID_API_LEVEL = level;
+    await launchSignedIn([OWED, BOTH_ON], handset);
+    expect(handset.notifications.deliveryOf('pending-payouts-2026-11-02')).toBe(delivery);
+  },
+);
+
 test('a refusal leaves the toggles off until the system settings allow them', async () => {
   const { app, user, handset } = await launchSignedIn([OWED]);
   handset.notifications.answer = 'denied';

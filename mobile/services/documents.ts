@@ -1,6 +1,19 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
+
+import type { PdfOptions } from './ports';
+
+// In points.
+const A4 = { short: 595, long: 842 };
+const LETTER = { short: 612, long: 792 };
+// Only iOS takes these; Android takes its margins from the page's own style.
+const MARGINS = { top: 45, bottom: 45, left: 40, right: 40 };
+const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+const SHEET_OPENS_MS = 600;
+
+let isOffering = false;
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
@@ -16,16 +29,32 @@ export function forgetDocuments(): void {
   if (folder.exists) folder.delete();
 }
 
-export async function offerCsv(name: string, csv: string): Promise<void> {
-  const file = sharedFile(`${name}.csv`);
-  file.write(csv);
-  await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+/** Ignores the second half of a double tap, which Android would refuse with an error. */
+async function offer(makeFile: () => Promise<File>, options: SharingOptions): Promise<void> {
+  if (isOffering) return;
+  isOffering = true;
+  // It doesn't wait for the sheet to close: iOS never answers for one that it couldn't open.
+  const file = await makeFile().finally(() => setTimeout(() => (isOffering = false), SHEET_OPENS_MS));
+  await shareAsync(file.uri, options);
 }
 
-export async function offerPdf(name: string, html: string): Promise<void> {
-  // iOS takes its margins here; Android takes them from the page's own style.
-  const { uri } = await printToFileAsync({ html, margins: { top: 45, bottom: 45, left: 40, right: 40 } });
-  const file = sharedFile(`${name}.pdf`);
-  await new File(uri).move(file, { overwrite: true });
-  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+export function offerCsv(name: string, csv: string): Promise<void> {
+  async function write(): Promise<File> {
+    const file = sharedFile(`${name}.csv`);
+    file.write(csv);
+    return file;
+  }
+  return offer(write, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+}
+
+export function offerPdf(name: string, html: string, { isLandscape }: PdfOptions = {}): Promise<void> {
+  async function print(): Promise<File> {
+    const { short, long } = LETTER_REGIONS.includes(getLocales()[0].regionCode ?? 'US') ? LETTER : A4;
+    const paper = isLandscape ? { width: long, height: short } : { width: short, height: long };
+    const { uri } = await printToFileAsync({ html, ...paper, margins: MARGINS });
+    const file = sharedFile(`${name}.pdf`);
+    await new File(uri).move(file, { overwrite: true });
+    return file;
+  }
+  return offer(print, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 }

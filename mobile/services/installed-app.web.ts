@@ -1,10 +1,16 @@
 import { onForeground } from './foreground';
 
+let isStorageKept: Promise<boolean> | undefined;
+
+/** Asks the browser never to evict the queue, and gives its answer. It asks once, since Firefox asks the user. */
+export async function keepStorage(): Promise<boolean> {
+  return isSecureContext && (isStorageKept ??= navigator.storage.persist());
+}
+
 /** The service worker keeps the app's files; a new release is fetched now and used at the next start. */
 export function keepAvailableOffline(): void {
   if (__DEV__ || !isSecureContext) return;
-  // Asks the browser not to evict the queue when it wants room.
-  void navigator.storage.persist();
+  void keepStorage();
   // Registering and updating both fail offline, and are tried again at the next chance.
   const update = (): void =>
     void navigator.serviceWorker

@@ -1,9 +1,12 @@
 import type * as Notifee from '@notifee/react-native';
 import Constants, { ExecutionEnvironment } from 'expo-constants';
+import { Platform } from 'react-native';
 
 import type { Notifier } from './ports';
 
 const isAvailable = Constants.executionEnvironment !== ExecutionEnvironment.StoreClient;
+// An inexact alarm needs no permission and wakes an idle phone. Only Android 12 and later limit its delay.
+const HAS_TIMELY_ALARMS = Platform.OS === 'android' && Platform.Version >= 31;
 
 function library(): typeof Notifee {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing it throws in Expo Go
@@ -21,7 +24,7 @@ export const notifier: Notifier = {
 
   async schedule(reminders) {
     if (!isAvailable) return;
-    const { default: notifee, TriggerType } = library();
+    const { default: notifee, AlarmType, TriggerType } = library();
     // Not "cancel all": Android answers that before it has finished, and may delete what is added next.
     const wanted = new Set(reminders.map(({ id }) => id));
     const stale = (await notifee.getTriggerNotificationIds()).filter((id) => !wanted.has(id));
@@ -30,11 +33,12 @@ export const notifier: Notifier = {
 
     const channelId = await notifee.createChannel({ id: 'reminders', name: 'Reminders', sound: 'default' });
     const android = { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } };
+    const alarmManager = HAS_TIMELY_ALARMS && { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE };
     // One with the same id is replaced, which moves it after a change of time zone.
     for (const { id, at, title, body } of reminders) {
       await notifee.createTriggerNotification(
         { id, title, body, android, ios: { sound: 'default' } },
-        { type: TriggerType.TIMESTAMP, timestamp: at },
+        { type: TriggerType.TIMESTAMP, timestamp: at, alarmManager },
       );
     }
   },

@@ -37,3 +37,7 @@ export interface Notifier {
   /** Call from the entry file. */
   handleBackgroundEvents(): void;
 }
+
+export interface PdfOptions {
+  isLandscape?: boolean;
+}

@@ -1,6 +1,5 @@
-import { addNetworkStateListener } from 'expo-network';
-
 import { isInBackground, onForeground } from '@/services/foreground';
+import { onNetworkChange } from '@/services/network';
 
 import type { Device } from './device';
 
@@ -36,7 +35,7 @@ export function keepInSync(device: Device): () => void {
     syncIn(0);
   }
 
-  const network = addNetworkStateListener(syncAfresh);
+  const stopNetwork = onNetworkChange(syncAfresh);
   const stopForeground = onForeground(syncAfresh);
   const stopWatching = device.state.subscribe((state, before) => {
     if (state.ledger.profile.uid !== before.ledger.profile.uid) syncAfresh();
@@ -46,7 +45,7 @@ export function keepInSync(device: Device): () => void {
   return () => {
     isStopped = true;
     clearTimeout(timer);
-    network.remove();
+    stopNetwork();
     stopForeground();
     stopWatching();
   };

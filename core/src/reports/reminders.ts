@@ -17,7 +17,10 @@ const DAYS_AHEAD = 42;
 // A trigger that is already past by the time it is handed over is an error.
 const LEAST_NOTICE_MS = 5_000;
 
-/** Dated one-off reminders. Repeating ones would drift when the clocks change and couldn't skip a day. */
+/**
+ * Dated one-off reminders: repeating ones would drift when the clocks change and couldn't skip a day.
+ * The soonest comes first, because Android's WorkManager times only the first 20 that it is given.
+ */
 export function planReminders(ledger: Ledger, now: Date): Reminder[] {
   const { notifyDailyLog, notifyPendingPayouts } = ledger.profile;
   const today = dayOf(now);
@@ -40,5 +43,7 @@ export function planReminders(ledger: Ledger, now: Date): Reminder[] {
       title: 'Commission is still owed',
       body: 'Some completed jobs are not paid yet. See which in Payouts.',
     })),
-  ].filter((reminder) => reminder.at > now.getTime() + LEAST_NOTICE_MS);
+  ]
+    .filter((reminder) => reminder.at > now.getTime() + LEAST_NOTICE_MS)
+    .sort((a, b) => a.at - b.at);
 }

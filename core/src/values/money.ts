@@ -60,8 +60,17 @@ function currencyFormatOf(locale: string, currency: string): Intl.NumberFormat {
   return new Intl.NumberFormat('en-US', options);
 }
 
-export function moneyFormat(locale: string, currency: string): MoneyFormat {
-  const currencyFormat = currencyFormatOf(locale, currency);
+function withMarks(region: Intl.NumberFormat, marks?: NumberMarks): { format(amount: number): string } {
+  if (!marks) return region;
+  // Of the marks between digits, the last is the decimal one. Cape Verde's "$" stays.
+  const replaced = (_match: string, digit: string, nextMark?: string): string =>
+    digit + (nextMark ? marks.group : marks.decimal);
+  return { format: (amount) => region.format(amount).replace(/(\d)[^\d$](?=\d+(\D\d)?)/g, replaced) };
+}
+
+/** `deviceMarks` take the place of the locale's own, in writing and in reading. */
+export function moneyFormat(locale: string, currency: string, deviceMarks?: NumberMarks): MoneyFormat {
+  const currencyFormat = withMarks(currencyFormatOf(locale, currency), deviceMarks);
   // Hermes on iOS has no formatToParts and no compact notation, so a sample shows the layout.
   const [, before = '', group = '', shownDecimal = '.', after = ''] =
     /^(\D*)1.*4(\D?)567(\D)89(\D*)$/.exec(currencyFormat.format(1234567.89)) ?? [];

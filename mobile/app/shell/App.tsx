@@ -14,7 +14,9 @@ import { FirstLoad } from '@/features/sync/FirstLoad';
 import { forgetDocuments } from '@/services/documents';
 import { afterPaint } from '@/services/idle';
 import { keepAvailableOffline } from '@/services/installed-app';
-import { deviceLocale } from '@/services/locale';
+import { deviceLocale, deviceMarks } from '@/services/locale';
+import { followTimeZone } from '@/services/time-zone';
+import { stayAboveKeyboard } from '@/services/viewport';
 import { useAppState } from '@/store/hooks';
 import { keepRemindersPlanned } from '@/store/reminders';
 import { loadStore, startSyncing } from '@/store/start';
@@ -49,7 +51,7 @@ function Screens(): ReactNode {
   const uid = useAppState((state) => (state.phase === 'signedIn' ? state.ledger.profile.uid : null));
   const currency = useAppState((state) => state.ledger.profile.currency);
   const isFirstLoad = useAppState((state) => state.isFirstLoad);
-  const money = useMemo(() => moneyFormat(deviceLocale(), currency), [currency]);
+  const money = useMemo(() => moneyFormat(deviceLocale(), currency, deviceMarks()), [currency]);
   const [skippedBy, setSkippedBy] = useState<string | null>(null);
   const [takeLaunchLink] = useState(launchLinkOnce);
   useEffect(() => (uid ? startSyncing() : forgetDocuments()), [uid]);
@@ -77,6 +79,8 @@ function PreloadScreens(): ReactNode {
 
 export function App(): ReactNode {
   const start = useStart();
+  useEffect(() => followTimeZone(), []);
+  useEffect(() => stayAboveKeyboard(), []);
   return (
     <SafeAreaProvider>
       <Theme>

@@ -14,7 +14,7 @@ export function PaidNotice({ payoutId }: { payoutId: string }): ReactNode {
       signal="good"
       message={payout && `Paid on ${formatDay(payout.paidDate)}`}
       detail="Its status and commission are locked."
-      action={{ label: 'View payout', onPress: () => navigation.push('payout', { id: payoutId }) }}
+      action={{ label: 'View payout', onPress: () => navigation.navigate('payout', { id: payoutId }) }}
     />
   );
 }

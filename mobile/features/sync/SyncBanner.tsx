@@ -8,6 +8,7 @@ import { useAppState } from '@/store/hooks';
 import type { SyncError } from '@/store/state';
 
 import { useStack } from '../routes';
+import { EvictionNotice } from './EvictionNotice';
 
 const SYNC_ERRORS: Record<SyncError, string> = {
   offline: 'Offline — changes will sync',
@@ -53,6 +54,7 @@ export function SyncBanner(): ReactNode {
           action={reviewAction}
         />
       )}
+      <EvictionNotice isWorkWaiting={waiting > 0} />
       {syncError && (
         <Notice
           isBanner

@@ -1,11 +1,15 @@
 import { EventEmitter } from 'node:events';
 
+import { momentOf } from '@tracker/core/values/days';
 import type { SharingOptions } from 'expo-sharing';
 
+import { encode } from '../../store/formats';
 import { StandIn, type Seeded, type SeedOptions } from '../stand-in';
 import { NotificationCenter } from './notification-center';
 
 export const IS_ANDROID = process.env.EXPO_OS === 'android';
+
+export const GERMANY = { regionCode: 'DE', decimalSeparator: ',', digitGroupingSeparator: '.' };
 
 export interface SharedFile extends SharingOptions {
   name: string;
@@ -27,6 +31,8 @@ export class Handset {
   /** `change` of app state, `url` and `network`. */
   readonly events = new EventEmitter().setMaxListeners(0);
   readonly shared: SharedFile[] = [];
+  /** Of each PDF, in points. */
+  readonly paperSizes: string[] = [];
   readonly haptics: string[] = [];
   readonly announcements: string[] = [];
   /** `settings`, `reload` and `exit`, as the app asks for them. */
@@ -34,7 +40,10 @@ export class Handset {
   /** Native calls that fail, by name. */
   readonly broken = new Set<string>();
   isExpoGo = false;
-  languageTag = 'en-US';
+  /** Its disk takes no more writes. */
+  isFull = false;
+  locale = { languageTag: 'en-US', regionCode: 'US', decimalSeparator: '.', digitGroupingSeparator: ',' };
+  timeZone = 'America/New_York';
   launchLink: string | null = null;
   /** Where the app looked for its server. */
   apiAddress = '';
@@ -44,10 +53,13 @@ export class Handset {
     this.api = api;
   }
 
-  /** Makes an account and leaves its token in the keychain, with no cache beside it. */
+  /** Makes an account that has signed in here, but has no cache yet. */
   signIn(options?: SeedOptions): Seeded {
     const user = this.api.seed(options);
     this.keychain.set('session', JSON.stringify({ token: user.token, profile: user.profile }));
+    const { uid, email } = user.profile;
+    const copy = { folder: uid, uid, email, usedAt: momentOf(new Date()), hasCache: true };
+    this.storage.set(`${uid}/owner`, encode('owner', copy));
     return user;
   }
 }

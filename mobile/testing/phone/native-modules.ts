@@ -2,10 +2,12 @@
 import { randomFillSync } from 'node:crypto';
 
 import type * as FileSystem from 'expo-file-system';
+import type { FilePrintOptions } from 'expo-print';
 import type { SharingOptions } from 'expo-sharing';
 import type * as ReactNative from 'react-native';
 
-import type { Handset } from './handset';
+import { asyncStorageCalls } from './async-storage';
+import { IS_ANDROID, type Handset } from './handset';
 
 export const DEV_SERVER = '192.168.1.20:8081';
 
@@ -28,16 +30,8 @@ function mockCalls(handset: Handset, name: string, calls: object, constants: obj
 }
 
 function mockStorage(handset: Handset): void {
-  const { storage, keychain } = handset;
-  mockCalls(handset, '@react-native-async-storage/async-storage', {
-    getAllKeys: () => [...storage.keys()],
-    multiGet: (keys: string[]) => keys.map((key) => [key, storage.get(key) ?? null]),
-    setItem: (key: string, value: string) => void storage.set(key, value),
-    multiRemove(keys: string[]) {
-      if (keys.length === 0) throw new Error('Android refuses an empty list of keys');
-      for (const key of keys) storage.delete(key);
-    },
-  });
+  const { keychain } = handset;
+  mockCalls(handset, '@react-native-async-storage/async-storage', asyncStorageCalls(handset));
   mockCalls(handset, 'expo-secure-store', {
     getItemAsync: (key: string) => keychain.get(key) ?? null,
     setItemAsync: (key: string, value: string) => void keychain.set(key, value),
@@ -49,7 +43,8 @@ function mockStorage(handset: Handset): void {
 function mockDocuments(handset: Handset): void {
   const files = (): typeof FileSystem => require('expo-file-system');
   mockCalls(handset, 'expo-print', {
-    printToFileAsync({ html }: { html: string }) {
+    printToFileAsync({ html = '', width = 612, height = 792 }: FilePrintOptions) {
+      handset.paperSizes.push(`${width} × ${height}`);
       const { File, Paths } = files();
       const file = new File(Paths.cache, 'printed.pdf');
       file.write(html);
@@ -78,7 +73,10 @@ function mockExpo(handset: Handset): void {
     },
   }));
   jest.doMock('expo-crypto', () => ({ getRandomValues: randomFillSync }));
-  jest.doMock('expo-localization', () => ({ getLocales: () => [{ languageTag: handset.languageTag }] }));
+  jest.doMock('expo-localization', () => ({
+    getLocales: () => [handset.locale],
+    getCalendars: () => [{ timeZone: handset.timeZone }],
+  }));
   jest.doMock('expo-network', () => ({
     addNetworkStateListener: (listener: () => void) => listenTo(handset, 'network', listener),
   }));
@@ -125,7 +123,7 @@ function mockViews(handset: Handset): void {
 }
 
 function connectReactNative(handset: Handset): void {
-  const { AccessibilityInfo, AppState, BackHandler, Linking, NativeModules } =
+  const { AccessibilityInfo, AppState, BackHandler, Linking, NativeModules, Platform } =
     require('react-native') as typeof ReactNative;
   const addEventListener = (event: string, listener: () => void): object =>
     listenTo(handset, event, listener);
@@ -135,6 +133,8 @@ function connectReactNative(handset: Handset): void {
     getInitialURL: async () => handset.launchLink,
     openSettings: async () => void handset.requests.push('settings'),
   });
+  if (IS_ANDROID)
+    Object.defineProperty(Platform, 'Version', { value: handset.notifications.ANDROID_API_LEVEL });
   BackHandler.exitApp = () => void handset.requests.push('exit');
   AccessibilityInfo.announceForAccessibility = (text) => void handset.announcements.push(text);
   NativeModules.NotifeeApiModule = handset.isExpoGo ? undefined : handset.notifications;

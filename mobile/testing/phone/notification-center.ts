@@ -7,14 +7,21 @@ export interface Scheduled {
 
 // Android's limit; iOS keeps 64.
 const MOST_TRIGGERS = 50;
+// Of Notifee's AlarmType, those above this are exact.
+const INEXACT_WHILE_IDLE = 1;
+const MOST_TIMED_JOBS = 20;
 const STATUS = { notAsked: -1, denied: 0, granted: 1 };
+
+function alarmTypeOf({ alarmManager }: TimestampTrigger): number | undefined {
+  return typeof alarmManager === 'object' ? alarmManager.type : undefined;
+}
 
 /**
  * Stands in for Notifee's native module, so that the library's own JavaScript validates every call.
  * What a phone would drop in silence throws here.
  */
 export class NotificationCenter {
-  readonly ANDROID_API_LEVEL = 35;
+  ANDROID_API_LEVEL = 35;
   permission: keyof typeof STATUS = 'notAsked';
   /** What the user says when the system asks. */
   answer: 'granted' | 'denied' = 'granted';
@@ -36,6 +43,13 @@ export class NotificationCenter {
       .sort((a, b) => a.getTime() - b.getTime())
       .map((at) => [at.getMonth() + 1, at.getDate(), at.getHours(), at.getMinutes()].map(twoDigits))
       .map(([month, day, hour, minute]) => `${month}-${day} ${hour}:${minute}`);
+  }
+
+  /** Android's WorkManager times only the jobs that it was given first, and lets an idle phone sleep. */
+  deliveryOf(id: string): 'even while idle' | 'when awake' | 'once others have run' {
+    const { trigger } = this.triggers.get(id) as Scheduled;
+    if (!this.isAndroid || alarmTypeOf(trigger) === INEXACT_WHILE_IDLE) return 'even while idle';
+    return [...this.triggers.keys()].indexOf(id) < MOST_TIMED_JOBS ? 'when awake' : 'once others have run';
   }
 
   addListener(): void {}
@@ -63,12 +77,14 @@ export class NotificationCenter {
       'there is no permission': this.permission !== 'granted',
       'too many are scheduled': !this.triggers.has(id) && this.triggers.size >= MOST_TRIGGERS,
       'a repeat drifts when the clocks change': Number(trigger.repeatFrequency) >= 0,
-      'alarms need a permission that the app blocks': trigger.alarmManager !== undefined,
+      'exact alarms need a permission that the app blocks': Number(alarmTypeOf(trigger)) > INEXACT_WHILE_IDLE,
       'its channel is missing': this.isAndroid && !this.channels.has(android?.channelId ?? ''),
       'a tap would not open the app': this.isAndroid && !android?.pressAction?.launchActivity,
     };
     const [fault] = Object.entries(faults).find(([, applies]) => applies) ?? [];
     if (fault) throw new Error(`Can't schedule ${id}: ${fault}`);
+    // One that is replaced goes to the back.
+    this.triggers.delete(id);
     this.triggers.set(id, { notification, trigger });
   }
 

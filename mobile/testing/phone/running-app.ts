@@ -63,6 +63,12 @@ export class RunningApp {
     for (const name of names) await this.send(this.control(name), 'press');
   }
 
+  /** Both halves land before the screen has changed. */
+  doubleTap(name: Words): Promise<void> {
+    const control = this.control(name);
+    return this.after(() => [control, control].forEach((view) => this.library.fireEvent.press(view)));
+  }
+
   async fill(fields: Record<string, string>): Promise<void> {
     for (const [label, text] of Object.entries(fields))
       this.library.fireEvent.changeText(this.control(label), text);
@@ -162,6 +168,7 @@ export class RunningApp {
 
   setOnline(isOnline: boolean): Promise<void> {
     this.handset.api.failure = isOnline ? null : 'network';
-    return this.after(() => this.handset.events.emit('network'));
+    const state = { type: isOnline ? 'WIFI' : 'NONE', isConnected: isOnline, isInternetReachable: isOnline };
+    return this.after(() => this.handset.events.emit('network', state));
   }
 }

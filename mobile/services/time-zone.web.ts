@@ -1,0 +1,4 @@
+/** A browser's dates follow the system by themselves. */
+export function followTimeZone(): () => void {
+  return () => undefined;
+}
