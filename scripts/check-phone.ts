@@ -156,6 +156,8 @@ function checkNativeProjects(folder: string): void {
     cpSync(join(MOBILE, name), join(folder, name), { recursive: true });
   symlinkSync(MODULES, join(folder, 'node_modules'), 'junction');
   expo(folder, ['prebuild', '--no-install']);
+  // Gradle and CocoaPods both read it from beside their projects.
+  assert.match(read(folder, 'package.json'), /"FORCE_REACT_RENDER_FOR_SETTLED_ANIMATIONS": false/);
   checkAndroid(join(folder, 'android'));
   checkIos(join(folder, 'ios'));
 }
