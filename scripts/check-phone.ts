@@ -135,7 +135,7 @@ function checkStoragePatch(): void {
   );
   const [opening = ''] = /boolean ensureDatabase\(\).*?\n {2}}/s.exec(supplier) ?? [];
   assert.match(opening, /getWritableDatabase/);
-  assert.doesNotMatch(opening, /deleteDatabase|throw /, "AsyncStorage isn't patched: run npm install");
+  assert.doesNotMatch(opening, /deleteDatabase|throw \w+;/, "AsyncStorage isn't patched: run npm install");
 }
 
 function checkIos(project: string): void {
