@@ -1,14 +1,12 @@
 import { closeSync, openSync, readSync, statSync } from 'node:fs';
 
-import { codeOf, HostError } from '../faults';
+import { codeOf, HostError, reasonOf } from '../faults';
 import { isDamage } from './outage';
 import { withSqlite } from './sqlite';
 
 // Offsets in the header of SQLite's file format.
 const HEADER = { size: 100, writeVersion: 18, userVersion: 60 };
 const WAL_VERSION = 2;
-
-type Flaw = 'damaged' | 'foreignLog';
 
 function isEmpty(file: string): boolean {
   return !statSync(file, { throwIfNoEntry: false })?.size;
@@ -25,29 +23,29 @@ function fitsLog(file: string, countInLog: number): boolean {
   );
 }
 
-/** It only reads, since closing a connection that can write would copy a wrong log into the file. */
-export function findFlaw(file: string): Flaw | undefined {
-  const hasLog = !isEmpty(`${file}-wal`);
-  if (isEmpty(file)) return hasLog ? 'foreignLog' : undefined;
+/** What is wrong and what to do. It only reads: a connection that can write would copy a wrong log into the file. */
+export function findFlaw(file: string): string | undefined {
+  const log = `${file}-wal`;
+  const hasLog = !isEmpty(log);
+  const orMoveLog = hasLog ? `, or if you copied an older file in, move ${log} away` : '';
+  const advice = `Put a backup in place with "restore FILE"${orMoveLog}`;
+  const damaged = `${file} is damaged. ${advice}`;
+  const foreignLog = `${log} belongs to another copy of the database. ${advice}`;
+  if (isEmpty(file)) return hasLog ? foreignLog : undefined;
   const ask = (pragma: string): unknown =>
     withSqlite(file, { readonly: true }, (sqlite) => sqlite.pragma(pragma, { simple: true }));
   try {
-    if (hasLog && !fitsLog(file, Number(ask('user_version')))) return 'foreignLog';
+    if (hasLog && !fitsLog(file, Number(ask('user_version')))) return foreignLog;
     // Only the slower check compares the indexes with their tables, which a wrong log sets at odds.
-    return ask(hasLog ? 'integrity_check(1)' : 'quick_check(1)') === 'ok' ? undefined : 'damaged';
+    return ask(hasLog ? 'integrity_check(1)' : 'quick_check(1)') === 'ok' ? undefined : damaged;
   } catch (error) {
-    if (isDamage(error)) return 'damaged';
-    throw error;
+    return isDamage(error) ? damaged : `Can't open ${file}: ${reasonOf(error)}`;
   }
 }
 
 export function requireSoundFile(file: string): void {
   const flaw = findFlaw(file);
-  if (!flaw) return;
-  const log = `${file}-wal`;
-  const cause = flaw === 'damaged' ? `${file} is damaged` : `${log} belongs to another copy of the database`;
-  const advice = isEmpty(log) ? '' : `, or if you copied an older file in, move ${log} away`;
-  throw new HostError(`${cause}. Put a backup in place with "restore FILE"${advice}`);
+  if (flaw) throw new HostError(flaw);
 }
 
 export function requireUnused(file: string): void {
