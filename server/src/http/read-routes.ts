@@ -1,10 +1,13 @@
 import { Readable } from 'node:stream';
+import { setImmediate as otherRequestsTurn } from 'node:timers/promises';
 
 import { CSV_TABLES } from '@tracker/core/documents/csv';
 import { COLLECTIONS, definitionOf } from '@tracker/core/records/collections';
 import { LIMITS } from '@tracker/core/values/limits';
 import { notFound } from '@tracker/core/values/refusal';
 import { formatCount } from '@tracker/core/values/text';
+import AsyncLock from 'async-lock';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { profileOf, readAccount } from '../accounts/accounts';
@@ -25,6 +28,14 @@ const feedQuery = z.object({
   entries: z.enum(['all', 'manual']).default('all'),
 });
 
+const pageTurns = new AsyncLock();
+
+/** An account gets one page at a time, so that however many it asks for, others wait for one. */
+function inTurn<T>(request: FastifyRequest, readPage: (accountId: string) => Promise<T>): Promise<T> {
+  const accountId = accountIdOf(request);
+  return pageTurns.acquire(accountId, () => otherRequestsTurn().then(() => readPage(accountId)));
+}
+
 export function addReadRoutes(api: Api, { db }: Services): void {
   api.get('/profile', {
     schema: { tags: ['profile'], response: { 200: z.strictObject({ item: RECORD_SCHEMAS.profile }) } },
@@ -42,7 +53,8 @@ export function addReadRoutes(api: Api, { db }: Services): void {
         querystring: listQuery,
         response: { 200: page },
       },
-      handler: (request) => listRecords(db, accountIdOf(request), collection, request.query),
+      handler: (request) =>
+        inTurn(request, (accountId) => listRecords(db, accountId, collection, request.query)),
     });
     api.get(`${path}/:id`, {
       schema: { tags: [collection], params: idParams, response: { 200: z.strictObject({ item: record }) } },
@@ -64,7 +76,9 @@ export function addReadRoutes(api: Api, { db }: Services): void {
       response: { 200: changesPageSchema },
     },
     handler: (request) =>
-      readChanges(db, accountIdOf(request), { ...request.query, lastSeen: request.headers['last-seen'] }),
+      inTurn(request, (accountId) =>
+        readChanges(db, accountId, { ...request.query, lastSeen: request.headers['last-seen'] }),
+      ),
   });
 
   const csv = { description: 'UTF-8, with a header row', content: { 'text/csv': { schema: z.string() } } };
