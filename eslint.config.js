@@ -78,6 +78,7 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: 'Hermes on iOS lacks it.' },
+        { selector: 'ImportExpression[source.value=/store|ledger/]', message: 'Import it at the top, where layers are checked.' },
       ],
     },
   },

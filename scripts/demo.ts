@@ -1,3 +1,4 @@
+import { withPayTerms } from '@tracker/core/testing/sample-terms';
 import { sampleWork } from '@tracker/core/testing/sample-work';
 import { dayOf } from '@tracker/core/values/days';
 
@@ -11,7 +12,7 @@ const SIGN_IN = { email: 'demo@example.com', password: 'harbor-lock-demo' };
 runScript(async () => {
   const dataDir = makeTempFolder();
   try {
-    const history = sampleWork({ seed: 1, jobs: 600, months: 12, today: dayOf(new Date()) });
+    const history = withPayTerms(sampleWork({ seed: 1, jobs: 600, months: 12, today: dayOf(new Date()) }), 1);
     await withDataFolder(dataDir, (db) => seedAccount(db, { ...SIGN_IN, history }));
     process.stdout.write(
       `A year of a locksmith's work, thrown away when you stop it. Sign in with\n\n` +

@@ -37,10 +37,25 @@ export function revert(job: number, payout?: number): Command {
   return { type: 'job.revertPayout', id: testId(job), body };
 }
 
-export function remove(noun: 'job' | 'entry' | 'jobType' | 'payout', number: number): Command {
+export function remove(
+  noun: 'job' | 'entry' | 'jobType' | 'payout' | 'company' | 'adjustment',
+  number: number,
+): Command {
   return { type: `${noun}.delete`, id: testId(number), body: {} };
 }
 
 export function editProfile(body: BodyOf<'profile.update'>): Command {
   return { type: 'profile.update', id: '', body };
+}
+
+export function addCompany(number: number, body: BodyOf<'company.create'>): Command {
+  return { type: 'company.create', id: testId(number), body };
+}
+
+export function addAdjustment(number: number, body: BodyOf<'adjustment.create'>): Command {
+  return { type: 'adjustment.create', id: testId(number), body };
+}
+
+export function addPayout(number: number, body: Partial<BodyOf<'payout.create'>>): Command {
+  return { type: 'payout.create', id: testId(number), body: { paidDate: '2026-03-10', ...body } };
 }

@@ -1,10 +1,12 @@
 import { allEntries, applyChanges, emptyLedger, type Ledger } from '../src/ledger/ledger';
 import type { RecordLists } from '../src/records/changes';
+import { COLLECTIONS } from '../src/records/collections';
 import { newProfile } from '../src/records/profile';
 import type { Command } from '../src/rules/commands';
 import { decide } from '../src/rules/decide';
 import { validateCommand } from '../src/rules/validation';
 import type { Moment } from '../src/values/days';
+import { fromKeys } from '../src/values/objects';
 
 export interface TimedCommand {
   command: Command;
@@ -44,9 +46,7 @@ export function ledgerWith(...commands: Command[]): Ledger {
 
 export function recordsOf(ledger: Ledger): RecordLists {
   return {
-    jobTypes: [...ledger.jobTypes.values()],
-    jobs: ledger.jobs.values(),
+    ...(fromKeys(COLLECTIONS, (collection) => ledger[collection].values()) as RecordLists),
     entries: allEntries(ledger),
-    payouts: ledger.payouts.values(),
   };
 }

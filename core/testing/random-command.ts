@@ -1,14 +1,26 @@
 import type { Ledger } from '../src/ledger/ledger';
+import { ADJUSTMENT_KINDS } from '../src/records/adjustment';
 import { ENTRY_KINDS } from '../src/records/entry';
-import { COMMISSION_BASES, JOB_STATUSES } from '../src/records/job';
+import { JOB_STATUSES } from '../src/records/job';
+import {
+  COMMISSION_BASES,
+  EVERY_LABELS,
+  PAYMENT_METHODS,
+  type PaymentMethod,
+  type PayTerms,
+} from '../src/records/pay-terms';
+import { pendingOf } from '../src/reports/balances';
 import type { BodyOf, Command } from '../src/rules/commands';
+import { paydayBody } from '../src/rules/payday';
 import { shiftDay, type Day } from '../src/values/days';
+import { keysOf } from '../src/values/objects';
+import { feesOf } from './fortnight';
 import { recordsOf } from './ledgers';
 import type { Random } from './random';
 
 /** A well-formed command about the ledger's records. The rules may still refuse it. */
 export function randomCommand(random: Random, ledger: Ledger, today: Day): Command {
-  const { jobTypes, jobs, entries, payouts } = recordsOf(ledger);
+  const { companies, jobTypes, jobs, entries, adjustments, payouts } = recordsOf(ledger);
   const idIn = (records: { id: string }[]): string =>
     records.length ? random.pick(records).id : random.uuid();
   const day = (): Day => shiftDay(today, -random.between(0, 70));
@@ -17,6 +29,14 @@ export function randomCommand(random: Random, ledger: Ledger, today: Day): Comma
   const word = (): string => `${random.pick(['Fuel', 'fuel', 'Tip', 'Peña'])} ${random.between(1, 4)}`;
   // Seldom the same twice, so that a lost one can't pass for another.
   const note = (): string => `Note ${random.between(1, 1e6)}`;
+  const method = (): PaymentMethod => random.pick(PAYMENT_METHODS);
+  const companyId = companies.length && random.chance(0.4) ? idIn(companies) : null;
+  const terms = (): Partial<PayTerms> =>
+    random.pick<Partial<PayTerms>>([
+      { keepsCash: true, materialsReimbursed: random.chance(0.5) },
+      { taxRate: random.between(0, 15_000) / 1_000, feeRates: feesOf({ card: rate() }) },
+      { paySchedule: { every: random.pick(keysOf(EVERY_LABELS)), startDate: day(), daysUntilPaid: 3 } },
+    ]);
   const jobEdit = (): BodyOf<'job.update'> =>
     random.pick<BodyOf<'job.update'>>([
       { status: random.pick(JOB_STATUSES) },
@@ -24,15 +44,44 @@ export function randomCommand(random: Random, ledger: Ledger, today: Day): Comma
       { total: cents(), otherCost: cents() },
       { address: note(), notes: note() },
       { materialCost: cents() },
+      random.pick<BodyOf<'job.update'>>([
+        { companyId },
+        { paymentMethod: method(), tip: cents(), keepsCash: true },
+        { otherPayments: [{ method: method(), amount: 1 }], companyParts: cents() },
+        { flatPay: cents(), share: rate() },
+      ]),
       { commissionRate: rate(), commissionBasis: random.pick(COMMISSION_BASES) },
       { jobTypeId: jobTypes.length ? idIn(jobTypes) : null },
       { notes: note(), scheduledDate: day() },
     ]);
-  const payable = jobs.filter((job) => random.chance(job.payoutStatus === 'pending' ? 0.7 : 0.03));
+  const payable = jobs.filter((job) =>
+    random.chance(job.payoutStatus === 'pending' && job.companyId === companyId ? 0.7 : 0.03),
+  );
   const jobIds = payable.length ? payable.map((job) => job.id) : [idIn(jobs)];
   const id = random.uuid();
   const entry = { date: day(), kind: random.pick(ENTRY_KINDS), category: word(), amount: cents() };
-  const done = { client: word(), total: cents(), materialCost: cents(), status: 'completed' } as const;
+  const done = {
+    client: word(),
+    total: cents(),
+    materialCost: cents(),
+    status: 'completed',
+    companyId,
+    paymentMethod: method(),
+  } as const;
+  const adjustment = {
+    kind: random.pick(ADJUSTMENT_KINDS),
+    amount: cents(),
+    date: day(),
+    note: note(),
+    companyId,
+  };
+  const payday = {
+    companyId,
+    items: pendingOf(ledger, companyId).filter(() => random.chance(0.7)),
+    carried: 0,
+    received: cents(),
+    acceptAs: random.chance(0.3) ? 'Tax withheld' : undefined,
+  };
 
   return random.pick<Command>([
     { type: 'job.create', id, body: { client: word(), total: cents(), ...jobEdit() } },
@@ -47,6 +96,29 @@ export function randomCommand(random: Random, ledger: Ledger, today: Day): Comma
     random.pick<Command>([
       { type: 'payout.update', id: idIn(payouts), body: { paidDate: day(), note: note() } },
       { type: 'payout.delete', id: idIn(payouts), body: {} },
+    ]),
+    { type: 'payout.create', id, body: { ...paydayBody(payday), paidDate: today } },
+    random.pick<Command>([
+      { type: 'adjustment.create', id, body: adjustment },
+      { type: 'adjustment.create', id, body: { ...adjustment, jobId: idIn(jobs) } },
+      {
+        type: 'adjustment.update',
+        id: idIn(adjustments),
+        body: random.pick([{ amount: cents() }, { note: note() }]),
+      },
+      { type: 'adjustment.delete', id: idIn(adjustments), body: {} },
+    ]),
+    random.pick<Command>([
+      { type: 'company.create', id, body: { name: word(), ...terms() } },
+      { type: 'company.create', id, body: { name: 'Acme', defaultRate: rate() } },
+      {
+        type: 'company.update',
+        id: idIn(companies),
+        body: random.pick<BodyOf<'company.update'>>([{ name: 'Acme' }, terms()]),
+      },
+      { type: 'company.delete', id: idIn(companies), body: {} },
+      { type: 'profile.update', id: ledger.profile.uid, body: terms() },
+      { type: 'payout.update', id: idIn(payouts), body: { received: 0 - cents() } },
     ]),
     { type: 'entry.create', id, body: entry },
     random.pick<Command>([

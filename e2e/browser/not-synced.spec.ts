@@ -47,6 +47,26 @@ for (const [choice, status] of [
   });
 }
 
+test('Keep theirs can be undone, and a value of each version kept', async ({ app, page, start }) => {
+  const account = await start([addJob(1)], 'Jobs');
+  await editOffline(app, () => app.fill({ 'Job total': '600', Notes: 'Side door' }));
+  await account.send(editJob(1, { total: 90_000, notes: 'Back door' }));
+  await app.goOnline();
+  await app.tap('Review', 'Keep theirs', 'Undo');
+  await page.getByRole('radio', { name: 'Notes, Mine: Side door' }).tap();
+  await expect(app.button('Keep the ticked values')).toBeDisabled();
+  await page.getByRole('radio', { name: 'Job total, Theirs: $900.00' }).tap();
+  await app.tap('Keep the ticked values', 'Done');
+  await account.expectRecords('jobs', [{ total: 90_000, notes: 'Side door' }]);
+});
+
+test('signing out in an outage asks first, since the copy may be the last', async ({ app, start }) => {
+  await start([addJob(1)], 'Settings');
+  await app.goOffline();
+  await app.tap('Sign out');
+  await app.expectText('Sign out while offline?');
+});
+
 test('Fix offers a completion date typed for a job that was reopened', async ({ app, start }) => {
   const account = await start([addCompletedJob(1)], 'Jobs');
   await editOffline(app, () => app.fill({ 'Completed on': '2026-03-02' }));

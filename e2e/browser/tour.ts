@@ -75,9 +75,11 @@ async function tourPayouts(app: App, look: Look): Promise<void> {
   await visit(app, look, ['Show earned'], ['Select through…'], ['Select 3 jobs']);
   await app.tap('Mark paid');
   await app.fill({ 'Amount received': '30' });
-  await app.expectText(/sets of jobs/);
+  await app.expectText(/^That leaves you/);
   await look('Pay check');
-  await visit(app, look, ['Mark paid']);
+  await app.pick('Leave out jobs');
+  await look('Leaving out jobs');
+  await visit(app, look, [/^Mark paid/], [/^Owed to you/], ['Add adjustment'], ['Back']);
   await app.pick('Paid');
   await visit(app, look, [/^Payout of.*1 job,/], ['Edit']);
 }
@@ -85,6 +87,13 @@ async function tourPayouts(app: App, look: Look): Promise<void> {
 async function tourSettings(app: App, look: Look): Promise<void> {
   await app.tab('Settings');
   await look('Settings');
+  await visit(
+    app,
+    look,
+    [/^My pay terms/, 'Other fees', 'Try cash'],
+    ['Back', 'Add another company'],
+    ['Back'],
+  );
   await visit(app, look, ['Change password', 'Save password'], ['Close', 'Delete account']);
 }
 

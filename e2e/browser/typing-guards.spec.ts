@@ -86,7 +86,7 @@ test('Start over drops a draft', async ({ app, page, start }) => {
   await app.fill({ Note: 'Half typed' });
   await app.waitUntilStored('Half typed');
   await page.reload();
-  await app.tap('Start over');
+  await app.tap('Start over', 'Discard');
   await app.expectFields({ Note: '', Amount: '40.00' });
 });
 

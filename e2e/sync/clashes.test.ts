@@ -4,6 +4,7 @@ import {
   addCompletedJob,
   addJob,
   addJobType,
+  addPayout,
   editJob,
   editProfile,
   pay,
@@ -96,6 +97,48 @@ test('equal edits agree', async () => {
   const edit = editJob(1, { status: 'completed', total: 5 });
   await play({ both: [addJob(1)], onA: [edit], onB: [edit] });
   expect(a.state.refused).toEqual([]);
+});
+
+test("an undo leaves another device's equal change alone", async () => {
+  const completion = editJob(1, { status: 'completed', completedDate: '2026-03-10' });
+  await play({
+    both: [addJob(1)],
+    onA: [completion, editJob(1, { status: 'scheduled' })],
+    onB: [completion],
+  });
+  expect([(await onServer()).jobs, a.state.refused]).toMatchObject([[{ status: 'completed' }], []]);
+});
+
+test('a second edit clashes with the equal first one that another device made', async () => {
+  const [first, second] = [60_000, 65_000].map((total) => editJob(1, { total }));
+  await play({ both: [addJob(1)], onA: [first, second], onB: [first] });
+  expect([(await onServer()).jobs, a.reviews]).toMatchObject([
+    [{ total: 60_000 }],
+    [{ clashing: ['total'] }],
+  ]);
+});
+
+test("a payout waits for the choice about its job's total", async () => {
+  await play({
+    both: [addCompletedJob(1)],
+    onA: [editJob(1, { total: 60_000 }), addPayout(5, { jobIds: [testId(1)], shownAmount: 6_000 })],
+    onB: [editJob(1, { total: 70_000 })],
+  });
+  expect([(await onServer()).payouts, a.state.refused.length]).toEqual([[], 2]);
+  await keepMine(1);
+  expect((await onServer()).payouts).toMatchObject([{ expected: 6_000, received: null }]);
+});
+
+test('a note arrives though the total typed with it is refused', async () => {
+  await play({
+    both: [addCompletedJob(1)],
+    onA: [editJob(1, { total: 1, notes: 'Side door' })],
+    onB: [pay(5, [1])],
+  });
+  expect([(await onServer()).jobs, a.reviews]).toMatchObject([
+    [{ total: 50_000, notes: 'Side door' }],
+    [{ state: 'blocked', commands: [{ body: { total: 1 } }] }],
+  ]);
 });
 
 test('two edits of a deleted job are one card, and give one job with its own id', async () => {

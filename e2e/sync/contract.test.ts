@@ -204,7 +204,8 @@ describe.each([
     const clash = { fields: { total: 'Changed on another device' } };
     await refused(send({ ...editJob(1, { total: 3 }), seen: { total: 1 } }), 409, 'changed_elsewhere', clash);
     await refused(send({ ...remove('job', 1), seen: { total: 1 } }), 409, 'changed_elsewhere', clash);
-    await send({ ...editJob(1, { total: 2, notes: 'Agreed' }), seen: { total: 1, notes: '' } });
+    await refused(send({ ...editJob(1, { total: 2 }), seen: { total: 1 } }), 409, 'changed_elsewhere', clash);
+    await send({ ...editJob(1, { notes: 'Agreed' }), seen: { total: 1, notes: '' } });
     await send(editJob(1, { total: 4 }));
     expect((await api.changes(token, null)).jobs).toMatchObject([{ total: 4, notes: 'Agreed' }]);
   });

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { MonthCards, SummaryCards } from '@/features/dashboard/DashboardFigures';
 import { JobCard } from '@/features/jobs/JobCard';
 import { NoJobsYet } from '@/features/jobs/NoJobsYet';
+import { TermsOffer } from '@/features/pay-terms/TermsOffer';
 import { NEW, useStack } from '@/features/routes';
 import { syncNow } from '@/store/actions';
 import { useLedger } from '@/store/hooks';
@@ -61,6 +62,7 @@ export function DashboardScreen(): ReactNode {
             </View>
           </NextFrame>
         )}
+        <TermsOffer ledger={ledger} />
       </Page>
     </Screen>
   );

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { InputBox } from '@/components/InputBox';
 import { Screen } from '@/components/Screen';
+import { JobDrafts } from '@/features/jobs/JobDrafts';
 import { FilterChips, FilterSheet } from '@/features/jobs/JobFilters';
 import { JobList } from '@/features/jobs/JobList';
 import { NEW, useStack, useTabRequest } from '@/features/routes';
@@ -72,6 +73,7 @@ export function JobsScreen(): ReactNode {
           <FilterChips filter={filter} onChange={setFilter} />
         </Band>
       )}
+      <JobDrafts />
       {/* The letter shows first; the list follows without holding up the next one. */}
       <JobList query={useDeferredValue(query)} filter={filter} onShowAll={show} />
       {isFiltering && (

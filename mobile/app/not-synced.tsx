@@ -1,3 +1,4 @@
+import { Cards } from '@tracker/core/sync/cards';
 import { isLost } from '@tracker/core/sync/not-synced';
 import { counted } from '@tracker/core/values/text';
 import type { ReactNode } from 'react';
@@ -21,7 +22,12 @@ export function NotSyncedScreen({ navigation }: ScreenProps<'notSynced'>): React
   const stuck = useAppState((state) => state.stuck);
   const unreadable = useAppState((state) => state.unreadable);
   const lost = cards.filter(isLost);
-  const refused = cards.filter((card) => !isLost(card));
+  const waiting = useAppState((state) => state.waiting.length);
+  const listed = new Cards(cards);
+  const refused = cards
+    .filter((card) => !isLost(card))
+    .map((card) => ({ card, awaited: listed.awaitedBy(card, ledger) }))
+    .sort((a, b) => Math.sign(a.awaited.length) - Math.sign(b.awaited.length));
   return (
     <Screen title="Not synced" onBack={navigation.goBack}>
       <Page>
@@ -33,14 +39,18 @@ export function NotSyncedScreen({ navigation }: ScreenProps<'notSynced'>): React
         )}
         {stuck && <StuckCard write={stuck} />}
         {lost.length > 0 && <LostCard cards={lost} ledger={ledger} />}
-        {refused.slice(0, MOST_SHOWN).map((card) => (
-          <RefusedCard key={card.key} card={card} ledger={ledger} />
+        {refused.slice(0, MOST_SHOWN).map(({ card, awaited }) => (
+          <RefusedCard key={card.key} card={card} awaited={awaited} ledger={ledger} />
         ))}
         {cards.length + unreadable === 0 && !stuck && (
           <EmptyState
-            icon="cloud-done-outline"
+            icon={waiting > 0 ? 'cloud-upload-outline' : 'cloud-done-outline'}
             title="Nothing to fix"
-            hint="If two devices disagree, or the server loses something, it waits here for you."
+            hint={
+              waiting > 0
+                ? `${counted(waiting, 'change is', 'changes are')} on the way to the server.`
+                : 'If two devices disagree, or the server loses something, it waits here for you.'
+            }
             action={{ label: 'Done', kind: 'outline', onPress: navigation.goBack }}
           />
         )}

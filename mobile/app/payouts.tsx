@@ -1,37 +1,45 @@
-import { pendingJobs } from '@tracker/core/reports/payout-figures';
-import { formatMonth, type Month } from '@tracker/core/values/days';
-import { useCallback, useState, type ReactNode } from 'react';
+import { owedStatement, type Statement } from '@tracker/core/documents/statement';
+import { termsOf, type CompanyId } from '@tracker/core/records/company';
+import { balanceOf, isPending, owingIn, pendingOf } from '@tracker/core/reports/balances';
+import { findPayables, payoutFigures } from '@tracker/core/reports/payout-figures';
+import type { Month } from '@tracker/core/values/days';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { useMoney } from '@/components/money-context';
+import { NextFrame } from '@/components/NextFrame';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
-import { MarkPaidSheet } from '@/features/payouts/MarkPaidSheet';
-import { offerStatement } from '@/features/payouts/offer-statement';
+import { AddAdjustmentButton, BalanceSheet } from '@/features/payouts/BalanceSheet';
+import { MarkPaidSheet, type Paying } from '@/features/payouts/MarkPaidSheet';
+import { OwedSummary } from '@/features/payouts/OwedSummary';
 import { PayoutLists, type PayoutList } from '@/features/payouts/PayoutLists';
-import { PayoutSummary } from '@/features/payouts/PayoutSummary';
+import { PayoutTrends } from '@/features/payouts/PayoutTrends';
 import { SelectionBar, SelectionShortcuts } from '@/features/payouts/SelectionTools';
+import { StatementButton, StatementTextButton } from '@/features/payouts/StatementButtons';
 import { useSelection } from '@/features/payouts/use-selection';
 import { useTabRequest } from '@/features/routes';
 import { useLedger } from '@/store/hooks';
 import { findRefused } from '@/store/sync-actions';
 import { useToday } from '@/store/today';
+import { layout } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
 
 const LIST_LABELS: Record<PayoutList, string> = { pending: 'Pending', paid: 'Paid' };
 
 export function PayoutsScreen(): ReactNode {
   const ledger = useLedger();
-  const money = useMoney();
   const today = useToday();
-  const pending = pendingJobs(ledger.jobs);
+  const [chosenCompany, setCompany] = useState<CompanyId>(null);
+  const companyId = ledger.companies.has(chosenCompany ?? '') ? chosenCompany : null;
+  const pending = useMemo(() => pendingOf(ledger, companyId), [ledger, companyId]);
+  const figures = useMemo(() => payoutFigures(ledger, companyId, today), [ledger, companyId, today]);
   const selection = useSelection(pending);
   const [list, setList] = useState<PayoutList>('pending');
   const [month, setMonth] = useState<Month>();
-  const [paying, setPaying] = useState<{ refusedKey?: string } | null>(null);
+  const [sheet, setSheet] = useState<'balance' | Paying | null>(null);
   const isSelecting = list === 'pending' && pending.length > 0;
+  const statement = (): Statement => owedStatement(ledger, companyId, today, selection.items);
+  const closeSheet = useCallback(() => setSheet(null), []);
 
   const showMonth = useCallback((tapped: Month | undefined) => {
     setMonth(tapped);
@@ -39,59 +47,97 @@ export function PayoutsScreen(): ReactNode {
   }, []);
   useTabRequest<'payouts'>(({ refusedKey }) => {
     setList('pending');
-    const refused = findRefused(refusedKey)?.command;
-    if (refused?.type !== 'payout.create') return;
-    const wanted = new Set(refused.body.jobIds);
-    const stillPending = pending.filter(({ id }) => wanted.has(id));
-    selection.replace(stillPending);
-    if (stillPending.length > 0) setPaying({ refusedKey });
+    const card = findRefused(refusedKey);
+    if (card?.command.type !== 'payout.create') return;
+    const stillPending = findPayables(ledger, card.command.body).filter(isPending);
+    const ofCompany = card.command.body.companyId ?? null;
+    setCompany(ofCompany);
+    setSheet({
+      card,
+      companyId: ofCompany,
+      items: stillPending.filter((item) => item.companyId === ofCompany),
+    });
   });
 
-  const header = (
-    <View>
-      <PayoutSummary {...{ ledger, today }} month={list === 'paid' ? month : undefined} onMonth={showMonth} />
-      <View style={styles.controls}>
-        <Segments label="List" labels={LIST_LABELS} value={list} onChange={setList} />
-        {isSelecting && <SelectionShortcuts {...{ pending, selection, today }} />}
-        {list === 'paid' && (
-          <View style={styles.month}>
-            {month && <Chip label={formatMonth(month)} isRemovable onPress={() => setMonth(undefined)} />}
-          </View>
-        )}
-      </View>
-    </View>
-  );
-  const statement = isSelecting && (
-    <Button
-      label="Statement"
-      icon="document-text-outline"
-      kind="outline"
-      small
-      onPress={() => offerStatement(selection.jobs.length > 0 ? selection.jobs : pending, money)}
+  function finishPaying(): void {
+    selection.replace([]);
+    setMonth(undefined);
+    closeSheet();
+  }
+
+  const trends = (
+    <PayoutTrends
+      {...{ ledger, companyId, today, figures }}
+      month={list === 'paid' ? month : undefined}
+      onMonth={showMonth}
     />
   );
+  const header = (
+    <View>
+      <OwedSummary
+        {...{ ledger, companyId, figures }}
+        onCompany={setCompany}
+        onOpen={() => setSheet('balance')}
+      />
+      <View style={styles.controls}>
+        <Segments label="List" labels={LIST_LABELS} value={list} onChange={setList} />
+        {isSelecting && (
+          <SelectionShortcuts
+            {...{ pending, selection, today }}
+            schedule={termsOf(ledger, companyId).paySchedule}
+          />
+        )}
+      </View>
+      {list === 'paid' && trends}
+    </View>
+  );
+  const underPending = (
+    <View>
+      <View style={[layout.wrap, styles.actions]}>
+        <AddAdjustmentButton companyId={companyId} kind="text" />
+        {isSelecting && <StatementTextButton statement={statement} />}
+      </View>
+      <NextFrame>{trends}</NextFrame>
+    </View>
+  );
+  // It stays under the sheet, so that the keyboard's focus has somewhere to return to.
+  const bar = isSelecting && (
+    <View aria-hidden={sheet !== null}>
+      <SelectionBar
+        items={selection.items}
+        onMarkPaid={() => setSheet({ companyId, items: selection.items })}
+      />
+    </View>
+  );
+  const hasStatement =
+    list === 'pending' && (isSelecting || balanceOf(companyId, owingIn(ledger)).carried !== 0);
 
   return (
-    <Screen isTab title="Payouts" actions={statement}>
-      <PayoutLists {...{ ledger, today, list, month, selection, header }} />
-      {/* It stays under the sheet, so that the keyboard's focus has somewhere to return to. */}
-      {isSelecting && (
-        <View aria-hidden={paying !== null}>
-          <SelectionBar jobs={selection.jobs} onMarkPaid={() => setPaying({})} />
-        </View>
-      )}
-      {paying && (
-        <MarkPaidSheet
-          {...{ ledger, today, selection }}
-          refusedKey={paying.refusedKey}
-          onClose={() => setPaying(null)}
+    <Screen
+      isTab
+      title="Payouts"
+      actions={hasStatement && <StatementButton statement={statement} />}
+      footer={bar}
+    >
+      <PayoutLists
+        {...{ ledger, companyId, today, list, month, selection, header }}
+        footer={list === 'pending' ? underPending : undefined}
+      />
+      {sheet === 'balance' && (
+        <BalanceSheet
+          {...{ ledger, companyId, today }}
+          onPayment={() => setSheet({ companyId, items: [] })}
+          onClose={closeSheet}
         />
+      )}
+      {sheet && sheet !== 'balance' && (
+        <MarkPaidSheet {...{ ledger, today }} {...sheet} onPaid={finishPaying} onClose={closeSheet} />
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: SIZE.gutter, paddingTop: 10 },
-  month: { alignItems: 'flex-start', paddingTop: 8, paddingBottom: 2 },
+  controls: { paddingHorizontal: SIZE.gutter, paddingTop: 8 },
+  actions: { justifyContent: 'center', gap: 0 },
 });

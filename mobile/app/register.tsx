@@ -8,11 +8,12 @@ import { FormError, FormText } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import type { ScreenProps } from '@/features/routes';
 import { register } from '@/store/auth-actions';
+import { useLastEmail } from '@/store/hooks';
 
 const SCHEMA = withConfirmation(AUTH_SCHEMAS.register, 'password');
 
 export function RegisterScreen({ navigation }: ScreenProps<'register'>): ReactNode {
-  const form = useTextForm(SCHEMA, { name: '', email: '', password: '', confirmation: '' });
+  const form = useTextForm(SCHEMA, { name: '', email: useLastEmail(), password: '', confirmation: '' });
   const submit = useSubmit(form, register);
   return (
     <AuthScreen title="Create your account" intro="Your records then follow you to any device.">

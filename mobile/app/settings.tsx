@@ -8,6 +8,7 @@ import { AppearanceCard } from '@/features/settings/AppearanceCard';
 import { ExportCard } from '@/features/settings/ExportCard';
 import { JobTypesCard } from '@/features/settings/JobTypesCard';
 import { NavigationCard } from '@/features/settings/NavigationCard';
+import { PayTermsCard } from '@/features/settings/PayTermsCard';
 import { DefaultsCard, ProfileCard } from '@/features/settings/ProfileCards';
 import { RemindersCard } from '@/features/settings/RemindersCard';
 import { useWhileFocused } from '@/store/hooks';
@@ -20,6 +21,7 @@ export function SettingsScreen(): ReactNode {
         <ProfileCard profile={profile} />
         <DefaultsCard profile={profile} />
         <NextFrame>
+          <PayTermsCard />
           <JobTypesCard />
           <RemindersCard profile={profile} />
           <NavigationCard profile={profile} />

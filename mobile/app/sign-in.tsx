@@ -9,11 +9,10 @@ import { FormError, FormPassword } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import type { ScreenProps } from '@/features/routes';
 import { signIn } from '@/store/auth-actions';
-import { useAppState } from '@/store/hooks';
+import { useLastEmail } from '@/store/hooks';
 
 export function SignInScreen({ navigation }: ScreenProps<'signIn'>): ReactNode {
-  const lastEmail = useAppState((state) => (state.endedSignIn ?? state.copies[0])?.email);
-  const form = useTextForm(AUTH_SCHEMAS.login, { email: lastEmail ?? '', password: '' });
+  const form = useTextForm(AUTH_SCHEMAS.login, { email: useLastEmail(), password: '' });
   const submit = useSubmit(form, signIn);
   return (
     <AuthScreen title="Sign in" intro="Know to the cent what you're owed.">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { themed, usePalette } from '@/styles/theme';
+import { layout, themed, usePalette } from '@/styles/theme';
 import type { Signal } from '@/styles/tokens';
 
 import { AppText } from './AppText';
@@ -12,7 +12,12 @@ export function Badge({ label, signal }: { label: string; signal: Signal }): Rea
   return (
     <View style={[styles.badge, { backgroundColor: tint[signal] }]}>
       <View style={[styles.dot, { backgroundColor: mark[signal] }]} />
-      <AppText variant="badge" tone={signal === 'brand' ? 'onTint' : signal}>
+      <AppText
+        variant="badge"
+        numberOfLines={1}
+        style={layout.shrink}
+        tone={signal === 'brand' ? 'onTint' : signal}
+      >
         {label}
       </AppText>
     </View>
@@ -26,6 +31,7 @@ const useStyles = themed(() => ({
     gap: 4,
     paddingHorizontal: 6,
     paddingVertical: 1,
+    maxWidth: 140,
     borderRadius: 9,
   },
   dot: { width: 6, height: 6, borderRadius: 3 },

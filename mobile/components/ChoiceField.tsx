@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { controlSurface, inputText, themed, usePalette } from '@/styles/theme';
+import { controlSurface, inputText, lockedSurface, themed, usePalette } from '@/styles/theme';
 import { SIZE, WEB_FONT } from '@/styles/tokens';
 
 import { Button } from './Button';
@@ -16,26 +16,36 @@ export type Choices = readonly (readonly [value: string, label: string])[];
 
 export interface ChoiceFieldProps extends FieldProps {
   choices: Choices;
+  /** It only looks locked, so that picking another choice can be answered with the reason. */
+  isOpenWhenLocked?: boolean;
   value: string;
   onChange(value: string): void;
 }
 
-export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldProps): ReactNode {
+export function ChoiceField({
+  choices,
+  value,
+  onChange,
+  isOpenWhenLocked,
+  ...field
+}: ChoiceFieldProps): ReactNode {
   const styles = useStyles();
   const { ink } = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const isDialog = Platform.OS === 'android';
+  const isEnabled = !field.isLocked || !!isOpenWhenLocked;
   const chosenLabel = choices.find(([choice]) => choice === value)?.[1] ?? '';
   const picker = (
     <Picker
       // TalkBack reads the name in place of the choice.
       {...spokenName(isDialog ? `${field.label}, ${chosenLabel}` : field.label)}
+      enabled={isEnabled}
       prompt={field.label}
       selectedValue={value}
       onValueChange={(chosen) => chosen !== value && onChange(chosen)}
       dropdownIconColor={ink.quiet}
-      style={isWheel ? undefined : styles.picker}
+      style={isWheel ? undefined : [styles.picker, field.isLocked && styles.locked]}
       itemStyle={styles.wheelItem}
     >
       {choices.map(([choice, label]) => (
@@ -52,7 +62,7 @@ export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldP
   if (!isWheel) {
     return (
       <Field {...field}>
-        <View style={styles.box}>{picker}</View>
+        <View style={[styles.box, field.isLocked && styles.locked]}>{picker}</View>
       </Field>
     );
   }
@@ -63,7 +73,7 @@ export function ChoiceField({ choices, value, onChange, ...field }: ChoiceFieldP
         label={field.label}
         text={chosenLabel}
         icon="chevron-down"
-        onPress={() => setIsOpen(true)}
+        onPress={() => setIsOpen(isEnabled)}
       />
       {isOpen && (
         <Sheet title={field.label} onClose={close} footer={<Button label="Done" onPress={close} />}>
@@ -80,6 +90,7 @@ const useStyles = themed((palette) => ({
     justifyContent: 'center',
     ...Platform.select({ web: { paddingRight: 8 }, android: { overflow: 'hidden' as const } }),
   },
+  locked: lockedSurface(palette),
   picker: {
     ...inputText(palette),
     ...Platform.select({

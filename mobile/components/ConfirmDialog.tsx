@@ -14,6 +14,8 @@ interface Question {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Saying yes loses nothing. */
+  isHarmless?: boolean;
 }
 
 const useOpenQuestion = create<(Question & { answer(isYes: boolean): void }) | null>(() => null);
@@ -48,7 +50,11 @@ export function ConfirmDialog(): ReactNode {
         <AppText tone="quiet">{message}</AppText>
         <View style={[layout.wrap, styles.actions]}>
           <Button label={cancelLabel} kind="outline" onPress={() => answer(false)} />
-          <Button label={confirmLabel} kind="danger" onPress={() => answer(true)} />
+          <Button
+            label={confirmLabel}
+            kind={question.isHarmless ? 'solid' : 'danger'}
+            onPress={() => answer(true)}
+          />
         </View>
       </View>
     </Dialog>

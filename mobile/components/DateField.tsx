@@ -17,7 +17,7 @@ export function DateField({ value, onChange, latest, ...field }: DateFieldProps)
   const close = (): void => setIsOpen(false);
   const options = {
     mode: 'date' as const,
-    value: toLocalDate(value),
+    value: value ? toLocalDate(value) : new Date(),
     maximumDate: latest ? toLocalDate(latest) : undefined,
     onValueChange: (_event: unknown, date: Date): void => onChange(dayOf(date)),
   };
@@ -25,7 +25,7 @@ export function DateField({ value, onChange, latest, ...field }: DateFieldProps)
     <Field {...field}>
       <PickerButton
         label={field.label}
-        text={formatDay(value)}
+        text={value && formatDay(value)}
         icon="calendar-outline"
         onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(options) : setIsOpen(true))}
       />

@@ -2,6 +2,7 @@ import { useContext, useImperativeHandle, useRef, type ReactNode, type Ref } fro
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
+import { Icon } from './Icon';
 import { RevealContext } from './Page';
 
 export interface FieldHandle {
@@ -13,6 +14,8 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
+  /** It shows its value, and takes no other. */
+  isLocked?: boolean;
   ref?: Ref<FieldHandle>;
 }
 
@@ -21,6 +24,7 @@ export function Field({
   label,
   hint,
   error,
+  isLocked,
   ref,
   onFocusRequest,
   children,
@@ -37,6 +41,12 @@ export function Field({
     <View ref={view} collapsable={false} style={styles.field}>
       <AppText aria-hidden variant="label">
         {label}
+        {isLocked && (
+          <>
+            {' '}
+            <Icon name="lock-closed" size={13} tone="quiet" />
+          </>
+        )}
       </AppText>
       {children}
       {(error ?? hint) !== undefined && (

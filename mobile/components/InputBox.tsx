@@ -1,7 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
-import { controlSurface, inputText, themed, usePalette } from '@/styles/theme';
+import { controlSurface, inputText, lockedSurface, themed, usePalette } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
 
 export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
@@ -21,6 +21,7 @@ export function InputBox({ label, isInvalid, before, after, inputRef, ...input }
     <View
       style={[
         styles.box,
+        input.readOnly && styles.locked,
         isInvalid && styles.invalid,
         isFocused && (isInvalid ? styles.focusedInvalid : styles.focused),
       ]}
@@ -52,6 +53,7 @@ const useStyles = themed((palette) => ({
   box: { ...controlSurface(palette), flexDirection: 'row', alignItems: 'center' },
   focused: { borderColor: palette.mark.brand, boxShadow: `0px 0px 0px 1px ${palette.mark.brand}` },
   focusedInvalid: { boxShadow: `0px 0px 0px 1px ${palette.mark.bad}` },
+  locked: lockedSurface(palette),
   invalid: { borderColor: palette.mark.bad },
   before: { paddingLeft: 12 },
   input: {

@@ -12,6 +12,9 @@ interface PageProps {
   children: ReactNode;
 }
 
+// A field this high is in view above any keyboard, so those before it can stay too.
+const NEAR_TOP = 120;
+
 type Measurable = Pick<View, 'measureLayout'>;
 
 /** Scrolls the page that holds a view until that view is near the top. */
@@ -23,7 +26,9 @@ export function Page({ onRefresh, isReadOnly, children }: PageProps): ReactNode 
   const content = useRef<View>(null);
   const reveal = useCallback((view: Measurable) => {
     if (!content.current) return;
-    view.measureLayout(content.current, (_x, y) => scroller.current?.scrollTo({ y: y - SIZE.gutter }));
+    view.measureLayout(content.current, (_x, y) =>
+      scroller.current?.scrollTo({ y: y < NEAR_TOP ? 0 : y - SIZE.gutter }),
+    );
   }, []);
   return (
     <ScrollView

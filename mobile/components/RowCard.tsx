@@ -13,6 +13,8 @@ interface RowCardProps extends Pick<TapProps, 'onPress' | 'role' | 'aria-checked
   title: string;
   amount: string;
   amountTone?: Tone;
+  /** Its money counts in no total. */
+  isStruck?: boolean;
   detail: string;
   /** Under the amount. */
   aside?: string;
@@ -54,7 +56,7 @@ export function RowCard({
               {title}
             </AppText>
             {props.isUnsynced && <Icon name="cloud-upload-outline" size={16} tone="quiet" />}
-            <AppText variant="strong" tone={amountTone}>
+            <AppText variant="strong" tone={amountTone} style={props.isStruck && styles.struck}>
               {amount}
             </AppText>
           </View>
@@ -63,7 +65,7 @@ export function RowCard({
               {detail}
             </AppText>
             {aside !== undefined && (
-              <AppText variant="caption" tone="quiet">
+              <AppText variant="caption" tone="quiet" style={props.isStruck && styles.struck}>
                 {aside}
               </AppText>
             )}
@@ -95,6 +97,7 @@ const useStyles = themed((palette) => ({
     overflow: 'hidden',
   },
   checked: { borderColor: palette.mark.brand },
+  struck: { textDecorationLine: 'line-through' },
   stripe: { width: 5, alignSelf: 'stretch' },
   body: {
     flex: 1,

@@ -7,6 +7,7 @@ import { SIZE } from '@/styles/tokens';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Toast } from './Toast';
 
 interface ScreenProps {
   /** Without one the screen has no header. */
@@ -17,10 +18,20 @@ interface ScreenProps {
   onBack?(): void;
   /** A tab's screen leaves the foot of the display to the tab bar. */
   isTab?: boolean;
+  /** Stays in view, under the toast and above the keyboard. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, overline, actions, onBack, isTab, children }: ScreenProps): ReactNode {
+export function Screen({
+  title,
+  overline,
+  actions,
+  onBack,
+  isTab,
+  footer,
+  children,
+}: ScreenProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -57,7 +68,9 @@ export function Screen({ title, overline, actions, onBack, isTab, children }: Sc
             {actions}
           </View>
         )}
-        {children}
+        <View style={layout.fill}>{children}</View>
+        <Toast />
+        {footer}
       </KeyboardAvoidingView>
     </View>
   );

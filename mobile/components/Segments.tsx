@@ -14,11 +14,18 @@ interface SegmentsProps<T extends string> {
   label: string;
   labels: Record<T, string>;
   value: T;
+  disabled?: boolean;
   onChange(value: T): void;
 }
 
 /** Not Paper's SegmentedButtons, which can't be radios, cut their labels short and are 40 high. */
-export function Segments<T extends string>({ label, labels, value, onChange }: SegmentsProps<T>): ReactNode {
+export function Segments<T extends string>({
+  label,
+  labels,
+  value,
+  disabled,
+  onChange,
+}: SegmentsProps<T>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={layout.row}>
       {(Object.keys(labels) as T[]).map((option) => (
@@ -26,6 +33,7 @@ export function Segments<T extends string>({ label, labels, value, onChange }: S
           key={option}
           label={labels[option]}
           isActive={option === value}
+          disabled={disabled}
           onPress={() => onChange(option)}
         />
       ))}
@@ -36,18 +44,20 @@ export function Segments<T extends string>({ label, labels, value, onChange }: S
 interface SegmentProps {
   label: string;
   isActive: boolean;
+  disabled?: boolean;
   onPress(): void;
 }
 
-function Segment({ label, isActive, onPress }: SegmentProps): ReactNode {
+function Segment({ label, isActive, disabled, onPress }: SegmentProps): ReactNode {
   const styles = useStyles();
-  const press = usePressSpring();
+  const press = usePressSpring(disabled && !isActive);
   return (
     <Animated.View style={[styles.place, press.style]}>
       <TouchableRipple
         {...press.handlers}
         {...onSpaceBar(onPress)}
         role="radio"
+        disabled={disabled}
         aria-checked={isActive}
         aria-label={label}
         rippleColor="transparent"

@@ -10,13 +10,13 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'onPress' | 'on
   onPress(): void;
 }
 
-const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Anything that can be tapped and isn't a plain button. */
 export function Tap({ role = 'button', style, onPress, ...rest }: TapProps): ReactNode {
   const press = usePressSpring(rest.disabled);
   return (
-    <AnimatedPressable
+    <SpringyPressable
       {...rest}
       {...press.handlers}
       {...(role !== 'button' && onSpaceBar(onPress))}

@@ -7,7 +7,7 @@ import { RevealContext } from './Page';
 
 export type TextFieldProps = FieldProps & Omit<InputBoxProps, 'isInvalid' | 'inputRef'>;
 
-export function TextField({ label, hint, error, ref, ...input }: TextFieldProps): ReactNode {
+export function TextField({ label, hint, error, isLocked, ref, ...input }: TextFieldProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
   const reveal = useContext(RevealContext);
   // iOS keeps a one-line field clear of the keyboard by itself, but not one of several lines.
@@ -19,8 +19,14 @@ export function TextField({ label, hint, error, ref, ...input }: TextFieldProps)
     return () => shown.remove();
   }, [input.multiline, reveal]);
   return (
-    <Field {...{ label, hint, error, ref }} onFocusRequest={() => inputRef.current?.focus()}>
-      <InputBox {...input} label={label} isInvalid={error !== undefined} inputRef={inputRef} />
+    <Field {...{ label, hint, error, isLocked, ref }} onFocusRequest={() => inputRef.current?.focus()}>
+      <InputBox
+        {...input}
+        readOnly={isLocked}
+        label={label}
+        isInvalid={error !== undefined}
+        inputRef={inputRef}
+      />
     </Field>
   );
 }

@@ -1,7 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useSyncExternalStore, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { themed } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
@@ -10,27 +10,24 @@ import { AppText } from './AppText';
 import { reportFailure } from './errors';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
-import { dismissToast, useToastMessage } from './toast-messages';
+import { dismissToast, toast, useToastMessage } from './toast-messages';
 
-const GLANCE_MS = 2_500;
-const READ_MS = 7_000;
-// Clear of the tab bar, the offline banner and a bar of actions above them.
-const ABOVE_BARS = 176;
-
+/** Each screen has one above its foot. It takes room of its own there, so it covers nothing. */
 export function Toast(): ReactNode {
   const styles = useStyles();
-  const message = useToastMessage();
-  const { top, bottom } = useSafeAreaInsets();
-  useEffect(() => {
-    if (!message) return undefined;
-    const timer = setTimeout(dismissToast, message.undo || message.isFailure ? READ_MS : GLANCE_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  const isInFront = useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
+  const message = useToastMessage((shown) => (isInFront ? shown : null));
   const undo = message?.undo;
-
-  // Undo sits within the thumb's reach; the rest stay above any keyboard and let taps through.
   return (
-    <View role="status" style={[styles.place, undo ? { bottom: bottom + ABOVE_BARS } : { top: top + 8 }]}>
+    <View role="status">
       {message && (
         <Snackbar
           visible
@@ -39,7 +36,6 @@ export function Toast(): ReactNode {
           onDismiss={dismissToast}
           elevation={0}
           accessibilityLiveRegion="none"
-          pointerEvents={undo ? 'auto' : 'none'}
           wrapperStyle={styles.wrapper}
           style={[styles.toast, message.isFailure && styles.failure]}
           contentStyle={styles.content}
@@ -54,7 +50,7 @@ export function Toast(): ReactNode {
                 style={styles.undo}
                 onPress={() => {
                   dismissToast();
-                  reportFailure(undo());
+                  reportFailure(undo.action().then(() => toast(undo.done)));
                 }}
               >
                 <AppText variant="strong" tone="onSolid" style={styles.underlined}>
@@ -70,25 +66,17 @@ export function Toast(): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  place: {
-    position: 'absolute',
-    left: SIZE.gutter,
-    right: SIZE.gutter,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  wrapper: { position: 'relative', width: 'auto', maxWidth: '100%', paddingBottom: 0 },
+  wrapper: { position: 'relative', paddingBottom: 0 },
   toast: {
     margin: 0,
     minHeight: SIZE.target,
-    borderRadius: SIZE.cardRadius,
+    borderRadius: 0,
     backgroundColor: palette.solid.good,
-    boxShadow: '0px 4px 12px rgba(0, 0, 0, 0.25)',
   },
   failure: { backgroundColor: palette.solid.bad },
-  content: { flex: -1, marginHorizontal: 14, marginVertical: 0 },
+  content: { marginHorizontal: SIZE.gutter, marginVertical: 0 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: SIZE.target },
-  text: { flexShrink: 1, paddingVertical: 8 },
-  undo: { minHeight: SIZE.control, justifyContent: 'center', paddingHorizontal: 14, marginRight: -14 },
+  text: { flex: 1, paddingVertical: 8 },
+  undo: { minHeight: SIZE.target, justifyContent: 'center', paddingHorizontal: 14, marginRight: -14 },
   underlined: { textDecorationLine: 'underline' },
 }));

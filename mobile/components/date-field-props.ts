@@ -8,3 +8,6 @@ export interface DateFieldProps extends FieldProps {
   onChange(day: Day): void;
   latest?: Day;
 }
+
+/** Its value is `HH:MM`, or empty. */
+export type TimeFieldProps = Omit<DateFieldProps, 'latest'>;

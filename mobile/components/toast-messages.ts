@@ -6,8 +6,19 @@ import { tick } from '@/services/haptics';
 interface Message {
   text: string;
   isFailure?: boolean;
-  undo?(): Promise<void>;
+  undo?: Undo;
 }
+
+interface Undo {
+  action(): Promise<void>;
+  /** Said once it is undone. */
+  done: string;
+}
+
+const GLANCE_MS = 2_500;
+const READ_MS = 7_000;
+
+let timer: ReturnType<typeof setTimeout> | undefined;
 
 export const useToastMessage = create<Message | null>(() => null);
 
@@ -22,10 +33,12 @@ export function withdrawUndo(): void {
 
 export function showMessage(message: Message): void {
   useToastMessage.setState(message, true);
+  clearTimeout(timer);
+  timer = setTimeout(dismissToast, message.undo || message.isFailure ? READ_MS : GLANCE_MS);
   AccessibilityInfo.announceForAccessibility(message.text);
   tick(!message.isFailure);
 }
 
-export function toast(text: string, undo?: () => Promise<void>): void {
+export function toast(text: string, undo?: Undo): void {
   showMessage({ text, undo });
 }

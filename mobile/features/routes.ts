@@ -20,6 +20,9 @@ export type StackRoutes = {
   tabs: NavigatorScreenParams<TabRoutes> | undefined;
   jobEditor: { id: string; copyOf?: string; refusedKey?: string };
   entryEditor: { id: string; date?: Day; refusedKey?: string };
+  adjustmentEditor: { id: string; jobId?: string; companyId?: string; refusedKey?: string };
+  payTerms: undefined;
+  companyEditor: { id: string; refusedKey?: string };
   payout: { id: string };
   analytics: undefined;
   notSynced: undefined;

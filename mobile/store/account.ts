@@ -51,7 +51,7 @@ export class Account {
       profile: upgradeRecord('profile', session.profile),
     });
     this.sync = new Sync({ ...parts, ...listeners, token: session.token, replica: this.replica });
-    this.drafts = new Drafts(storage.area('drafts'));
+    this.drafts = new Drafts(storage.area('drafts'), () => listeners.publish({ drafts: this.drafts.all() }));
   }
 
   async load(isNew: boolean): Promise<void> {

@@ -1,51 +1,7 @@
-/** What screens can do to the records. */
 import type { Ledger } from '@tracker/core/ledger/ledger';
-import {
-  idOf,
-  type Collection,
-  type EditableOf,
-  type RecordOf,
-  type RecordType,
-} from '@tracker/core/records/collections';
-import type { Command } from '@tracker/core/rules/commands';
-import { validateCommand } from '@tracker/core/rules/validation';
-import { commandFor, editableOf } from '@tracker/core/sync/write';
-import { changedFields, pick, type Values } from '@tracker/core/values/objects';
 
 import type { Draft } from './drafts';
 import { device } from './this-device';
-
-/**
- * The one way that screens write. Resolves once the command is stored on the device; throws a Refusal
- * if it is malformed or against the rules.
- */
-export async function save(command: Command): Promise<void> {
-  await device.account.replica.submit(validateCommand(command));
-}
-
-export function createRecord<C extends Collection>(
-  collection: C,
-  id: string,
-  body: Partial<EditableOf<C>>,
-): Promise<void> {
-  return save(commandFor(collection, 'create', id, body));
-}
-
-/** `record` is as the user saw it. Only what differs is sent, so that another device's edit of other fields stands. */
-export function updateRecord<T extends RecordType>(
-  type: T,
-  record: RecordOf[T],
-  edited: Partial<EditableOf<T>>,
-): Promise<void> {
-  const body = changedFields<Values>(record, edited);
-  return save(
-    commandFor(type, 'update', idOf(record), body, { seen: pick<Values, string>(record, Object.keys(body)) }),
-  );
-}
-
-export function deleteRecord<C extends Collection>(collection: C, record: RecordOf[C]): Promise<void> {
-  return save(commandFor(collection, 'delete', record.id, {}, { seen: editableOf(collection, record) }));
-}
 
 /** For event handlers, which need the ledger as it is then and shouldn't re-render with it. */
 export function currentLedger(): Ledger {
@@ -59,6 +15,10 @@ export function syncNow(): Promise<void> {
 export function countUnsynced(): number {
   const { waiting, refused, unreadable } = device.state.getState();
   return waiting.length + refused.length + unreadable;
+}
+
+export function isInTouch(): boolean {
+  return device.state.getState().syncError === null;
 }
 
 export function readDraft(name: string): Draft | undefined {

@@ -121,7 +121,14 @@ export class Device {
     this.current = account;
     account.wasLongUnused = copy !== undefined && this.copies.isLongUnused(copy);
     account.replica.publish();
-    this.state.setState({ phase: 'signedIn', endedSignIn: null, copies: [], syncError: null, stuck: null });
+    this.state.setState({
+      phase: 'signedIn',
+      endedSignIn: null,
+      copies: [],
+      drafts: account.drafts.all(),
+      syncError: null,
+      stuck: null,
+    });
   }
 
   /** Leaves alone a session that another tab has stored since. */

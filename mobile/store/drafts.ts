@@ -8,7 +8,7 @@ export interface Draft {
   id: string;
   /** Only the fields that the user changed. */
   values: Record<string, string>;
-  /** What the saved record held in those fields. */
+  /** The saved record that they were typed over. */
   seen?: Values;
 }
 
@@ -16,8 +16,10 @@ export interface Draft {
 export class Drafts {
   private readonly storage: KeyValueStorage;
   private readonly drafts = new Map<string, Draft>();
+  private readonly onChange: () => void;
 
-  constructor(storage: KeyValueStorage) {
+  constructor(storage: KeyValueStorage, onChange: () => void) {
+    this.onChange = onChange;
     this.storage = storage;
   }
 
@@ -32,6 +34,10 @@ export class Drafts {
     }
   }
 
+  all(): ReadonlyMap<string, Draft> {
+    return new Map(this.drafts);
+  }
+
   get(name: string): Draft | undefined {
     return this.drafts.get(name);
   }
@@ -39,6 +45,7 @@ export class Drafts {
   set(name: string, draft: Draft | undefined): void {
     if (!draft && !this.drafts.delete(name)) return;
     if (draft) this.drafts.set(name, draft);
+    this.onChange();
     const change = draft ? this.storage.write(name, encode('draft', draft)) : this.storage.remove([name]);
     // The form still holds the text, and Save reports a full device.
     change.catch(() => undefined);

@@ -34,3 +34,8 @@ export function useLedger(): Ledger {
 export function useIsUnsynced(id: string): boolean {
   return useWhileFocused((state) => state.unsyncedIds.has(id));
 }
+
+/** Who was last signed in here, if this device still knows. */
+export function useLastEmail(): string {
+  return useAppState((state) => (state.endedSignIn ?? state.copies[0])?.email ?? '');
+}

@@ -8,10 +8,12 @@ export type Appearance = 'system' | 'light' | 'dark';
 /** Choices for this device, not for the account. */
 export interface Preferences {
   appearance: Appearance;
+  /** The accounts that answered the Dashboard's question about pay, by `createdAt`, which names nobody. */
+  termsOfferedTo: string[];
 }
 
 const preferences = createStore<Preferences>()(
-  persist((): Preferences => ({ appearance: 'system' }), {
+  persist((): Preferences => ({ appearance: 'system', termsOfferedTo: [] }), {
     name: 'preferences',
     skipHydration: true,
     storage: createJSONStorage(() => ({

@@ -1,13 +1,13 @@
 import { definitionOf } from '@tracker/core/records/collections';
-import { defaultsOf } from '@tracker/core/records/fields';
-import { momentSchema } from '@tracker/core/records/schemas';
+import { editableNames } from '@tracker/core/records/fields';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
-import { COMMAND_TYPES, recordTypeOf } from '@tracker/core/rules/commands';
-import { validate, validateCommand } from '@tracker/core/rules/validation';
+import { isWellFormed } from '@tracker/core/records/well-formed';
+import { COMMAND_TYPES, recordTypeOf, verbOf } from '@tracker/core/rules/commands';
 import type { QueueEdit } from '@tracker/core/sync/queue-edit';
 import type { Write } from '@tracker/core/sync/write';
-import { changedFields, type Values } from '@tracker/core/values/objects';
+import { omit, type Values } from '@tracker/core/values/objects';
 import { compareText } from '@tracker/core/values/text';
+import isEqual from 'fast-deep-equal';
 
 import type { KeyValueStorage } from '../services/ports';
 import { decode, encode } from './formats';
@@ -84,10 +84,12 @@ export class Queue {
   }
 }
 
-/** Its record leaves out the fields that have their defaults, which reading puts back. */
+/** Its record leaves out the editable fields that have their defaults. Reading puts them back. */
 function textOf(write: Write): string {
-  const defaults = defaultsOf(definitionOf(recordTypeOf(write.command.type)).fields);
-  return encode('write', { ...write, record: write.record && changedFields<Values>(defaults, write.record) });
+  const { fields } = definitionOf(recordTypeOf(write.command.type));
+  const record: Values | undefined = write.record;
+  const unset = editableNames(fields).filter((name) => isEqual(record?.[name], fields[name]?.default));
+  return encode('write', { ...write, record: record && omit(record, unset) });
 }
 
 /** It is checked again, since the rules trust what they are given. */
@@ -96,12 +98,12 @@ function parseWrite(text: string): Write | null {
     const write = decode<Write>('write', text);
     const { command, actedAt, record } = write;
     if (!COMMAND_TYPES.includes(command.type)) return null;
-    return {
-      ...write,
-      command: validateCommand(command),
-      actedAt: validate(momentSchema, actedAt),
-      record: record && upgradeRecord(recordTypeOf(command.type), record),
-    };
+    const type = recordTypeOf(command.type);
+    const isSound =
+      isWellFormed(definitionOf(type).fields, command.body, verbOf(command.type) === 'create') &&
+      /^\d{4}-/.test(actedAt) &&
+      !Number.isNaN(Date.parse(actedAt));
+    return isSound ? { ...write, record: record && upgradeRecord(type, record) } : null;
   } catch {
     return null;
   }

@@ -3,11 +3,12 @@ import type { Profile } from '@tracker/core/records/profile';
 import type { Command } from '@tracker/core/rules/commands';
 import { decide } from '@tracker/core/rules/decide';
 import { Cards } from '@tracker/core/sync/cards';
+import { adjustLaterWrites } from '@tracker/core/sync/later-writes';
 import { findLost } from '@tracker/core/sync/lost';
 import {
   closeFinished,
-  holdDeletedJobs,
   holdLost,
+  holdNeededRecords,
   putBack,
   takeDelivered,
   takeRefusal,
@@ -20,6 +21,7 @@ import { Mutex } from 'async-mutex';
 import type { DeviceParts } from './account';
 import type { AccountStorage } from './account-storage';
 import { Cache, emptySnapshot, type Snapshot } from './cache';
+import { withPauses } from './pauses';
 import { Queue } from './queue';
 import type { AccountState } from './state';
 import { actionOf, buildView, markUnsynced, type LedgerView } from './view';
@@ -84,8 +86,8 @@ export class Replica {
   /** The waiting writes were made on top of what was lost, so it goes ahead of them. */
   putBack(): Promise<void> {
     return this.change(() =>
-      this.edit(this.confirmed.ledger, (edit) => {
-        putBack(edit);
+      this.edit(this.confirmed.ledger, async (edit) => {
+        await withPauses(putBack(edit), this.options.pause);
         if (this.waiting[0]) edit.moveBefore(this.waiting[0]);
       }),
     );
@@ -95,6 +97,8 @@ export class Replica {
   refuse(write: Write, refusal: ErrorBody): Promise<void> {
     return this.change(async () => {
       if (!this.waiting.includes(write)) return;
+      const later = this.waiting.slice(this.waiting.indexOf(write) + 1);
+      await this.edit(this.confirmed.ledger, (edit) => adjustLaterWrites(edit, write, later));
       await this.edit(this.confirmed.ledger, (edit) => takeRefusal(edit, write, refusal));
       await this.edit(this.confirmed.ledger, closeFinished);
     });
@@ -103,10 +107,12 @@ export class Replica {
   /** Moves to a newer snapshot, which holds the effects of the `delivered` writes. */
   confirm(snapshot: Snapshot, delivered: readonly Write[]): Promise<void> {
     return this.change(async () => {
-      const unsent = this.waiting.filter((write) => !delivered.includes(write));
-      const keepJobs = (edit: QueueEdit): void =>
-        holdDeletedJobs(edit, unsent, this.view.ledger, this.options.now());
-      await this.edit(snapshot.ledger, keepJobs);
+      if (snapshot.ledger.tombstones !== this.confirmed.ledger.tombstones) {
+        const unsent = this.waiting.filter((write) => !delivered.includes(write));
+        await this.edit(snapshot.ledger, (edit) =>
+          holdNeededRecords(edit, unsent, this.view.ledger, this.options.now()),
+        );
+      }
       try {
         await this.store(snapshot);
       } finally {
@@ -134,14 +140,14 @@ export class Replica {
     this.options.publish({ ...this.view, waiting, refused, unreadable, progress, isFirstLoad });
   }
 
-  private edit(
+  private async edit(
     ledger: Ledger,
-    plan: (edit: QueueEdit) => void,
+    plan: (edit: QueueEdit) => Promise<void> | void,
     applied: readonly Write[] = [],
   ): Promise<void> {
     const { held, nextOrder } = this.queue;
     const edit = new QueueEdit({ ledger, held, applied, nextOrder, newKey: this.options.newId });
-    plan(edit);
+    await plan(edit);
     return this.queue.apply(edit);
   }
 

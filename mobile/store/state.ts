@@ -4,6 +4,7 @@ import type { Write } from '@tracker/core/sync/write';
 import type { SignOutReason } from '@tracker/core/values/refusal';
 
 import type { Copy } from './copies';
+import type { Draft } from './drafts';
 
 /** Why the last sync failed. */
 export type SyncError = 'offline' | 'timeout' | 'server' | 'storage';
@@ -20,6 +21,7 @@ export interface AccountState {
   unreadable: number;
   /** Records that a waiting write has touched. */
   unsyncedIds: ReadonlySet<string>;
+  drafts: ReadonlyMap<string, Draft>;
   progress: number;
   isFirstLoad: boolean;
   syncError: SyncError | null;
@@ -40,6 +42,7 @@ export const NO_ACCOUNT: AccountState = {
   stuck: null,
   unreadable: 0,
   unsyncedIds: new Set(),
+  drafts: new Map(),
   progress: 1,
   isFirstLoad: false,
   syncError: null,

@@ -14,6 +14,11 @@ export function closeRefused(cards: readonly Write[]): Promise<void> {
   return device.account.replica.editQueue((edit) => closeCards(edit, cards));
 }
 
+/** Lists a card again that was just closed. */
+export function reopenRefused({ refusal, ...card }: Write): Promise<void> {
+  return device.account.replica.editQueue((edit) => refusal && edit.hold(card, refusal));
+}
+
 /** `commands` come from the review that the user saw. */
 export function sendRefused(card: Write, commands: readonly Command[]): Promise<void> {
   return device.account.replica.editQueue((edit) => resend(edit, card, commands));

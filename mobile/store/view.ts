@@ -8,6 +8,8 @@ import { relinked } from '@tracker/core/sync/relink';
 import type { Write } from '@tracker/core/sync/write';
 import { Refusal } from '@tracker/core/values/refusal';
 
+import { withPauses } from './pauses';
+
 /** What the screens show: the confirmed records with the waiting writes applied on top. */
 export interface LedgerView {
   ledger: Ledger;
@@ -17,7 +19,6 @@ export interface LedgerView {
 
 // Above any revision that the server gives, so waiting edits count as the latest.
 const WAITING_REVISION = 2 ** 48;
-const WRITES_BETWEEN_PAUSES = 200;
 
 export function actionOf({ actedAt, order }: Pick<Write, 'actedAt' | 'order'>): Action {
   return { actedAt, revision: WAITING_REVISION + order };
@@ -27,7 +28,6 @@ export function markUnsynced(unsyncedIds: Set<string>, changes: Changes): void {
   for (const collection of COLLECTIONS) for (const { id } of changes[collection]) unsyncedIds.add(id);
 }
 
-/** `pause` lets the screen have a turn during a long queue. */
 export async function buildView(
   confirmed: Ledger,
   waiting: readonly Write[],
@@ -36,8 +36,7 @@ export async function buildView(
   const unsyncedIds = new Set<string>();
   if (waiting.length === 0) return { ledger: confirmed, unsyncedIds };
   const batch = new LedgerBatch(confirmed);
-  for (const [index, write] of waiting.entries()) {
-    if ((index + 1) % WRITES_BETWEEN_PAUSES === 0) await pause();
+  await withPauses(waiting, pause, (write) => {
     try {
       const changes = decide(relinked(write, batch.records), batch.records, actionOf(write));
       batch.apply(changes);
@@ -46,6 +45,6 @@ export async function buildView(
       // It was applied already, or another device got there first. The server has the last word.
       if (!(error instanceof Refusal)) throw error;
     }
-  }
+  });
   return { ledger: batch.toLedger(), unsyncedIds };
 }

@@ -43,6 +43,10 @@ export function controlSurface(palette: Palette): ViewStyle {
   };
 }
 
+export function lockedSurface(palette: Palette): Pick<ViewStyle, 'backgroundColor' | 'borderStyle'> {
+  return { backgroundColor: palette.isDark ? palette.page : palette.band, borderStyle: 'dashed' };
+}
+
 export function inputText(palette: Palette): TextStyle {
   return { color: palette.ink.plain, fontSize: TYPE.body.fontSize };
 }

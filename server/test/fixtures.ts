@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 
+import { COLLECTIONS } from '@tracker/core/records/collections';
+
 import { Client, succeeded } from '../testing/client';
 import { createDatabase } from '../testing/postgres';
 import { runHistory } from '../testing/seed';
@@ -10,6 +12,7 @@ import { startTestServer } from '../testing/test-server';
 
 export const IS_POSTGRES = globalThis.ENGINE === 'postgres';
 export const PASSWORD = 'brass tumbler 42';
+export const TRIP_FEE = { kind: 'extra', date: '2026-03-01', amount: 2_500 };
 export const FUEL = { kind: 'expense', category: 'Fuel', amount: 4_500 };
 export const DONE_JOB = { client: 'Ana', total: 50_000, materialCost: 10_000, status: 'completed' };
 
@@ -99,6 +102,8 @@ export async function oneOfEach(client) {
     jobs: job,
     payouts: payout,
     entries: await create(client, '/entries', FUEL),
+    companies: await create(client, '/companies', { name: 'Metro Lock' }),
+    adjustments: await create(client, '/adjustments', { ...TRIP_FEE, jobId: job.id }),
   };
 }
 
@@ -121,6 +126,8 @@ export function validBody({ method, path }, records) {
     '/job-types': { name: `Type ${randomUUID().slice(0, 8)}` },
     '/jobs': { client: 'Ben', jobTypeId: records['job-types'].id },
     '/entries': FUEL,
+    '/companies': { name: `Company ${randomUUID().slice(0, 8)}` },
+    '/adjustments': method === 'POST' ? { ...TRIP_FEE, jobId: records.jobs.id } : { note: 'Agreed' },
     '/payouts': method === 'POST' ? { jobIds: [records.jobs.id], paidDate: '2026-03-01' } : { note: 'Cash' },
   };
   return ['POST', 'PATCH'].includes(method) ? (bodies[path.replace(/\/\{id\}$/, '')] ?? {}) : undefined;
@@ -133,7 +140,7 @@ export function pathTo({ path }, records) {
 /** What a device holds after following the feed. */
 export class Replica {
   cursor;
-  tables = { jobTypes: new Map(), jobs: new Map(), entries: new Map(), payouts: new Map() };
+  tables = Object.fromEntries(COLLECTIONS.map((name) => [name, new Map()]));
 
   async sync(client, query = {}) {
     this.cursor = await client.pull({ ...query, ...(this.cursor && { since: this.cursor }) }, (page) => {

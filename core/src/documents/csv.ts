@@ -1,18 +1,25 @@
 import Papa from 'papaparse';
 
+import { dueOfAdjustment } from '../records/adjustment';
 import { definitionOf, type RecordOf } from '../records/collections';
+import { companyName, type Companies, type CompanyId } from '../records/company';
 import { editableNames, type Field } from '../records/fields';
+import type { Job } from '../records/job';
 import { jobTypeName, type JobType } from '../records/job-type';
-import { profitOf } from '../rules/commission';
+import { receivedOf, shortfallOf } from '../records/payout';
 import type { Lookup } from '../rules/context';
+import { profitOf } from '../rules/pay';
+import { PAY_LINE_LABELS, payLines, type PayLineName } from '../rules/pay-lines';
 import { toDecimal } from '../values/money';
+import type { Values } from '../values/objects';
 
-export const CSV_TABLES = ['jobs', 'entries', 'payouts'] as const;
+export const CSV_TABLES = ['jobs', 'entries', 'payouts', 'adjustments'] as const;
 export type CsvTable = (typeof CSV_TABLES)[number];
 
-type JobTypes = Pick<Lookup<JobType>, 'get'>;
+/** The records that others are named by. */
+export type Names = Companies & { jobTypes: Pick<Lookup<JobType>, 'get'> };
 type Cell = string | number | null;
-type Column<T> = (record: T, jobTypes: JobTypes) => Cell;
+type Column<T> = (record: T, names: Names) => Cell;
 
 // Without it Excel reads the file in the system's old code page.
 const BYTE_ORDER_MARK = '\ufeff';
@@ -21,6 +28,13 @@ const LINE_END = '\r\n';
 /** A leading apostrophe stops a spreadsheet from running the user's words as a formula. */
 function asText(words: string): string {
   return /^[=+\-@\t\r]/.test(words) ? `'${words}` : words;
+}
+
+/** As amounts, like the cost columns; only what is due has a sign. */
+function payColumns(lines: readonly PayLineName[]): Record<string, Column<Job>> {
+  const column = (line: PayLineName) => (job: Job) =>
+    toDecimal(line === 'due' ? payLines(job).due : Math.abs(payLines(job)[line]));
+  return Object.fromEntries(lines.map((line) => [PAY_LINE_LABELS[line], column(line)]));
 }
 
 /** Each heading with its field, or with how it is worked out. Spreadsheets rely on these names and places. */
@@ -43,6 +57,7 @@ const FIRST_COLUMNS: { [T in CsvTable]: Record<string, keyof RecordOf[T] | Colum
     Notes: 'notes',
     'Job ID': 'id',
     'Payout ID': 'payoutId',
+    ...payColumns(['tax', 'fee', 'reimbursement', 'cashKept', 'due']),
   },
   entries: {
     Date: 'date',
@@ -59,14 +74,43 @@ const FIRST_COLUMNS: { [T in CsvTable]: Record<string, keyof RecordOf[T] | Colum
     Jobs: (payout) => payout.jobIds.length,
     Note: 'note',
     'Payout ID': 'id',
+    Company: 'companyId',
+    Expected: 'expected',
+    Received: (payout) => toDecimal(receivedOf(payout)),
+    Carried: (payout) => toDecimal(shortfallOf(payout)),
+  },
+  adjustments: {
+    Date: 'date',
+    Kind: 'kind',
+    Label: 'label',
+    Amount: 'amount',
+    Due: (adjustment) => toDecimal(dueOfAdjustment(adjustment)),
+    Company: 'companyId',
+    Note: 'note',
+    'Job ID': 'jobId',
+    'Payout ID': 'payoutId',
   },
 };
 
-function cellOf(field: Field, value: unknown, jobTypes: JobTypes): Cell {
+function cellOf(field: Field, value: unknown, names: Names): Cell {
   if (field.kind === 'id' && field.to === 'jobTypes')
-    return asText(jobTypeName(jobTypes, value as string | null));
+    return asText(jobTypeName(names.jobTypes, value as string | null));
+  if (field.kind === 'id' && field.to === 'companies') return asText(companyName(names, value as CompanyId));
   if (value === null) return null;
-  return field.kind === 'cents' ? toDecimal(Number(value)) : asText(String(value));
+  if (field.kind === 'list')
+    return (value as unknown[]).map((item) => cellOf(field.item, item, names)).join(' + ');
+  if (field.kind !== 'group')
+    return field.kind === 'cents' ? toDecimal(Number(value)) : asText(String(value));
+  // "cash 100.00" for a payment, "card 3 check 1" for rates.
+  const parts = Object.entries(field.fields).filter(
+    ([name, part]) => part.access === 'required' || (value as Values)[name],
+  );
+  return parts
+    .map(
+      ([name, part]) =>
+        `${part.access === 'required' ? '' : `${name} `}${cellOf(part, (value as Values)[name], names)}`,
+    )
+    .join(' ');
 }
 
 /** After the first columns comes every other field that a user can edit, under its label. */
@@ -76,8 +120,8 @@ function columnsOf<T extends CsvTable>(table: T): [heading: string, column: Colu
   const others = editableNames(fields).filter((name) => !first.some(([, source]) => source === name));
   const fieldColumn =
     (name: string): Column<Record<string, unknown>> =>
-    (record, jobTypes) =>
-      cellOf(fields[name] as Field, record[name], jobTypes);
+    (record, names) =>
+      cellOf(fields[name] as Field, record[name], names);
   return [...first, ...others.map((name) => [fields[name]?.label ?? name, name] as const)].map(
     ([heading, source]) => [heading, typeof source === 'function' ? source : fieldColumn(String(source))],
   );
@@ -88,14 +132,10 @@ export function csvHeader(table: CsvTable): string {
   return BYTE_ORDER_MARK + Papa.unparse([columnsOf(table).map(([heading]) => heading)]) + LINE_END;
 }
 
-export function csvRows<T extends CsvTable>(
-  table: T,
-  records: readonly RecordOf[T][],
-  jobTypes: JobTypes,
-): string {
+export function csvRows<T extends CsvTable>(table: T, records: readonly RecordOf[T][], names: Names): string {
   if (records.length === 0) return '';
   const columns = columnsOf(table);
-  const rows = records.map((record) => columns.map(([, column]) => column(record, jobTypes)));
+  const rows = records.map((record) => columns.map(([, column]) => column(record, names)));
   // Quoted where a spreadsheet set to semicolons or tabs would split the cell and expose a formula.
   const quotes = (value: unknown): boolean => typeof value === 'string' && /[;\t]/.test(value);
   return Papa.unparse(rows, { newline: LINE_END, quotes }) + LINE_END;

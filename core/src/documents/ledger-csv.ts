@@ -9,5 +9,5 @@ export function ledgerCsv(ledger: Ledger, table: CsvTable): string {
   const { dateOf = (): Day => '' } = definitionOf(table);
   const records: RecordOf[CsvTable][] = table === 'entries' ? allEntries(ledger) : ledger[table].values();
   records.sort((a, b) => compareText(dateOf(a), dateOf(b)) || compareText(a.id, b.id));
-  return csvHeader(table) + csvRows(table, records, ledger.jobTypes);
+  return csvHeader(table) + csvRows(table, records, ledger);
 }

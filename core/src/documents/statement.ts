@@ -1,77 +1,128 @@
-import escapeHtml from 'escape-html';
-
-import { BASIS_LABELS, jobDate, type Job } from '../records/job';
-import type { Payout } from '../records/payout';
+/** What a statement says, whether it is printed or sent as text. */
+import type { Ledger } from '../ledger/ledger';
+import { ADJUSTMENT_KINDS, ADJUSTMENT_LABELS, type Adjustment } from '../records/adjustment';
+import { companyName, type CompanyId } from '../records/company';
+import type { Job } from '../records/job';
+import { receivedOf, type Payout } from '../records/payout';
 import type { Profile } from '../records/profile';
-import { figuresOf } from '../reports/job-figures';
-import { costOf } from '../rules/commission';
+import { balanceOf, carriedBefore, owingIn, pendingOf } from '../reports/balances';
+import { findPayables } from '../reports/payout-figures';
+import { PAY_LINE_LABELS, payLines } from '../rules/pay-lines';
+import { dueSum, isJob, type Payable } from '../rules/payouts';
 import { formatDay, type Day } from '../values/days';
-import type { MoneyFormat } from '../values/money';
-import { counted, formatCount } from '../values/text';
+import { sumOf } from '../values/lists';
+import type { Cents, MoneyFormat } from '../values/money';
+import { counted } from '../values/text';
 
+export interface SumLine {
+  label: string;
+  amount: Cents;
+}
+
+/** Of one company, so that it shows no other's customers. */
 export interface Statement {
   profile: Profile;
+  company: string;
   jobs: readonly Job[];
+  adjustments: readonly Adjustment[];
+  /** From earlier payouts. */
+  carried: Cents;
   /** Absent on a statement of what is still owed. */
   payout?: Payout;
+  /** What is pending besides, on a statement of a selection. */
+  leftOut: readonly Payable[];
   today: Day;
 }
 
-const STYLE = `
-  @page { margin: 16mm 14mm; @bottom-right { content: counter(page) ' / ' counter(pages); font: 9pt Arial, sans-serif; } }
-  body { margin: 0; font: 10pt/1.35 -apple-system, Roboto, 'Segoe UI', Arial, sans-serif; color: #1f2937; }
-  header { border-bottom: 3px solid #2563eb; padding-bottom: 10pt; overflow-wrap: anywhere; }
-  h1 { margin: 0 0 4pt; font-size: 20pt; color: #2563eb; }
-  p { margin: 0; white-space: pre-wrap; }
-  .quiet { color: #4b5563; }
-  .tiles { display: flex; gap: 10pt; margin: 14pt 0; }
-  .tile { flex: 1; border: 1px solid #d1d5db; border-radius: 8px; padding: 8pt; text-align: center; }
-  .tile b { display: block; font-size: 14pt; color: #2563eb; }
-  table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
-  thead { display: table-header-group; }
-  tr { break-inside: avoid; page-break-inside: avoid; }
-  th, td { padding: 4pt 5pt; text-align: right; vertical-align: top; white-space: nowrap; }
-  th { border-bottom: 1.5px solid #1f2937; }
-  tr > :nth-child(-n + 2), tr > :nth-child(5) { text-align: left; }
-  tr > :nth-child(2) { white-space: normal; overflow-wrap: anywhere; }
-  tbody tr:nth-child(even) { background: #f3f4f6; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  tbody tr.sum { background: none; font-weight: 700; border-top: 1.5px solid #1f2937; break-before: avoid; }`;
-
-export function statementTitle({ payout, today }: Statement): string {
-  return payout ? `Payout statement ${payout.paidDate}` : `Commission owed ${today}`;
+function statementOf(ledger: Ledger, companyId: CompanyId, items: readonly Payable[], today: Day): Statement {
+  const { profile } = ledger;
+  return {
+    profile,
+    company:
+      companyId === null
+        ? (profile.companyName ?? profile.businessName ?? '')
+        : companyName(ledger, companyId),
+    jobs: items.filter(isJob),
+    adjustments: items.filter((item): item is Adjustment => !isJob(item)),
+    carried: balanceOf(companyId, owingIn(ledger)).carried,
+    leftOut: [],
+    today,
+  };
 }
 
-/** A whole page, ready to print. Everything that varies is escaped on its way in. */
-export function statementHtml(statement: Statement, money: MoneyFormat): string {
-  const { profile, jobs, payout, today } = statement;
-  const { total, cost, earned } = figuresOf(jobs);
-  const element = (tag: string, text: string): string => `<${tag}>${escapeHtml(text)}</${tag}>`;
-  const cells = (tag: string, texts: string[]): string => texts.map((text) => element(tag, text)).join('');
-  const tile = (label: string, figure: string): string =>
-    `<div class="tile">${element('b', figure)}${label}</div>`;
-  const row = (job: Job): string =>
-    `<tr>${cells('td', [
-      formatDay(jobDate(job)),
-      job.client,
-      money.format(job.total),
-      money.format(costOf(job)),
-      BASIS_LABELS[job.commissionBasis],
-      `${money.rateText(job.commissionRate)}%`,
-      money.format(job.commissionAmount),
-    ])}</tr>`;
-  const sum = ['Sum', counted(jobs.length, 'job'), money.format(total), money.format(cost), '', ''];
+/** Of the selected items, or with none of all that are pending. */
+export function owedStatement(
+  ledger: Ledger,
+  companyId: CompanyId,
+  today: Day,
+  selected: readonly Payable[] = [],
+): Statement {
+  const pending = pendingOf(ledger, companyId);
+  const chosen = new Set(selected.length > 0 ? selected : pending);
+  return {
+    ...statementOf(
+      ledger,
+      companyId,
+      pending.filter((item) => chosen.has(item)),
+      today,
+    ),
+    leftOut: pending.filter((item) => !chosen.has(item)),
+  };
+}
 
-  return `<!doctype html>
-<html lang="en"><head><meta charset="utf-8">${element('title', statementTitle(statement))}
-<style>${STYLE}</style></head><body>
-<header><h1>${payout ? 'Payout statement' : 'Commission owed'}</h1>
-<p>${element('b', profile.name)}</p>${element('p', profile.businessName ?? '')}
-<div class="quiet">${element('p', payout ? `Paid on ${formatDay(payout.paidDate)}` : `As of ${formatDay(today)}`)}
-${element('p', payout?.note ?? '')}</div></header>
-<div class="tiles">${tile('Jobs', formatCount(jobs.length))}${tile('Job totals', money.format(total))}
-${tile(payout ? 'Commission paid' : 'Commission owed', money.format(earned))}</div>
-<table><thead><tr>${cells('th', ['Date', 'Client', 'Total', 'Costs', 'Basis', 'Rate', 'Commission'])}</tr></thead>
-<tbody>${jobs.map(row).join('\n')}
-<tr class="sum">${cells('td', [...sum, money.format(earned)])}</tr></tbody></table>
-</body></html>`;
+export function payoutStatement(ledger: Ledger, payout: Payout, today: Day): Statement {
+  return {
+    ...statementOf(ledger, payout.companyId, findPayables(ledger, payout), today),
+    payout,
+    carried: carriedBefore(ledger, payout),
+  };
+}
+
+export function statementHeading({ payout }: Statement): string {
+  return payout ? 'Payout statement' : 'Commission owed';
+}
+
+export function statementTitle(statement: Statement): string {
+  return `${statementHeading(statement)} ${statement.payout?.paidDate ?? statement.today}`;
+}
+
+/** Its date, and what else the reader must know to trust it. */
+export function statementNotes({ payout, leftOut, today }: Statement, money: MoneyFormat): string[] {
+  const selection = `A selection. It leaves out ${counted(leftOut.length, 'other pending item')}, with ${money.format(dueSum(leftOut))} due.`;
+  return [
+    payout ? `Paid on ${formatDay(payout.paidDate)}` : `As of ${formatDay(today)}`,
+    payout?.note ?? '',
+    leftOut.length > 0 ? selection : '',
+  ].filter(Boolean);
+}
+
+/** The signed parts of what is expected. */
+export function partLines({ jobs, adjustments, carried }: Statement): SumLine[] {
+  const lines = jobs.map(payLines);
+  return [
+    ...(['commission', 'tip', 'reimbursement', 'cashKept'] as const).map((name) => ({
+      label: PAY_LINE_LABELS[name],
+      amount: sumOf(lines, (one) => one[name]),
+    })),
+    ...ADJUSTMENT_KINDS.map((kind) => ({
+      label: ADJUSTMENT_LABELS[kind],
+      amount: dueSum(adjustments.filter((one) => one.kind === kind)),
+    })),
+    { label: 'Carried forward', amount: carried },
+  ].filter(({ amount }, index) => index === 0 || amount !== 0);
+}
+
+/** What the parts come to, and where that leaves things. */
+export function closingLines(statement: Statement): SumLine[] {
+  const { payout } = statement;
+  const expected = sumOf(partLines(statement), ({ amount }) => amount);
+  const rest = expected - (payout ? receivedOf(payout) : 0);
+  const owed = { label: rest < 0 ? 'Owed to the company' : 'Still owed', amount: Math.abs(rest) };
+  if (!payout) return [owed];
+  const received = receivedOf(payout);
+  return [
+    { label: 'Expected', amount: expected },
+    { label: received < 0 ? 'Paid to the company' : 'Received', amount: Math.abs(received) },
+    owed,
+  ];
 }

@@ -1,6 +1,8 @@
 /** The one list of what an account holds. The ledger, cache, feed, commands and routes all loop over it. */
 import { formatDay, type Day } from '../values/days';
-import { keysOf } from '../values/objects';
+import { keysOf, type Values } from '../values/objects';
+import { ADJUSTMENT_FIELDS, adjustmentName } from './adjustment';
+import { COMPANY_FIELDS } from './company';
 import { ENTRY_FIELDS } from './entry';
 import type { Editable, Field, Fields, RecordFrom } from './fields';
 import { JOB_FIELDS, jobDate } from './job';
@@ -35,6 +37,13 @@ export const RECORD_TYPES = {
     fields: PROFILE_FIELDS,
     titleOf: (profile) => profile.email,
   }),
+  companies: define({
+    name: 'company',
+    noun: 'company',
+    path: '/companies',
+    fields: COMPANY_FIELDS,
+    titleOf: (company) => company.name,
+  }),
   jobTypes: define({
     name: 'jobType',
     noun: 'job type',
@@ -57,6 +66,14 @@ export const RECORD_TYPES = {
     fields: ENTRY_FIELDS,
     titleOf: (entry) => entry.category,
     dateOf: (entry) => entry.date,
+  }),
+  adjustments: define({
+    name: 'adjustment',
+    noun: 'adjustment',
+    path: '/adjustments',
+    fields: ADJUSTMENT_FIELDS,
+    titleOf: adjustmentName,
+    dateOf: (adjustment) => adjustment.date,
   }),
   payouts: define({
     name: 'payout',
@@ -88,4 +105,23 @@ export function fieldOf(type: RecordType, name: string): Field {
 
 export function idOf(record: RecordOf[RecordType]): string {
   return 'uid' in record ? record.uid : record.id;
+}
+
+export interface Reference {
+  /** The field that holds it. */
+  name: string;
+  to: Collection;
+  id: string;
+  isLoose: boolean;
+}
+
+export function referencesIn(type: RecordType, values: Values): Reference[] {
+  return Object.entries(values).flatMap(([name, value]) => {
+    const field = definitionOf(type).fields[name];
+    const target = field?.kind === 'list' ? field.item : field;
+    if (target?.kind !== 'id' || !target.to || !value) return [];
+    return [value]
+      .flat()
+      .map((id) => ({ name, to: target.to as Collection, id: String(id), isLoose: !!target.isLoose }));
+  });
 }

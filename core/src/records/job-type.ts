@@ -1,7 +1,7 @@
 import { LIMITS } from '../values/limits';
 import { choice, derived, id, nullable, percent, required, text, timestamp, type RecordFrom } from './fields';
 import { HISTORY_FIELD } from './history';
-import { BASIS_LABELS } from './job';
+import { BASIS_LABELS } from './pay-terms';
 
 export const UNTYPED = 'Untyped';
 

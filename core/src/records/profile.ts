@@ -12,7 +12,6 @@ import {
   id,
   list,
   nullable,
-  percent,
   required,
   text,
   timestamp,
@@ -21,7 +20,7 @@ import {
   type RecordFrom,
 } from './fields';
 import { HISTORY_FIELD } from './history';
-import { BASIS_LABELS } from './job';
+import { PAY_TERM_FIELDS } from './pay-terms';
 
 export const TAB_LABELS = {
   dashboard: 'Dashboard',
@@ -43,8 +42,8 @@ export const PROFILE_FIELDS = {
   name: required(text('Name', LIMITS.name)),
   businessName: nullable(text('Business name', LIMITS.name)),
   email: derived(text('Email', LIMITS.email)),
-  defaultRate: withDefault(percent('Default rate'), 10),
-  defaultBasis: choice('Default basis', BASIS_LABELS),
+  companyName: nullable(text('Company name', LIMITS.name)),
+  ...PAY_TERM_FIELDS,
   currency: currency('Currency'),
   navOrder: checked(
     withDefault(tabs('Tab order'), TABS),

@@ -5,6 +5,7 @@ import { CURRENCIES } from '../values/currencies';
 import { LIMITS } from '../values/limits';
 import { keysOf } from '../values/objects';
 import { formatCount } from '../values/text';
+import { tooManyDecimals } from '../values/typed-number';
 import { isEditable, type Field, type Fields, type RecordFrom } from './fields';
 
 // PostgreSQL can't hold a NUL, and half a surrogate pair turns into another character in UTF-8.
@@ -41,7 +42,20 @@ function inputOfKind(field: Field): z.ZodType {
       return idSchema;
     case 'day':
       return daySchema;
+    case 'time':
+      return z.string('Must be text').regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Must be a time, as HH:MM');
+    case 'count':
+      return z
+        .int('Must be a whole number')
+        .min(0, "Can't be negative")
+        .max(field.max, `Can't be more than ${formatCount(field.max)}`);
+    case 'group':
+      return createSchema(field.fields);
     case 'cents':
+      if (field.isSigned)
+        return z
+          .int('Must be a whole number of cents')
+          .refine((value) => Math.abs(value) <= LIMITS.payoutAmount, 'Is more than a payout can hold');
       return z
         .int('Must be a whole number of cents')
         .min(0, "Can't be negative")
@@ -51,7 +65,7 @@ function inputOfKind(field: Field): z.ZodType {
         .number('Must be a number')
         .min(0, "Can't be negative")
         .max(LIMITS.rate, "Can't be more than 100%")
-        .refine((value) => Math.round(value * 100) / 100 === value, 'Use at most two decimals');
+        .refine((value) => Number(value.toFixed(field.decimals)) === value, tooManyDecimals(field.decimals));
     case 'currency':
       return textSchema(LIMITS.name)
         .toUpperCase()
@@ -81,7 +95,10 @@ function replyOfKind(field: Field): z.ZodType {
     case 'text':
     case 'id':
     case 'currency':
+    case 'time':
       return z.string();
+    case 'group':
+      return replySchema(field.fields);
     case 'choice':
       return z.enum(keysOf(field.labels));
     case 'cents':
@@ -117,9 +134,9 @@ export function replySchema<F extends Fields>(fields: F): z.ZodType<RecordFrom<F
 
 export function createSchema(fields: Fields): z.ZodObject {
   return objectOf(fields, (field) =>
-    field.access === 'optional'
-      ? inputSchema(field).optional()
-      : field.access !== 'derived' && inputSchema(field),
+    field.access === 'required'
+      ? inputSchema(field)
+      : field.access !== 'derived' && inputSchema(field).optional(),
   );
 }
 

@@ -29,7 +29,7 @@ export function analyticsOf(ledger: Ledger): Analytics {
     .filter((part) => part.completed > 0);
   return {
     ...figures,
-    averageTotal: perCompleted(figures.revenue),
+    averageTotal: perCompleted(figures.completedTotal),
     averageCommission: perCompleted(figures.earned),
     completionRate: figures.completed / Math.max(figures.jobs, 1),
     revenueByType: [...groupBy(earning, (part) => part.jobTypeId)]

@@ -11,7 +11,10 @@ test('days sum to their week and month, and bars, strip, categories and list agr
   const withDays = [periodOf('day', TEST_DAY), ...periods].map((period) => [period, daysIn(period)]);
   const signed = ({ kind, amount }) => (kind === 'income' ? amount : -amount);
   forAllLedgers((ledger) => {
-    const { entries } = recordsOf(ledger);
+    const records = recordsOf(ledger);
+    const kinds = { extra: 'income', deduction: 'expense' };
+    const earned = records.adjustments.map((one) => ({ ...one, kind: kinds[one.kind] }));
+    const entries = [...records.entries, ...earned.filter(({ kind }) => kind)];
     for (const [period, days] of withDays) {
       const inPeriod = entries.filter((entry) => days.includes(entry.date));
       const list = loggedDays(ledger, period);

@@ -1,5 +1,7 @@
 import type { Ledger } from '../ledger/ledger';
-import type { Entry, EntryKind } from '../records/entry';
+import { adjustmentName, type Adjustment } from '../records/adjustment';
+import { ENTRY_FIELDS, type Entry, type EntryKind } from '../records/entry';
+import { defaultsOf } from '../records/fields';
 import type { Job } from '../records/job';
 import { entriesOfJob } from '../rules/job-entries';
 import type { Day, DayRange } from '../values/days';
@@ -16,7 +18,7 @@ export interface LogTotals {
 export interface LoggedDay {
   day: Day;
   /** Newest first. */
-  entries: Entry[];
+  entries: LogLine[];
   totals: LogTotals;
 }
 
@@ -33,7 +35,30 @@ export interface EntryFilter {
   category?: string;
 }
 
-type Log = Pick<Ledger, 'jobs' | 'entries'>;
+type Log = Pick<Ledger, 'jobs' | 'entries' | 'adjustments'>;
+
+/** An entry, or an adjustment shown as one. */
+export type LogLine = Entry & { adjustmentId?: string };
+
+/** An advance or cash handed in only moves money that was earned elsewhere. */
+function linesOfAdjustment(adjustment: Adjustment): LogLine[] {
+  const { id, date, amount, note, createdAt } = adjustment;
+  if (adjustment.kind !== 'extra' && adjustment.kind !== 'deduction') return [];
+  const kind = adjustment.kind === 'extra' ? 'income' : 'expense';
+  return [
+    {
+      ...defaultsOf(ENTRY_FIELDS),
+      id,
+      date,
+      kind,
+      category: adjustmentName(adjustment),
+      amount,
+      note,
+      createdAt,
+      adjustmentId: id,
+    },
+  ];
+}
 
 export function logTotalsOf(items: Iterable<{ kind: EntryKind; amount: Cents }>): LogTotals {
   const sum = { income: 0, expense: 0 };
@@ -63,9 +88,14 @@ function jobCategories(jobs: readonly Job[]): CategoryTotal[] {
   return totalByCategory(jobs.flatMap(entriesOfJob));
 }
 
+function adjustmentCategories(adjustments: readonly Adjustment[]): CategoryTotal[] {
+  return totalByCategory(adjustments.flatMap(linesOfAdjustment));
+}
+
 /** Income first, each kind from the largest down. */
-export function categoryTotals({ jobs, entries }: Log, range: DayRange): CategoryTotal[] {
+export function categoryTotals({ jobs, entries, adjustments }: Log, range: DayRange): CategoryTotal[] {
   const oldestFirst = [
+    ...adjustments.summaries(adjustmentCategories, range),
     ...entries.summaries(totalByCategory, range),
     ...jobs.summaries(jobCategories, range),
   ].reverse();
@@ -74,8 +104,12 @@ export function categoryTotals({ jobs, entries }: Log, range: DayRange): Categor
   );
 }
 
-function entriesIn({ jobs, entries }: Log, range: DayRange): Entry[] {
-  return [...jobs.values(range).flatMap(entriesOfJob), ...entries.values(range)];
+function entriesIn({ jobs, entries, adjustments }: Log, range: DayRange): LogLine[] {
+  return [
+    ...jobs.values(range).flatMap(entriesOfJob),
+    ...entries.values(range),
+    ...adjustments.values(range).flatMap(linesOfAdjustment),
+  ];
 }
 
 export function logTotalsIn(log: Log, range: DayRange): LogTotals {

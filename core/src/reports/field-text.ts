@@ -1,12 +1,15 @@
 import { definitionOf, type Collection } from '../records/collections';
+import { companyName, type CompanyId } from '../records/company';
 import type { Field } from '../records/fields';
 import { findRecord, type Records } from '../rules/context';
-import { formatDay } from '../values/days';
+import { formatDay, formatTime } from '../values/days';
 import type { MoneyFormat } from '../values/money';
+import type { Values } from '../values/objects';
 import { formatCount } from '../values/text';
 
 /** A field's value in the user's words, or empty text if it has none. */
 export function fieldText(field: Field, value: unknown, records: Records, money: MoneyFormat): string {
+  if (field.kind === 'id' && field.to === 'companies') return companyName(records, value as CompanyId);
   if (value === null || value === undefined) return '';
   switch (field.kind) {
     case 'cents':
@@ -15,6 +18,8 @@ export function fieldText(field: Field, value: unknown, records: Records, money:
       return `${money.rateText(Number(value))}%`;
     case 'day':
       return formatDay(String(value));
+    case 'time':
+      return formatTime(String(value));
     case 'flag':
       return value ? 'Yes' : 'No';
     case 'choice':
@@ -23,6 +28,13 @@ export function fieldText(field: Field, value: unknown, records: Records, money:
       const type = field.to as Collection;
       const record = findRecord(records, type, String(value));
       return record ? definitionOf(type).titleOf(record) : `A deleted ${definitionOf(type).noun}`;
+    }
+    case 'group': {
+      const parts = Object.entries(field.fields).filter(([name]) => (value as Values)[name]);
+      const textOf = ([name, part]: [string, Field]): string =>
+        (['choice', 'cents', 'text'].includes(part.kind) ? '' : `${part.label} `) +
+        fieldText(part, (value as Values)[name], records, money);
+      return parts.map(textOf).join(' · ');
     }
     case 'list': {
       const items = value as unknown[];

@@ -1,20 +1,22 @@
+import Papa from 'papaparse';
+
 import { addCompletedJob, addJob, addJobType, editJob, pay, testId } from '../../testing/commands';
 import { blankLedger, ledgerAfter, ledgerWith, recordsOf, TEST_DAY } from '../../testing/ledgers';
 import { forAllLedgers } from '../../testing/properties';
-import { statementHtml } from '../documents/statement';
+import { CSV_TABLES } from '../documents/csv';
+import { ledgerCsv } from '../documents/ledger-csv';
+import { owedStatement, payoutStatement } from '../documents/statement';
+import { statementPage } from '../documents/statement-page';
+import { companyName, termsOf } from '../records/company';
 import { monthsThrough } from '../values/days';
 import { sumOf } from '../values/lists';
 import { moneyFormat } from '../values/money';
+import { fromKeys } from '../values/objects';
 import { analyticsOf } from './analytics';
+import { balancesIn, pendingOf } from './balances';
+import { companyIds } from './by-name';
 import { monthFigures, overallFigures } from './job-figures';
-import {
-  groupByWeek,
-  jobsOfPayout,
-  newestPayouts,
-  paidInMonth,
-  payoutFigures,
-  pendingJobs,
-} from './payout-figures';
+import { groupByPeriod, paidInMonth, payoutFigures } from './payout-figures';
 import { recentJobs } from './recent-jobs';
 
 const ledger = ledgerWith(
@@ -44,14 +46,16 @@ test('averages are over completed jobs, and the completion rate over all', () =>
 });
 
 test('a payment counts in the month that it was made, and pending jobs fall into weeks from Monday', () => {
-  expect(payoutFigures(ledger, TEST_DAY)).toEqual({
+  expect(payoutFigures(ledger, null, TEST_DAY)).toEqual({
     pending: 1_801,
     paid: 5_000,
     oldestPendingDays: 9,
     averageDaysToPay: 14,
   });
-  expect(['2026-02', '2026-03'].map((month) => paidInMonth(ledger, month))).toEqual([0, 5_000]);
-  expect(groupByWeek(pendingJobs(ledger.jobs)).map(({ range, amount }) => [range.from, amount])).toEqual([
+  expect(['2026-02', '2026-03'].map((month) => paidInMonth(ledger, null, month))).toEqual([0, 5_000]);
+  expect(
+    groupByPeriod(pendingOf(ledger, null), null).map(({ period, amount }) => [period.from, amount]),
+  ).toEqual([
     ['2026-02-23', 800],
     ['2026-03-02', 1_001],
   ]);
@@ -60,7 +64,7 @@ test('a payment counts in the month that it was made, and pending jobs fall into
 test('an empty account has zeros, and no NaN', () => {
   const { revenueByType, ...figures } = analyticsOf(blankLedger());
   expect([revenueByType, ...new Set(Object.values(figures))]).toEqual([[], 0]);
-  expect(payoutFigures(blankLedger(), TEST_DAY)).toEqual({
+  expect(payoutFigures(blankLedger(), null, TEST_DAY)).toEqual({
     pending: 0,
     paid: 0,
     oldestPendingDays: null,
@@ -77,39 +81,57 @@ test('recent jobs are the last five edited, whatever the clocks said', () => {
   expect(recentJobs(ledgerAfter(backwards)).map((job) => job.id)).toEqual([2, 6, 5, 4, 3].map(testId));
 });
 
-test('Dashboard, Payouts, the charts and the statements agree to the cent', () => {
+test('Dashboard, Payouts, the charts, the statements and CSV agree to the cent', () => {
   const money = moneyFormat('en-US', 'USD');
   const months = monthsThrough('2026-03', 6);
+  const centsIn = (text) => Number(text.replace(/\D/g, '')) * (/[-−]/.test(text) ? -1 : 1);
+  const printed = (statement) => {
+    const { html } = statementPage(statement, money);
+    const rows = [...html.matchAll(/<tr><td.*?([^>]*)<\/td><\/tr>/gs)].map(([, text]) => centsIn(text));
+    const sums = [...html.matchAll(/<dt>(.*?)<\/dt><dd>(.*?)</g)].map(([, label, text]) => [
+      label,
+      centsIn(text),
+    ]);
+    return { rows: sumOf(rows, (amount) => amount), ...Object.fromEntries(sums) };
+  };
   forAllLedgers((any) => {
-    const stated = (jobs, payout) => {
-      const html = statementHtml({ profile: any.profile, jobs, payout, today: TEST_DAY }, money);
-      const lastCells = [...html.matchAll(/([\d,.]+)<\/td><\/tr>/g)].map(([, text]) =>
-        Number(text.replace(/\D/g, '')),
-      );
-      const sum = lastCells.pop();
-      expect(sumOf(lastCells, (cents) => cents)).toBe(sum);
-      return sum;
-    };
     const commissionOfJobs = (status) =>
       sumOf(recordsOf(any).jobs, (job) => (job.payoutStatus === status ? job.commissionAmount : 0));
+    const ofEach = (figure) => sumOf(companyIds(any), figure);
     const dashboard = overallFigures(any);
-    const payouts = payoutFigures(any, TEST_DAY);
-    const pending = pendingJobs(any.jobs);
-
     const owed = [
       dashboard.unpaid,
-      payouts.pending,
-      sumOf(groupByWeek(pending), (week) => week.amount),
-      stated(pending),
+      ofEach((company) => payoutFigures(any, company, TEST_DAY).pending),
+      ofEach((company) => printed(owedStatement(any, company, TEST_DAY)).Commission),
     ];
     const paid = [
-      payouts.paid,
+      ofEach((company) => payoutFigures(any, company, TEST_DAY).paid),
       dashboard.earned - dashboard.unpaid,
-      sumOf(months, (month) => paidInMonth(any, month)),
-      sumOf(months, (month) => monthFigures(any, month).earned) - payouts.pending,
-      sumOf(newestPayouts(any), (payout) => stated(jobsOfPayout(any, payout), payout)),
+      ofEach((company) => sumOf(months, (month) => paidInMonth(any, company, month))),
+      sumOf(months, (month) => monthFigures(any, month).earned) - dashboard.unpaid,
+      sumOf(any.payouts.values(), (payout) => printed(payoutStatement(any, payout, TEST_DAY)).Commission),
     ];
     expect(owed).toEqual(owed.map(() => commissionOfJobs('pending')));
     expect(paid).toEqual(paid.map(() => commissionOfJobs('paid')));
-  });
+
+    const csv = fromKeys(CSV_TABLES, (name) => Papa.parse(ledgerCsv(any, name), { header: true }).data);
+    for (const { companyId, pendingDue, carried, balance } of balancesIn(any)) {
+      const column = (name, heading, isCounted) =>
+        sumOf(csv[name], (row) =>
+          row.Company === companyName(any, companyId) && isCounted(row) ? centsIn(row[heading]) : 0,
+        );
+      const statement = printed(owedStatement(any, companyId, TEST_DAY));
+      expect([
+        sumOf(
+          groupByPeriod(pendingOf(any, companyId), termsOf(any, companyId).paySchedule),
+          ({ amount }) => amount,
+        ),
+        statement.rows,
+        column('jobs', 'Due', (row) => row['Payout status'] === 'pending') +
+          column('adjustments', 'Due', (row) => !row['Payout ID']),
+        column('payouts', 'Carried', Boolean),
+        statement['Still owed'] ?? -statement['Owed to the company'],
+      ]).toEqual([pendingDue, pendingDue, pendingDue, carried, balance]);
+    }
+  }, 12);
 });

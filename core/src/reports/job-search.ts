@@ -1,4 +1,5 @@
 import type { Ledger } from '../ledger/ledger';
+import type { CompanyId } from '../records/company';
 import { jobDate, type Job, type JobStatus, type PayoutStatus } from '../records/job';
 import {
   monthOf,
@@ -20,6 +21,7 @@ export interface JobFilter {
   status?: JobStatus;
   /** Null asks for untyped jobs. */
   jobTypeId?: string | null;
+  companyId?: CompanyId;
   payoutStatus?: PayoutStatus;
   dates?: DatePreset | DayRange;
 }
@@ -55,9 +57,9 @@ function indexed(jobs: readonly Job[]): Indexed {
 }
 
 export function searchJobs(ledger: Ledger, query: string, filter: JobFilter, today: Day): JobMatches {
-  const { status, jobTypeId, payoutStatus, dates } = filter;
+  const { status, jobTypeId, companyId, payoutStatus, dates } = filter;
   const range = dates && rangeOfDates(dates, today);
-  if (query.trim() === '' && !status && jobTypeId === undefined && !payoutStatus) {
+  if (query.trim() === '' && !status && jobTypeId === undefined && companyId === undefined && !payoutStatus) {
     return matchesIn(ledger.jobs.summaries(listed, range), ledger.jobs.summaries(figuresOf, range));
   }
 
@@ -65,6 +67,7 @@ export function searchJobs(ledger: Ledger, query: string, filter: JobFilter, tod
   const passes = (job: Job): boolean =>
     (!status || job.status === status) &&
     (jobTypeId === undefined || job.jobTypeId === jobTypeId) &&
+    (companyId === undefined || job.companyId === companyId) &&
     (!payoutStatus || job.payoutStatus === payoutStatus);
   const groups = ledger.jobs
     .summaries(indexed, range)

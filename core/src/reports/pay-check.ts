@@ -1,54 +1,86 @@
 import type { Job } from '../records/job';
-import { commissionSum } from '../rules/payouts';
+import { groupBy, sumOf } from '../values/lists';
 import type { Cents } from '../values/money';
 
-export interface PayCheck {
-  /** Received less selected: negative when the pay is short. */
-  difference: Cents;
-  /** Sets to leave out if the pay is short, or to add if it is over. Smallest sets first. */
-  explanations: Job[][];
-  /** Whether further sets fit too. */
-  hasMore: boolean;
+/** Any `count` of these jobs, which are all due the same. */
+export interface EqualJobs {
+  jobs: Job[];
+  count: number;
+  /** Whether they would be left out of the selection, or added to it. */
+  isSelected: boolean;
 }
 
-const MOST_EXPLANATIONS = 5;
+type Group = Omit<EqualJobs, 'count'> & { amount: Cents };
 
-/** Looks for up to three jobs that explain, to the cent, why the pay differs from the selection. */
-export function checkPay(selected: readonly Job[], otherPending: readonly Job[], received: Cents): PayCheck {
-  const difference = received - commissionSum(selected);
-  const gap = Math.abs(difference);
-  const candidates = (difference < 0 ? selected : otherPending)
-    .filter((job) => job.commissionAmount > 0 && job.commissionAmount <= gap)
-    .sort((a, b) => a.commissionAmount - b.commissionAmount);
+const MOST_JOBS = 3;
+const MOST_POSSIBILITIES = 3;
+const MOST_STEPS = 50_000;
+/** Of the differences like this one, the share that may have a match before a match means nothing. */
+const CHANCE_LIMIT = 0.0125;
+const ROUND_STEPS = [5_000, 2_500, 1_000, 500, 100, 50];
 
-  const explanations: Job[][] = [];
-  const amounts = candidates.map((job) => job.commissionAmount);
-  for (const positions of setsSummingTo(amounts, gap)) {
-    // Leaving out every job would leave no payout.
-    if (difference < 0 && positions.length === selected.length) continue;
-    if (explanations.length === MOST_EXPLANATIONS) return { difference, explanations, hasMore: true };
-    explanations.push(positions.map((position) => candidates[position] as Job));
-  }
-  return { difference, explanations, hasMore: false };
+function groupsOf(jobs: readonly Job[], isSelected: boolean, sign: number): Group[] {
+  const byAmount = groupBy(jobs, (job) => job.dueAmount * sign);
+  return [...byAmount].flatMap(([amount, equal]) =>
+    amount > 0 ? [{ amount, jobs: equal, isSelected }] : [],
+  );
 }
 
-function* setsSummingTo(ascending: readonly number[], target: number): Generator<number[]> {
-  for (const [position, amount] of ascending.entries()) if (amount === target) yield [position];
-  yield* pairsSummingTo(ascending, 0, target);
-  for (const [position, amount] of ascending.entries()) {
-    if (amount * 3 > target) return;
-    for (const pair of pairsSummingTo(ascending, position + 1, target - amount)) yield [position, ...pair];
+/** Each way to take `size` jobs from the groups, which are in ascending order, for at most `most`. */
+function* setsOf(
+  groups: readonly Group[],
+  size: number,
+  most: Cents,
+  from: number = 0,
+  taken: Group[] = [],
+): Generator<Group[]> {
+  if (size === 0) return yield taken;
+  for (let index = from; index < groups.length; index++) {
+    const group = groups[index] as Group;
+    if (group.amount * size > most) return;
+    const isUsedUp = taken.filter((other) => other === group).length === group.jobs.length;
+    if (!isUsedUp) yield* setsOf(groups, size - 1, most - group.amount, index, [...taken, group]);
   }
 }
 
-/** Walks in from both ends, so triples cost n² steps rather than n³. */
-function pairsSummingTo(ascending: readonly number[], start: number, target: number): number[][] {
-  const pairs: number[][] = [];
-  let high = ascending.length - 1;
-  for (let low = start; low < high && pairs.length <= MOST_EXPLANATIONS; low++) {
-    const wanted = target - (ascending[low] as number);
-    while (high > low && (ascending[high] as number) > wanted) high--;
-    for (let match = high; match > low && ascending[match] === wanted; match--) pairs.push([low, match]);
+/**
+ * The smallest sets of jobs that would explain why the pay is `difference` more than was asked. With many
+ * jobs some set fits almost any difference, so none is given unless few differences of this size and
+ * roundness would have had one.
+ */
+export function possibleCauses(
+  selected: readonly Job[],
+  otherPending: readonly Job[],
+  difference: Cents,
+): EqualJobs[][] {
+  const [gap, sign] = [Math.abs(difference), Math.sign(difference)];
+  const groups = [...groupsOf(selected, true, -sign), ...groupsOf(otherPending, false, sign)].sort(
+    (a, b) => a.amount - b.amount,
+  );
+  const step = ROUND_STEPS.find((round) => gap % round === 0) ?? 1;
+  // The differences like this one run from half of it to half as much again.
+  const explained = new Set<Cents>();
+  let steps = 0;
+  for (let size = 1; size <= MOST_JOBS; size++) {
+    const fitting: Group[][] = [];
+    for (const set of setsOf(groups, size, gap * 1.5)) {
+      const sum = sumOf(set, (group) => group.amount);
+      if (sum > gap / 2 && sum % step === 0) explained.add(sum);
+      if (explained.size > (CHANCE_LIMIT * gap) / step || ++steps > MOST_STEPS) return [];
+      const leavesAJob =
+        selected.length === 0 || set.filter((group) => group.isSelected).length < selected.length;
+      if (sum === gap && leavesAJob) fitting.push(set);
+    }
+    if (fitting.length > MOST_POSSIBILITIES) return [];
+    if (fitting.length > 0) {
+      return fitting.map((set) =>
+        [...groupBy(set, (group) => group)].map(([{ jobs, isSelected }, times]) => ({
+          jobs,
+          isSelected,
+          count: times.length,
+        })),
+      );
+    }
   }
-  return pairs;
+  return [];
 }

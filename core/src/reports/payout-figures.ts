@@ -1,19 +1,27 @@
 import type { Ledger } from '../ledger/ledger';
+import type { CompanyId } from '../records/company';
 import { jobDate, type Job } from '../records/job';
-import type { Payout } from '../records/payout';
+import type { PaySchedule } from '../records/pay-terms';
+import { receivedOf, type Payout } from '../records/payout';
 import { findAll } from '../rules/context';
-import { commissionSum } from '../rules/payouts';
-import { dayNumber, monthRange, weekRange, type Day, type DayRange, type Month } from '../values/days';
-import { sumOf } from '../values/lists';
-import { memoize } from '../values/memoize';
+import { dueSum, isJob, type Payable } from '../rules/payouts';
+import { dayNumber, monthRange, type Day, type DayRange, type Month } from '../values/days';
+import { groupBy, sumOf } from '../values/lists';
 import type { Cents } from '../values/money';
-import { compareText } from '../values/text';
-import { overallFigures } from './job-figures';
-import { oldestFirst } from './job-search';
+import {
+  balanceOf,
+  newestPayoutFirst,
+  oldestPayableFirst,
+  owingIn,
+  payableDate,
+  pendingOf,
+} from './balances';
+import { companyFigures } from './job-figures';
+import { payPeriodOf, type PayPeriod } from './pay-periods';
 
-export interface PendingWeek {
-  range: DayRange;
-  jobs: Job[];
+export interface PendingPeriod {
+  period: PayPeriod;
+  items: Payable[];
   amount: Cents;
 }
 
@@ -26,59 +34,89 @@ export interface PayoutFigures {
   averageDaysToPay: number | null;
 }
 
-function payStateOf(jobs: readonly Job[]): { pending: Job[]; paidJobDays: number } {
-  const pending: Job[] = [];
-  const paidPerDay = new Map<Day, number>();
-  for (const job of jobs) {
-    if (job.payoutStatus === 'pending') pending.push(job);
-    if (job.payoutStatus === 'paid') paidPerDay.set(jobDate(job), (paidPerDay.get(jobDate(job)) ?? 0) + 1);
+export function groupByPeriod(
+  oldestItemsFirst: readonly Payable[],
+  schedule: PaySchedule | null,
+): PendingPeriod[] {
+  const groups: Omit<PendingPeriod, 'amount'>[] = [];
+  for (const item of oldestItemsFirst) {
+    const last = groups[groups.length - 1];
+    if (last && payableDate(item) <= last.period.to) last.items.push(item);
+    else groups.push({ period: payPeriodOf(schedule, payableDate(item)), items: [item] });
   }
-  return { pending, paidJobDays: sumOf(paidPerDay, ([day, count]) => dayNumber(day) * count) };
+  return groups.map((one) => ({ ...one, amount: dueSum(one.items) }));
 }
 
-/** Oldest first. */
-export const pendingJobs = memoize((jobs: Ledger['jobs']): readonly Job[] =>
-  jobs
-    .summaries(payStateOf)
-    .flatMap((state) => state.pending)
-    .sort(oldestFirst),
-);
-
-export function groupByWeek(oldestJobsFirst: readonly Job[]): PendingWeek[] {
-  const weeks: Omit<PendingWeek, 'amount'>[] = [];
-  for (const job of oldestJobsFirst) {
-    const week = weeks[weeks.length - 1];
-    if (week && jobDate(job) <= week.range.to) week.jobs.push(job);
-    else weeks.push({ range: weekRange(jobDate(job)), jobs: [job] });
-  }
-  return weeks.map((week) => ({ ...week, amount: commissionSum(week.jobs) }));
+/** How many jobs of each day went into each payout. */
+function paidDays(jobs: readonly Job[]): { payoutId: string | null; completed: number; count: number }[] {
+  return [...groupBy(jobs, (job) => job.payoutId)].flatMap(([payoutId, paid]) =>
+    [...groupBy(paid, jobDate)].map(([date, ofDay]) => ({
+      payoutId,
+      completed: dayNumber(date),
+      count: ofDay.length,
+    })),
+  );
 }
 
-export function payoutFigures(ledger: Ledger, today: Day): PayoutFigures {
-  const pending = pendingJobs(ledger.jobs);
-  const payouts = ledger.payouts.values();
-  const paidJobs = sumOf(payouts, (payout) => payout.jobIds.length);
-  // The sum of the waits is the sum of the pay days less the sum of the completion days.
-  const daysWaited =
-    sumOf(payouts, (payout) => dayNumber(payout.paidDate) * payout.jobIds.length) -
-    sumOf(ledger.jobs.summaries(payStateOf), (state) => state.paidJobDays);
+function payoutsOf(ledger: Ledger, companyId: CompanyId, range?: DayRange): Payout[] {
+  return ledger.payouts.values(range).filter((payout) => payout.companyId === companyId);
+}
+
+export function payoutFigures(ledger: Ledger, companyId: CompanyId, today: Day): PayoutFigures {
+  const oldest = pendingOf(ledger, companyId).find(isJob);
+  const payouts = payoutsOf(ledger, companyId);
+  const paidOn = new Map<string | null, number>(payouts.map(({ id, paidDate }) => [id, dayNumber(paidDate)]));
+  // A job that was paid before it was completed wasn't waited for.
+  const waits = ledger.jobs
+    .summaries(paidDays)
+    .flat()
+    .map(({ payoutId, completed, count }) => ({
+      count,
+      days: (paidOn.get(payoutId) ?? -Infinity) - completed,
+    }))
+    .filter(({ days }) => days >= 0);
   return {
-    pending: overallFigures(ledger).unpaid,
+    pending: balanceOf(companyId, owingIn(ledger)).pendingCommission,
     paid: sumOf(payouts, (payout) => payout.amount),
-    oldestPendingDays: pending[0] ? Math.max(0, dayNumber(today) - dayNumber(jobDate(pending[0]))) : null,
-    averageDaysToPay: paidJobs > 0 ? Math.max(0, Math.round(daysWaited / paidJobs)) : null,
+    oldestPendingDays: oldest ? Math.max(0, dayNumber(today) - dayNumber(jobDate(oldest))) : null,
+    averageDaysToPay:
+      waits.length > 0
+        ? Math.round(sumOf(waits, ({ days, count }) => days * count) / sumOf(waits, ({ count }) => count))
+        : null,
   };
 }
 
-export function paidInMonth(ledger: Ledger, month: Month): Cents {
-  return sumOf(ledger.payouts.values(monthRange(month)), (payout) => payout.amount);
+export function paidInMonth(ledger: Ledger, companyId: CompanyId, month: Month): Cents {
+  return sumOf(payoutsOf(ledger, companyId, monthRange(month)), (payout) => payout.amount);
 }
 
-export function newestPayouts(ledger: Ledger, month?: Month): Payout[] {
-  const payouts = ledger.payouts.values(month === undefined ? undefined : monthRange(month));
-  return payouts.sort((a, b) => compareText(b.paidDate, a.paidDate) || compareText(b.createdAt, a.createdAt));
+/** What reached the technician's hands, each part on its own date. */
+export function moneyReceived(ledger: Ledger, companyId: CompanyId, range?: DayRange): Cents {
+  const moved = ledger.adjustments
+    .values(range)
+    .filter((one) => one.companyId === companyId && (one.kind === 'advance' || one.kind === 'handover'));
+  return (
+    sumOf(payoutsOf(ledger, companyId, range), receivedOf) +
+    companyFigures(ledger, companyId, range).cashKept -
+    dueSum(moved)
+  );
 }
 
-export function jobsOfPayout(ledger: Ledger, payout: Payout): Job[] {
-  return findAll(ledger.jobs, payout.jobIds).sort(oldestFirst);
+export function newestPayouts(ledger: Ledger, companyId: CompanyId, month?: Month): Payout[] {
+  return payoutsOf(ledger, companyId, month === undefined ? undefined : monthRange(month)).sort(
+    newestPayoutFirst,
+  );
+}
+
+export function findPayables(
+  ledger: Ledger,
+  { jobIds = [], adjustmentIds = [] }: Partial<Payout>,
+): Payable[] {
+  return [...findAll(ledger.jobs, jobIds), ...findAll(ledger.adjustments, adjustmentIds)].sort(
+    oldestPayableFirst,
+  );
+}
+
+export function completedAfter(items: readonly Payable[], paidDate: Day): Job[] {
+  return items.filter(isJob).filter((job) => jobDate(job) > paidDate);
 }

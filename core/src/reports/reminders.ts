@@ -1,8 +1,8 @@
 import type { Ledger } from '../ledger/ledger';
 import { dayOf, shiftDay, toLocalDate, type Day } from '../values/days';
 import { daysIn } from '../values/periods';
+import { isAnythingOwed } from './balances';
 import { entriesOn } from './daily-log';
-import { pendingJobs } from './payout-figures';
 
 export interface Reminder {
   id: string;
@@ -28,7 +28,7 @@ export function planReminders(ledger: Ledger, now: Date): Reminder[] {
   const at = (day: Day, hour: number): number => toLocalDate(day).setHours(hour);
 
   const unlogged = notifyDailyLog ? days.filter((day) => entriesOn(ledger, day).length === 0) : [];
-  const isOwed = notifyPendingPayouts && pendingJobs(ledger.jobs).length > 0;
+  const isOwed = notifyPendingPayouts && isAnythingOwed(ledger);
   const mondays = isOwed ? days.filter((day) => toLocalDate(day).getDay() === 1) : [];
   return [
     ...unlogged.map((day) => ({

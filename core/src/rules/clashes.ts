@@ -32,8 +32,11 @@ export function requireSeen({ type, id, body, seen, restores }: Command, records
     if (isBackAlready || (!seen && !descendsFrom(restores.history, history))) refuse([]);
   }
   if (!current || !seen) return;
-  const clashing = clashingFields(recordType, current, seen, verbOf(type) === 'delete' ? undefined : body);
-  if (clashing.length > 0) refuse(clashing);
+  // Equal values are refused too. The device then drops its own, and knows that undoing it would undo another's.
+  const isReplaced = (name: string): boolean =>
+    verbOf(type) === 'delete' || (name in body && !fieldOf(recordType, name).isSet);
+  const changed = clashingFields(recordType, current, seen).filter(isReplaced);
+  if (changed.length > 0) refuse(changed);
 }
 
 /** An edit of a set adds and takes away only what its author did, so two devices' edits both stand. */

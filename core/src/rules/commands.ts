@@ -7,6 +7,7 @@ import {
 } from '../records/collections';
 import type { CreateBody, Editable } from '../records/fields';
 import type { History } from '../records/history';
+import type { PAYOUT_OPTIONS } from '../records/payout';
 import type { Timestamp } from '../values/days';
 import { keysOf, type Values } from '../values/objects';
 
@@ -14,6 +15,8 @@ export type Verb = 'create' | 'update' | 'delete' | 'revertPayout';
 type Named<T extends RecordType, V extends Verb> = `${(typeof RECORD_TYPES)[T]['name']}.${V}`;
 
 type Bodies = { [C in Collection as Named<C, 'create'>]: CreateBody<FieldsOf<C>> } & {
+  'payout.create': CreateBody<typeof PAYOUT_OPTIONS>;
+} & {
   [T in RecordType as Named<T, 'update'>]: Partial<Editable<FieldsOf<T>>>;
 } & {
   /** With `replacementId`, what referred to the record refers to that one instead. Only for named records. */

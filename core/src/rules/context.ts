@@ -1,10 +1,18 @@
 /** What a rule works from, besides its command. */
-import { definitionOf, type Collection, type RecordOf, type RecordType } from '../records/collections';
+import {
+  definitionOf,
+  referencesIn,
+  type Collection,
+  type RecordOf,
+  type RecordType,
+} from '../records/collections';
 import type { Tombstone } from '../records/history';
 import type { Profile } from '../records/profile';
 import type { Day, Moment, Timestamp } from '../values/days';
-import { conflict, notFound } from '../values/refusal';
+import type { Values } from '../values/objects';
+import { conflict, invalid, notFound, REVERT_PAYOUT_FIRST } from '../values/refusal';
 import { formatCount, nameKey } from '../values/text';
+import type { Command } from './commands';
 
 export interface Lookup<T> {
   get(id: string): T | undefined;
@@ -60,6 +68,30 @@ export function requireRecord<C extends Collection>(
   const record = records[collection].get(id);
   if (!record) throw notFound(definitionOf(collection).noun, field);
   return record;
+}
+
+export function requireNewId(records: Records, type: RecordType, id: string): void {
+  if (findRecord(records, type, id)) throw conflict('id_taken', 'That id is already in use', 'id');
+}
+
+export function requireReferences(records: Records, type: RecordType, input: Values): void {
+  for (const { name, to, id } of referencesIn(type, input)) requireRecord(records, to, id, name);
+}
+
+/** The record that takes a deleted one's place, if the command names one. */
+export function requireReplacement(
+  { id, body }: Command<'jobType.delete' | 'company.delete'>,
+  collection: Collection,
+  records: Records,
+): string | null {
+  if (body.replacementId === id) throw invalid({ replacementId: "Can't be the one that is deleted" });
+  return body.replacementId
+    ? requireRecord(records, collection, body.replacementId, 'replacementId').id
+    : null;
+}
+
+export function requireUnpaid({ payoutId }: { payoutId: string | null }): void {
+  if (payoutId) throw conflict('job_paid', REVERT_PAYOUT_FIRST);
 }
 
 export function requireRoom({ size }: Lookup<unknown>, limit: number, plural: string): void {

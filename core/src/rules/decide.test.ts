@@ -125,10 +125,16 @@ test('the few records that the server loads for a command decide it as the whole
     const random = new Random(seed);
     for (const ledger of randomLedgers(seed + 100, 100)) {
       const command = randomCommand(random, ledger, TEST_DAY);
-      const find = async ({ collection, ids, jobTypeId }) =>
+      const find = async ({ collection, ids, jobTypeId, referringTo }) =>
         ids
           ? findAll(ledger[collection], ids)
-          : ledger[collection].values().filter((record) => !jobTypeId || record.jobTypeId === jobTypeId);
+          : ledger[collection]
+              .values()
+              .filter((record) =>
+                referringTo
+                  ? record[referringTo.field] === referringTo.id
+                  : !jobTypeId || record.jobTypeId === jobTypeId,
+              );
       const loaded = await loadRecords(command, {
         profile: ledger.profile,
         counts: {},

@@ -1,8 +1,9 @@
 import { changesOf, type Changes } from '../records/changes';
-import { conflict } from '../values/refusal';
+import { createAdjustment, deleteAdjustment, updateAdjustment } from './adjustments';
 import { requireSeen, withSetsMerged } from './clashes';
 import { recordTypeOf, verbOf, type Command, type CommandType } from './commands';
-import { findRecord, type Action, type Records } from './context';
+import { createCompany, deleteCompany, updateCompany } from './companies';
+import { findRecord, requireNewId, type Action, type Records } from './context';
 import { createEntry, deleteEntry, updateEntry } from './entries';
 import { withHistories } from './histories';
 import { createJobType, deleteJobType, updateJobType } from './job-types';
@@ -14,6 +15,9 @@ type Rule<T extends CommandType> = (command: Command<T>, records: Records, actio
 
 const RULES: { [T in CommandType]: Rule<T> } = {
   'profile.update': updateProfile,
+  'company.create': createCompany,
+  'company.update': updateCompany,
+  'company.delete': deleteCompany,
   'jobType.create': createJobType,
   'jobType.update': updateJobType,
   'jobType.delete': deleteJobType,
@@ -24,6 +28,9 @@ const RULES: { [T in CommandType]: Rule<T> } = {
   'entry.create': createEntry,
   'entry.update': updateEntry,
   'entry.delete': deleteEntry,
+  'adjustment.create': createAdjustment,
+  'adjustment.update': updateAdjustment,
+  'adjustment.delete': deleteAdjustment,
   'payout.create': createPayout,
   'payout.update': updatePayout,
   'payout.delete': deletePayout,
@@ -34,7 +41,7 @@ export function decide(command: Command, records: Records, action: Action): Chan
   const { type, id, restores } = command;
   const recordType = recordTypeOf(type);
   const exists = findRecord(records, recordType, id) !== undefined;
-  if (verbOf(type) === 'create' && exists) throw conflict('id_taken', 'That id is already in use', 'id');
+  if (verbOf(type) === 'create') requireNewId(records, recordType, id);
   requireSeen(command, records);
   // Its tombstone stops a device with an older copy from putting the record back.
   const isLostDeletion = restores && verbOf(type) === 'delete' && !exists;

@@ -3,9 +3,17 @@ import { defaultsOf } from '../records/fields';
 import { JOB_TYPE_FIELDS, type JobType } from '../records/job-type';
 import { LIMITS } from '../values/limits';
 import { patched } from '../values/objects';
-import { conflict, invalid } from '../values/refusal';
+import { conflict } from '../values/refusal';
 import type { Command } from './commands';
-import { findNamesake, nowOf, requireRecord, requireRoom, type Action, type Records } from './context';
+import {
+  findNamesake,
+  nowOf,
+  requireRecord,
+  requireReplacement,
+  requireRoom,
+  type Action,
+  type Records,
+} from './context';
 
 export function createJobType(
   { id, body }: Command<'jobType.create'>,
@@ -21,11 +29,9 @@ export function updateJobType({ id, body }: Command<'jobType.update'>, records: 
   return putJobType(patched(requireRecord(records, 'jobTypes', id), body), records);
 }
 
-export function deleteJobType({ id, body }: Command<'jobType.delete'>, records: Records): Changes {
-  requireRecord(records, 'jobTypes', id);
-  const { replacementId: jobTypeId = null } = body;
-  if (jobTypeId === id) throw invalid({ replacementId: 'Must be another job type' });
-  if (jobTypeId) requireRecord(records, 'jobTypes', jobTypeId, 'replacementId');
+export function deleteJobType(command: Command<'jobType.delete'>, records: Records): Changes {
+  const { id } = requireRecord(records, 'jobTypes', command.id);
+  const jobTypeId = requireReplacement(command, 'jobTypes', records);
   const typed = [...records.jobs.values()].filter((job) => job.jobTypeId === id);
   return changesOf({ jobs: typed.map((job) => ({ ...job, jobTypeId })) }, { jobTypes: [id] });
 }

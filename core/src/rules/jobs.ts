@@ -1,22 +1,29 @@
 import { changesOf, type Changes } from '../records/changes';
-import { defaultsOf } from '../records/fields';
+import { defaultsOf, withInput } from '../records/fields';
 import { JOB_FIELDS, type Job } from '../records/job';
-import type { JobType } from '../records/job-type';
-import type { Profile } from '../records/profile';
 import type { Day } from '../values/days';
 import { LIMITS } from '../values/limits';
-import { patched } from '../values/objects';
-import { conflict, invalid, REVERT_PAYOUT_FIRST } from '../values/refusal';
+import { invalid } from '../values/refusal';
 import type { Command } from './commands';
-import { commissionOf, defaultTerms } from './commission';
-import { nowOf, requireRecord, requireRoom, todayOf, type Action, type Records } from './context';
+import {
+  nowOf,
+  requireRecord,
+  requireReferences,
+  requireRoom,
+  requireUnpaid,
+  todayOf,
+  type Action,
+  type Records,
+} from './context';
 import { entriesOfJob } from './job-entries';
+import { usualTerms } from './job-terms';
+import { isSamePay, payComplaints, payOf } from './pay';
 
 type JobEdit = Command<'job.update'>['body'];
 
 export function createJob({ id, body }: Command<'job.create'>, records: Records, action: Action): Changes {
   requireRoom(records.jobs, LIMITS.jobs, 'jobs');
-  const blank = newJob(records.profile, todayOf(action), records.jobTypes.get(body.jobTypeId ?? ''));
+  const blank = newJob(records, todayOf(action), body);
   return editJob({ ...blank, id, createdAt: nowOf(action) }, body, records, action);
 }
 
@@ -27,29 +34,32 @@ export function updateJob({ id, body }: Command<'job.update'>, records: Records,
 export function deleteJob({ id }: Command<'job.delete'>, records: Records): Changes {
   const job = requireRecord(records, 'jobs', id);
   requireUnpaid(job);
-  return changesOf({}, { jobs: [id], entries: entriesOfJob(job).map((entry) => entry.id) });
+  const linked = [...records.adjustments.values()].filter(({ jobId }) => jobId === id);
+  return changesOf(
+    { adjustments: linked.map((adjustment) => ({ ...adjustment, jobId: null })) },
+    { jobs: [id], entries: entriesOfJob(job).map((entry) => entry.id) },
+  );
 }
 
 /** What a job holds before anything is typed. */
-export function newJob(profile: Profile, today: Day, jobType?: JobType): Job {
-  return { ...defaultsOf(JOB_FIELDS), scheduledDate: today, ...defaultTerms(profile, jobType) };
-}
-
-export function requireUnpaid(job: Job): void {
-  if (job.payoutStatus === 'paid') throw conflict('job_paid', REVERT_PAYOUT_FIRST);
+export function newJob(records: Records, today: Day, choice?: JobEdit): Job {
+  return { ...defaultsOf(JOB_FIELDS), scheduledDate: today, ...usualTerms(records, choice) };
 }
 
 function editJob(before: Job, edit: JobEdit, records: Records, action: Action): Changes {
-  if (edit.jobTypeId) requireRecord(records, 'jobTypes', edit.jobTypeId, 'jobTypeId');
-  const edited = patched(before, edit);
-  const commissionAmount = commissionOf(edited);
-  const keepsPayment = edited.status === 'completed' && commissionAmount === before.commissionAmount;
+  requireReferences(records, 'jobs', edit);
+  const edited = withInput(before, edit, JOB_FIELDS);
+  const complaints = payComplaints(edited);
+  if (Object.keys(complaints).length > 0) throw invalid(complaints);
+  const pay = payOf(edited);
+  const keepsPayment =
+    edited.status === 'completed' && edited.companyId === before.companyId && isSamePay(pay, before);
   if (!keepsPayment) requireUnpaid(before);
 
   const job: Job = {
     ...edited,
     ...completionOf(before, edit, action),
-    commissionAmount,
+    ...pay,
     updatedAt: nowOf(action),
     revision: action.revision,
   };

@@ -1,16 +1,26 @@
-import { COLLECTIONS, type Collection, type RecordOf } from '../records/collections';
+import {
+  COLLECTIONS,
+  referencesIn,
+  type Collection,
+  type RecordOf,
+  type RecordType,
+} from '../records/collections';
 import type { Tombstone } from '../records/history';
 import type { Profile } from '../records/profile';
-import { fromKeys } from '../values/objects';
+import { groupBy } from '../values/lists';
+import { fromKeys, type Values } from '../values/objects';
 import { recordTypeOf, type Command } from './commands';
+import { OF_COMPANY } from './companies';
 import type { Lookups, Records } from './context';
 import { jobIdOfEntry } from './job-entries';
 
-/** Some of a collection's records: those with these ids, the jobs of a type, or with neither all of them. */
+/** Some of a collection's records: those with these ids, the jobs of a type, those that refer to a record, or else all. */
 export interface Query {
   collection: Collection;
   ids?: readonly string[];
   jobTypeId?: string;
+  /** Only for what is rare or few, since no index serves it. With `isOneEnough`, any one of them will do. */
+  referringTo?: { field: string; id: string; isOneEnough?: boolean };
 }
 
 /** An account whose records are in a database. */
@@ -25,28 +35,45 @@ function one(collection: Collection, id: string | null | undefined): Query[] {
   return id ? [{ collection, ids: [id] }] : [];
 }
 
+function referredTo(type: RecordType, values: Values): Query[] {
+  const byCollection = groupBy(referencesIn(type, values), ({ to }) => to);
+  return [...byCollection].map(([collection, references]) => ({
+    collection,
+    ids: references.map(({ id }) => id),
+  }));
+}
+
 /** What the command's rule reads besides the command's own record, which is in `own`. */
 function relatedQueries({ type, id, body }: Command, own: Lookups): Query[] {
   switch (type) {
+    case 'company.create':
+    case 'company.update':
+      return [{ collection: 'companies' }];
+    case 'company.delete': {
+      const referringTo = { field: 'companyId', id, isOneEnough: !body.replacementId };
+      return [
+        ...OF_COMPANY.map((collection) => ({ collection, referringTo })),
+        ...one('companies', body.replacementId),
+      ];
+    }
     case 'jobType.create':
     case 'jobType.update':
       return [{ collection: 'jobTypes' }];
     case 'jobType.delete':
       return [{ collection: 'jobs', jobTypeId: id }, ...one('jobTypes', body.replacementId)];
-    case 'job.create':
-    case 'job.update':
-      return one('jobTypes', body.jobTypeId);
+    case 'job.delete':
+      return [{ collection: 'adjustments', referringTo: { field: 'jobId', id } }];
     case 'job.revertPayout':
       return one('payouts', own.jobs.get(id)?.payoutId);
     case 'entry.update':
     case 'entry.delete':
       return one('jobs', jobIdOfEntry(id));
     case 'payout.create':
-      return [{ collection: 'jobs', ids: body.jobIds }];
+      return [...referredTo('payouts', body), ...one('adjustments', body.adjustment && id)];
     case 'payout.delete':
-      return [{ collection: 'jobs', ids: own.payouts.get(id)?.jobIds ?? [] }];
+      return referredTo('payouts', own.payouts.get(id) ?? {});
     default:
-      return [];
+      return referredTo(recordTypeOf(type), body);
   }
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { definitionOf, RECORD_TYPES, type RecordType } from '../records/collections';
 import { MAX_HISTORY } from '../records/history';
+import { PAYOUT_OPTIONS } from '../records/payout';
 import { createSchema, idSchema, updateSchema } from '../records/schemas';
 import { fromKeys, keysOf } from '../values/objects';
 import { invalid } from '../values/refusal';
@@ -13,7 +14,7 @@ function buildBodySchema(type: CommandType): z.ZodObject {
   const { fields } = definitionOf(recordTypeOf(type));
   switch (verbOf(type)) {
     case 'create':
-      return createSchema(fields);
+      return createSchema(type === 'payout.create' ? { ...fields, ...PAYOUT_OPTIONS } : fields);
     case 'update':
       return updateSchema(fields);
     case 'delete':

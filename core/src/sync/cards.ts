@@ -1,9 +1,10 @@
+import { referencesIn } from '../records/collections';
 import { recordKey } from '../records/history';
 import { recordTypeOf, type Command } from '../rules/commands';
 import type { Records } from '../rules/context';
 import { groupBy } from '../values/lists';
 import { mergeByRecord } from './merge';
-import { cardKeyOf, recordKeyOf, referencesIn, type Attempt, type Write } from './write';
+import { cardKeyOf, recordKeyOf, type Attempt, type Write } from './write';
 
 /** What is listed under "Not synced", and which of it has to wait for which. */
 export class Cards {
@@ -45,13 +46,16 @@ export class Cards {
   }
 
   /** A job waits for its type only to exist. A payout also waits for its jobs' figures. */
-  waitsForAnother(attempt: Attempt, records: Records): boolean {
-    const { type, body, restores } = attempt.command;
+  awaitedBy({ command: { type, body, restores } }: Attempt, records: Records): Write[] {
     const needed = referencesIn(recordTypeOf(type), body).filter(
       ({ to, id }) => type === 'payout.create' || !records[to].get(id),
     );
     const others = needed.flatMap(({ to, id }) => this.about(recordKey(to, id)));
-    return this.waitsForLost(attempt) || others.some((card) => !restores || card.command.restores);
+    return others.filter((card) => !restores || card.command.restores);
+  }
+
+  waitsForAnother(attempt: Attempt, records: Records): boolean {
+    return this.waitsForLost(attempt) || this.awaitedBy(attempt, records).length > 0;
   }
 
   shown(): Write[] {

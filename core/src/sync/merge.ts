@@ -1,7 +1,9 @@
 /** Folds all that the user did to one record into one write, which gives the end state that they meant. */
 import type { RecordOf, RecordType } from '../records/collections';
 import { recordKey } from '../records/history';
+import type { Job } from '../records/job';
 import { verbOf, type Command, type CommandExtras, type CommandType } from '../rules/commands';
+import { withoutJob } from '../rules/payouts';
 import { omit, type Values } from '../values/objects';
 import { HELD, cardKeyOf, type Write } from './write';
 
@@ -33,12 +35,18 @@ function overruled(refused: Write, { command: later }: Write): Write | undefined
   return withCommand({ ...refused, record }, { body });
 }
 
-function withoutJob(payout: Write, jobId: string): Write {
-  const drop = <T extends object | undefined>(holder: T): T =>
-    holder && 'jobIds' in holder
-      ? { ...holder, jobIds: (holder.jobIds as string[]).filter((id) => id !== jobId) }
-      : holder;
-  return withCommand({ ...payout, record: drop(payout.record) }, { body: drop(payout.command.body) });
+function afterRevert(card: Write, job: Job): Write {
+  const { command, record } = card;
+  const payout =
+    record && 'jobIds' in record && record.jobIds.includes(job.id) ? withoutJob(record, job) : record;
+  if (command.type !== 'payout.create' || !command.body.jobIds?.includes(job.id))
+    return { ...card, record: payout };
+  const { jobIds, shownAmount } = command.body;
+  const rest = {
+    jobIds: jobIds.filter((id) => id !== job.id),
+    shownAmount: shownAmount === undefined ? undefined : shownAmount - job.dueAmount,
+  };
+  return withCommand({ ...card, record: payout }, { body: { ...command.body, ...rest } });
 }
 
 /** The keys of the cards that a write bears on. Reverting a job also takes it out of its payout's card. */
@@ -62,7 +70,7 @@ export function mergeByRecord(writes: readonly Write[]): Map<string, Write> {
       : earlier && overruled(earlier, write);
     if (card) cards.set(key, card);
     else cards.delete(key);
-    if (payout) cards.set(payoutKey, withoutJob(payout, write.command.id));
+    if (payout) cards.set(payoutKey, afterRevert(payout, write.record as Job));
   }
   return cards;
 }

@@ -1,11 +1,13 @@
 /** How writes come to be listed under "Not synced", and how they leave it. */
 import type { Ledger } from '../ledger/ledger';
 import { changesOf } from '../records/changes';
+import { definitionOf, referencesIn } from '../records/collections';
 import { recordKey, withStamp } from '../records/history';
 import { CHANGED_ELSEWHERE, clashingFields } from '../rules/clashes';
 import { recordTypeOf, verbOf, type Command } from '../rules/commands';
-import { findAll } from '../rules/context';
+import { findRecord } from '../rules/context';
 import type { Moment } from '../values/days';
+import { pick, type Values } from '../values/objects';
 import { notFound, type ErrorBody } from '../values/refusal';
 import { recordsBehind } from './cards';
 import { putBackRank } from './lost';
@@ -15,7 +17,7 @@ import { isDone, review } from './review';
 import { ASK, settle, type Settlement } from './settle';
 import { attemptOf, cardKeyOf, commandFor, HELD, recordKeyOf, type Attempt, type Write } from './write';
 
-// What the server says when another device got there first. Any other refusal is the user's to read.
+// What the server says when another device got there first.
 const RACES = [CHANGED_ELSEWHERE, 'not_found', 'id_taken', 'name_taken', 'refused_earlier'];
 const MOST_RETRIES = 3;
 
@@ -57,7 +59,8 @@ export function takeRefusal(edit: QueueEdit, write: Write, refusal: ErrorBody): 
   const earlier = edit.cards.get(key);
   const card = mergeByRecord([...(earlier ? [earlier] : []), { ...write, refusal }]).get(key) as Write;
   const isSetAside = earlier?.refusal?.code === HELD.setAside;
-  const mayRetry = !isSetAside && RACES.includes(refusal.code) && (write.retries ?? 0) < MOST_RETRIES;
+  const isUnderstood = RACES.includes(refusal.code) || review(card, edit.records).state === 'blocked';
+  const mayRetry = !isSetAside && isUnderstood && (write.retries ?? 0) < MOST_RETRIES;
   const settlement = mayRetry || isDone(card, edit.records) ? settleCard(edit, card) : ASK;
   if (settlement.needsUser) edit.refuse(write, refusal);
   else {
@@ -84,28 +87,26 @@ export function closeFinished(edit: QueueEdit): void {
   }
 }
 
-/** Keeps each job that another device deleted while one of these payouts still needs it. */
-export function holdDeletedJobs(
+/** Keeps each record that another device deleted while one of these writes can't do without it. */
+export function holdNeededRecords(
   edit: QueueEdit,
   waiting: readonly Write[],
   before: Ledger,
   now: Moment,
 ): void {
-  const jobIds = [...waiting, ...edit.cards.all()].flatMap(({ command, refusal }) =>
-    command.type === 'payout.create'
-      ? ((refusal ? command.body : before.payouts.get(command.id))?.jobIds ?? [])
-      : [],
-  );
-  for (const job of findAll(before.jobs, [...new Set(jobIds)])) {
-    const key = recordKey('jobs', job.id);
-    if (!edit.records.tombstones.get(key) || edit.cards.get(key)) continue;
-    const attempt = attemptOf(
-      commandFor('jobs', 'update', job.id, {}),
-      now,
-      before,
-      changesOf({ jobs: [job] }),
+  const needed = [...waiting, ...edit.cards.all()].flatMap(({ command, refusal }) => {
+    const type = recordTypeOf(command.type);
+    // A waiting write may have been undone by a later one.
+    const values = refusal ? command.body : (findRecord(before, type, command.id) ?? {});
+    return referencesIn(type, pick<Values, string>(values, Object.keys(command.body))).filter(
+      ({ isLoose }) => !isLoose && command.type !== 'job.revertPayout',
     );
-    edit.hold(attempt, notFound('job'));
+  });
+  for (const [key, { to, id }] of new Map(needed.map((one) => [recordKey(one.to, one.id), one]))) {
+    const record = before[to].get(id);
+    if (!record || !edit.records.tombstones.get(key) || edit.cards.get(key)) continue;
+    const attempt = attemptOf(commandFor(to, 'update', id, {}), now, before, changesOf({ [to]: [record] }));
+    edit.hold(attempt, notFound(definitionOf(to).noun));
   }
 }
 
@@ -121,12 +122,12 @@ export function setAside(edit: QueueEdit, write: Write): void {
   edit.refuse(write, { code: HELD.setAside, message: '' });
 }
 
-/** Sends each card that needs no more asking, and then those that depended on it. */
-function sendSettled(
+/** Sends each card that needs no more asking, and then those that depended on it. Yields after each. */
+function* sendSettled(
   edit: QueueEdit,
   isWanted: (card: Write) => boolean,
   closed: readonly Write[] = [],
-): void {
+): Generator<void> {
   const closedKeys = new Set(closed.map(({ command }) => recordKeyOf(command)));
   for (let before = Infinity; edit.cards.size < before;) {
     before = edit.cards.size;
@@ -139,6 +140,7 @@ function sendSettled(
       carryOut(edit, card, settlement);
       edit.close(card);
       closedKeys.add(recordKeyOf(card.command));
+      yield;
     }
   }
 }
@@ -146,7 +148,7 @@ function sendSettled(
 /** The user has decided about these cards. */
 export function closeCards(edit: QueueEdit, cards: readonly Write[]): void {
   for (const card of cards) edit.close(card);
-  sendSettled(edit, () => false, cards);
+  Array.from(sendSettled(edit, () => false, cards));
 }
 
 export function resend(edit: QueueEdit, card: Write, commands: readonly Command[]): void {
@@ -154,9 +156,9 @@ export function resend(edit: QueueEdit, card: Write, commands: readonly Command[
   closeCards(edit, [card]);
 }
 
-/** Sends all that the server lost. What can't go back as it was gets a card of its own. */
-export function putBack(edit: QueueEdit): void {
-  sendSettled(edit, isLost);
+/** Sends all that the server lost, a step at a time. What can't go back as it was gets a card of its own. */
+export function* putBack(edit: QueueEdit): Generator<void> {
+  yield* sendSettled(edit, isLost);
   for (const card of edit.cards.all().filter(isLost)) {
     edit.hold(card, review(card, edit.records).refusal ?? { code: CHANGED_ELSEWHERE, message: '' });
     carryOut(edit, card, settleCard(edit, card));

@@ -54,6 +54,12 @@ export class QueueEdit {
     }
   }
 
+  /** Gives a waiting write another command. */
+  rewrite(write: Write, command: Command): void {
+    this.added.push({ ...write, command, ...this.placeFor(write), retries: write.retries });
+    this.removed.push(write);
+  }
+
   hold(attempt: Attempt, { code, message, fields }: ErrorBody): void {
     this.added.push({ ...attempt, ...this.placeFor(), refusal: { code, message, fields } });
   }

@@ -1,17 +1,18 @@
-/** A reference to a named record that is gone moves to its namesake, or else is left empty. */
-import { fieldOf } from '../records/collections';
+/** A reference to a record that is gone moves to its namesake. Without one, a loose link is emptied. */
+import { referencesIn } from '../records/collections';
 import { recordTypeOf, type Command } from '../rules/commands';
 import { findNamesake, findRecord, type Records } from '../rules/context';
 import { changedFields, fromKeys, type Values } from '../values/objects';
-import { referencesIn, type Attempt } from './write';
+import type { Attempt } from './write';
 
 export function relinkedValues({ command, names = {} }: Attempt, values: Values, records: Records): Values {
   const type = recordTypeOf(command.type);
-  const gone = referencesIn(type, values).filter(
-    ({ name, to, id }) => fieldOf(type, name).isNullable && !records[to].get(id),
-  );
-  const links = gone.map(({ name, to, id }) => [name, findNamesake(records[to], names[id])?.id ?? null]);
-  return gone.length === 0 ? values : { ...values, ...Object.fromEntries(links) };
+  const links = referencesIn(type, values).flatMap(({ name, to, id, isLoose }) => {
+    if (records[to].get(id)) return [];
+    const namesake = findNamesake(records[to], names[id]);
+    return namesake || isLoose ? [[name, namesake?.id ?? null]] : [];
+  });
+  return links.length === 0 ? values : { ...values, ...Object.fromEntries(links) };
 }
 
 /** Gives the same command if all that it refers to is there. */

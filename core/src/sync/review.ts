@@ -1,14 +1,14 @@
 /** Holds a write that didn't arrive against the records as they are now. */
-import isEqual from 'fast-deep-equal';
-
 import { fieldOf, type RecordType } from '../records/collections';
+import { defaultsOf } from '../records/fields';
 import { descendsFrom, type History } from '../records/history';
+import { PAYOUT_FIELDS } from '../records/payout';
 import { clashingFields } from '../rules/clashes';
 import { recordTypeOf, verbOf, type Command } from '../rules/commands';
 import { findRecord, type Records } from '../rules/context';
 import { decide } from '../rules/decide';
 import { historyOf } from '../rules/histories';
-import { validateCommand } from '../rules/validation';
+import { isEmptyPayout } from '../rules/payouts';
 import { changedFields, fromKeys, pick, type Values } from '../values/objects';
 import { Refusal } from '../values/refusal';
 import { relinked, relinkedValues } from './relink';
@@ -45,7 +45,9 @@ function planEdit(attempt: Attempt, current: Values & { history: History }, reco
   // A version that grew out of the current one has seen all of it.
   const isSuccessor = restores !== undefined && descendsFrom(restores.history, current.history);
   const whole = isSuccessor ? relinkedValues(attempt, inputOf(type, attempt.record), records) : {};
-  const edit = changedFields(current, withCompletion(type, editableOf(type, { ...whole, ...body })));
+  // A field that the user changed and changed back is no wish.
+  const wishes = restores ? body : changedFields<Values>(saw, body);
+  const edit = changedFields(current, withCompletion(type, editableOf(type, { ...whole, ...wishes })));
   const names = Object.keys(edit);
   const seen = isSuccessor ? current : saw;
   const clashing = clashingFields(type, current, pick(seen, names), edit);
@@ -82,7 +84,7 @@ function planCreation(attempt: Attempt, records: Records): Review {
     withCompletion(type, { ...inputOf(type, attempt.record), ...body }),
     records,
   );
-  if (isEqual(input.jobIds, [])) return DONE;
+  if (type === 'payouts' && isEmptyPayout({ ...defaultsOf(PAYOUT_FIELDS), ...input })) return DONE;
   const history = historyOf(records, type, id);
   const isNew = restores
     ? descendsFrom(restores.history, history)
@@ -132,7 +134,7 @@ export function isDone(attempt: Attempt, records: Records): boolean {
 
 export function refusalOf(command: Command, { actedAt }: Attempt, records: Records): Refusal | undefined {
   try {
-    decide(validateCommand(command), records, { actedAt, revision: 0 });
+    decide(command, records, { actedAt, revision: 0 });
     return undefined;
   } catch (error) {
     if (error instanceof Refusal) return error;

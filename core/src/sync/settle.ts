@@ -1,5 +1,5 @@
 /** What the app does about a write that didn't arrive, without asking. */
-import { definitionOf } from '../records/collections';
+import { definitionOf, fieldOf } from '../records/collections';
 import { defaultsOf } from '../records/fields';
 import { recordTypeOf, verbOf, type Command } from '../rules/commands';
 import { findNamesake, findRecord, type Records } from '../rules/context';
@@ -58,9 +58,12 @@ export function settle(attempt: Attempt, records: Records): Settlement {
   if (namesakeEdit) return join(attempt, namesakeEdit, records);
 
   const [edit] = commands;
-  if (state !== 'clash' || !edit || verbOf(edit.type) !== 'update') return ASK;
-  const body = omit<Values>(edit.body, clashing);
-  const rest = { type: edit.type, id: edit.id, body, seen: omit(edit.seen ?? {}, clashing) } as Command;
+  if (!edit || verbOf(edit.type) !== 'update' || (state === 'blocked' && edit.restores)) return ASK;
+  // Whatever a rule has against the figures, the words stand by themselves.
+  const isFigure = (name: string): boolean => fieldOf(recordTypeOf(edit.type), name).kind !== 'text';
+  const held = state === 'clash' ? clashing : Object.keys(edit.body).filter(isFigure);
+  const body = omit<Values>(edit.body, held);
+  const rest = { type: edit.type, id: edit.id, body, seen: omit(edit.seen ?? {}, held) } as Command;
   return Object.keys(body).length === 0 || refusalOf(rest, attempt, records)
     ? ASK
     : { commands: [rest], needsUser: true };

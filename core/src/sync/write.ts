@@ -1,5 +1,5 @@
 import { findChanged, type Changes } from '../records/changes';
-import { definitionOf, type Collection, type RecordOf, type RecordType } from '../records/collections';
+import { definitionOf, referencesIn, type RecordOf, type RecordType } from '../records/collections';
 import { editableNames } from '../records/fields';
 import { recordKey } from '../records/history';
 import { commandType, recordTypeOf, type Command, type CommandExtras, type Verb } from '../rules/commands';
@@ -37,6 +37,8 @@ export const HELD = {
   /** The server has lost this version of the record. */
   lost: 'lost',
   setAside: 'set_aside',
+  /** For the user's choice about another record. */
+  waits: 'waits',
   /** It arrived, and is kept only to overrule what an earlier, refused write said of the same fields. */
   overrules: 'overrules',
 } as const;
@@ -75,19 +77,6 @@ export function recordKeyOf({ type, id }: Command): string {
 export function cardKeyOf(command: Command): string {
   const { type, restores } = command;
   return `${recordKeyOf(command)}${type === 'job.revertPayout' ? ' revert' : ''}${restores ? ` at ${restores.history}` : ''}`;
-}
-
-/** Each record that the values refer to, with the field that does. */
-export function referencesIn(
-  type: RecordType,
-  values: Values,
-): { name: string; to: Collection; id: string }[] {
-  return Object.entries(values).flatMap(([name, value]) => {
-    const field = definitionOf(type).fields[name];
-    const target = field?.kind === 'list' ? field.item : field;
-    if (target?.kind !== 'id' || !target.to || !value) return [];
-    return [value].flat().map((id) => ({ name, to: target.to as Collection, id: String(id) }));
-  });
 }
 
 export function namesIn(type: RecordType, values: Values, records: Records): Record<string, string> {

@@ -35,6 +35,19 @@ export function dayOf(date: Date): Day {
   return lightFormat(date, 'yyyy-MM-dd');
 }
 
+/** `HH:MM`, on a day with no clock change. */
+export function toLocalTime(time: string): Date {
+  return new Date(2001, 0, 15, Number(time.slice(0, 2)), Number(time.slice(3)));
+}
+
+export function timeOf(date: Date): string {
+  return lightFormat(date, 'HH:mm');
+}
+
+export function formatTime(time: string): string {
+  return lightFormat(toLocalTime(time), 'h:mm a');
+}
+
 export function momentOf(date: Date): Moment {
   return format(date, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
 }

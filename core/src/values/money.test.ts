@@ -58,7 +58,7 @@ describe('an amount as typed or pasted', () => {
     ['50¢', /“¢”/],
     ['10%', /“%”/],
     ['12$50', /“\$”/],
-    ['40+15', /“\+”/],
+    ['40*15', /“\*”/],
     ['100-150', /“-”/],
     ['1O0', /“O”/],
     ['1½', /“½”/],
@@ -195,4 +195,22 @@ test.each([
 test("an axis label follows the region's marks and the side of its symbol", () => {
   expect(moneyFormat('de', 'EUR').compact(150_000)).toBe('1,5K\u00a0€');
   expect(moneyFormat('bg', 'EUR').compact(150_000)).toBe('1,5K\u00a0€');
+});
+
+test.each([
+  ['41.25+21.65', 6_290],
+  ['$1,250 + 2,55 + .5', 125_305],
+  ['40+', 4_000],
+  ['40++5', undefined],
+  ['+5', undefined],
+  ['40+-5', undefined],
+  ['10,000,000+0.01', undefined],
+])('the sum %j reads as %p', (typed, amount) => {
+  expect(moneyFormat('en-US', 'USD').readAmount(typed).value).toBe(amount);
+});
+
+test.each(['en-US', 'de-DE'])('in %s a tax rate has three decimals after either mark', (locale) => {
+  expect(
+    ['8.875', '8,875 %', '8.8751'].map((typed) => moneyFormat(locale, 'USD').readRate(typed, 3).value),
+  ).toEqual([8.875, 8.875, undefined]);
 });

@@ -1,5 +1,5 @@
 import { LIMITS } from './limits';
-import { readHundredths, toLatin, withoutUnit, type NumberMarks, type Reading } from './typed-number';
+import { readScaled, toLatin, withoutUnit, type NumberMarks, type Reading } from './typed-number';
 
 /** A whole number of hundredths of the account's currency. */
 export type Cents = number;
@@ -18,9 +18,9 @@ export interface MoneyFormat {
   amountText(cents: Cents): string;
   /** For a text field, or before a "%": "12.5" */
   rateText(rate: number): string;
-  /** Empty text reads as null. */
-  readAmount(text: string): Reading<Cents | null>;
-  readRate(text: string): Reading<number | null>;
+  /** Empty text reads as null. Amounts joined by "+" are added up. */
+  readAmount(text: string, most?: Cents): Reading<Cents | null>;
+  readRate(text: string, decimals?: 2 | 3): Reading<number | null>;
 }
 
 // No "¢": 50¢ must not be read as 50.00.
@@ -84,16 +84,36 @@ export function moneyFormat(locale: string, currency: string, deviceMarks?: Numb
   const format = (cents: Cents): string => minus(cents) + currencyFormat.format(Math.abs(cents) / 100);
   const localized = (plain: number | string): string => String(plain).replace('.', decimal);
 
-  function read(
-    text: string,
-    signs: readonly string[],
-    max: number,
-    tooLarge: string,
-  ): Reading<number | null> {
+  const bare = (typed: string, signs: readonly string[]): string =>
+    withoutUnit(typed.trim(), signs).replace(shownDecimal, decimal);
+
+  function readAmount(text: string, most: Cents = LIMITS.amount): Reading<Cents | null> {
     const typed = toLatin(text, marks);
     if (typed === '') return { ok: true, value: null };
-    const reading = readHundredths(withoutUnit(typed, signs).replace(shownDecimal, decimal), marks);
-    return reading.ok && reading.value > max ? { ok: false, message: tooLarge } : reading;
+    let sum = 0;
+    // A last "+" is a sum that is still being typed.
+    for (const part of typed.replace(/\+$/, '').split('+')) {
+      const reading = readScaled(bare(part, units), marks, 2);
+      if (!reading.ok) return reading;
+      sum += reading.value;
+    }
+    return sum > most
+      ? { ok: false, message: `Can't be more than ${format(most)}` }
+      : { ok: true, value: sum };
+  }
+
+  function readRate(text: string, decimals: 2 | 3 = 2): Reading<number | null> {
+    const typed = toLatin(text, marks);
+    if (typed === '') return { ok: true, value: null };
+    // No rate reaches a thousand, so in 8,875 the comma can only be the decimal mark.
+    const reading = readScaled(
+      bare(typed, ['%', '٪']),
+      decimals === 3 ? { decimal, group: '' } : marks,
+      decimals,
+    );
+    if (!reading.ok) return reading;
+    const value = reading.value / 10 ** decimals;
+    return value > LIMITS.rate ? { ok: false, message: "Can't be more than 100%" } : { ok: true, value };
   }
 
   return {
@@ -109,10 +129,7 @@ export function moneyFormat(locale: string, currency: string, deviceMarks?: Numb
     },
     amountText: (cents) => localized(toDecimal(cents)),
     rateText: localized,
-    readAmount: (text) => read(text, units, LIMITS.amount, `Can't be more than ${format(LIMITS.amount)}`),
-    readRate(text) {
-      const reading = read(text, ['%', '٪'], LIMITS.rate * 100, "Can't be more than 100%");
-      return reading.ok && reading.value !== null ? { ok: true, value: reading.value / 100 } : reading;
-    },
+    readAmount,
+    readRate,
   };
 }

@@ -65,8 +65,12 @@ function findDecimalMark(digits: string, marks: NumberMarks): number {
   return isRepeated || groupsThousands ? -1 : at;
 }
 
-/** Reads `toLatin` text with up to two decimals as whole hundredths, with no float on the way. */
-export function readHundredths(digits: string, marks: NumberMarks): Reading<number> {
+export function tooManyDecimals(decimals: 2 | 3): string {
+  return `Use at most ${decimals === 2 ? 'two' : 'three'} decimals`;
+}
+
+/** Reads `toLatin` text as whole hundredths or thousandths, with no float on the way. */
+export function readScaled(digits: string, marks: NumberMarks, decimals: 2 | 3): Reading<number> {
   if (/^[-−–(]|[-−–]$/.test(digits)) return refuse("Can't be negative");
   const stray = /[^\d.,\s'’]+/.exec(digits);
   if (stray) return refuse(`Use digits only, without “${[...stray[0]].slice(0, 12).join('')}”`);
@@ -81,6 +85,6 @@ export function readHundredths(digits: string, marks: NumberMarks): Reading<numb
     /^\d*$/.test(whole) ||
     (new Set(whole.match(GROUP_MARKS)).size === 1 && GROUPED.test(whole.replace(GROUP_MARKS, '_')));
   if (!isWellGrouped || /\D/.test(fraction)) return refuse('Check the commas, points and spaces');
-  if (fraction.length > 2) return refuse('Use at most two decimals');
-  return { ok: true, value: Number(whole.replace(GROUP_MARKS, '') + fraction.padEnd(2, '0')) };
+  if (fraction.length > decimals) return refuse(tooManyDecimals(decimals));
+  return { ok: true, value: Number(whole.replace(GROUP_MARKS, '') + fraction.padEnd(decimals, '0')) };
 }

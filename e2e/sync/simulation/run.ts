@@ -173,6 +173,7 @@ export class Run {
       ...this.values.faults(
         onServer,
         users.flatMap(({ phone }) => phone.state.refused),
+        watched.removedByRules,
         stage.count,
       ),
     );

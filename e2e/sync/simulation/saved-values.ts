@@ -1,20 +1,23 @@
-import { COLLECTIONS, fieldOf, type RecordType } from '@tracker/core/records/collections';
+import type { Ledger } from '@tracker/core/ledger/ledger';
+import { COLLECTIONS, fieldOf, referencesIn, type RecordType } from '@tracker/core/records/collections';
 import { recordKey } from '@tracker/core/records/history';
 import { recordTypeOf, verbOf, type Command } from '@tracker/core/rules/commands';
 import { findRecord } from '@tracker/core/rules/context';
+import { revertJob } from '@tracker/core/rules/payouts';
 import { editableOf, cardKeyOf, type Write } from '@tracker/core/sync/write';
 import { pick, type Values } from '@tracker/core/values/objects';
 import { nameKey } from '@tracker/core/values/text';
 
-import type { DeviceState } from '../../../mobile/store/state';
 import type { OnServer } from './checks';
 
 const DELETED = 'deleted';
 
-/** Two types of one name become one, so a type's values are followed whichever type holds them. */
+/** Two types or companies of one name become one, so their values are followed whichever holds them. */
 function factsOf(type: RecordType, id: string, values: Values): string[] {
-  const owner = type === 'jobTypes' ? type : recordKey(type, id);
+  const owner = type === 'jobTypes' || type === 'companies' ? type : recordKey(type, id);
   return Object.entries(editableOf(type, values)).flatMap(([name, value]) => {
+    // That is said by the status.
+    if (name === 'completedDate' && value === null) return [];
     const items = fieldOf(type, name).isSet ? (value as unknown[]) : [value];
     return items.map(
       (item) => `${owner} ${name} ${JSON.stringify(name === 'name' ? nameKey(String(item)) : item)}`,
@@ -26,7 +29,9 @@ function factsOfWrite({ command }: Write): string[] {
   const type = recordTypeOf(command.type);
   if (verbOf(command.type) === 'delete') return [`${recordKey(type, command.id)} ${DELETED}`];
   const paid =
-    command.type === 'payout.create' ? command.body.jobIds.map((id) => `${id} paid in ${command.id}`) : [];
+    command.type === 'payout.create'
+      ? (command.body.jobIds ?? []).map((id) => `${id} paid in ${command.id}`)
+      : [];
   return [...factsOf(type, command.id, command.body), ...paid];
 }
 
@@ -43,22 +48,21 @@ function factsOfCard(card: Write): string[] {
 export class SavedValues {
   private readonly saved = new Set<string>();
   private readonly knowinglyReplaced = new Set<string>();
-  /** Ids of records whose removal takes values with it by the rules: a type, or a payout's last job. */
-  private readonly removed = new Set<string>();
+  private readonly undonePayouts = new Set<string>();
+  /** Payouts whose last job the user took out. */
+  private readonly emptied = new Set<string>();
 
-  /** `before` is the device's state when the user acted. */
-  save(write: Write, before: DeviceState): void {
-    this.replace(write.command, before);
+  /** `shown` is what the screens showed when the user acted, and `own` what that user saved before. */
+  save(write: Write, shown: Ledger, own: readonly Write[]): void {
+    this.replace(write.command, shown, own);
     for (const fact of factsOfWrite(write)) this.saved.add(fact);
   }
 
-  /** The command replaces what the screen showed in its fields, and what the device had listed for them. */
-  replace(command: Command, { ledger, refused, waiting }: DeviceState): void {
+  /** The command replaces what the screen showed in its fields, and the user's own earlier typing there. */
+  replace(command: Command, ledger: Ledger, own: readonly Write[] = []): void {
     const type = recordTypeOf(command.type);
     const isDeletion = verbOf(command.type) === 'delete';
-    const earlier = [...refused, ...waiting].filter(
-      (write) => cardKeyOf(write.command) === cardKeyOf(command),
-    );
+    const earlier = own.filter((write) => cardKeyOf(write.command) === cardKeyOf(command));
     const versions: Values[] = [
       findRecord(ledger, type, command.id) ?? {},
       ...earlier.flatMap((write) => [write.command.body, write.record ?? {}]),
@@ -68,11 +72,11 @@ export class SavedValues {
       this.excuse(factsOf(type, command.id, pick(version, names)));
     }
     if (verbOf(command.type) === 'create') this.excuse([`${recordKey(type, command.id)} ${DELETED}`]);
-    if (isDeletion && (type === 'jobTypes' || type === 'payouts'))
-      this.removed.add(`${type === 'payouts' ? 'paid in ' : ''}${command.id}`);
+    if (command.type === 'payout.delete') this.undonePayouts.add(`paid in ${command.id}`);
     if (command.type === 'job.revertPayout') {
       this.excuse([`${command.id} paid in ${command.body.payoutId}`]);
-      this.removed.add(`reverted ${command.body.payoutId}`);
+      const { deleted } = revertJob(command, ledger);
+      for (const id of deleted.payouts) this.emptied.add(recordKey('payouts', id));
     }
   }
 
@@ -80,7 +84,12 @@ export class SavedValues {
     this.excuse(factsOfCard(card));
   }
 
-  faults({ profile, records }: OnServer, cards: readonly Write[], count: (event: string) => void): string[] {
+  faults(
+    { profile, records }: OnServer,
+    cards: readonly Write[],
+    removedByRules: ReadonlySet<string>,
+    count: (event: string) => void,
+  ): string[] {
     const live = new Set(COLLECTIONS.flatMap((type) => records[type].map(({ id }) => recordKey(type, id))));
     const onServer = new Set([
       ...factsOf('profile', '', profile),
@@ -92,12 +101,16 @@ export class SavedValues {
       const [owner = '', name, value = ''] = fact.split(' ');
       if (onServer.has(fact) || (name === DELETED && !live.has(owner))) return 'on the server';
       if (listed.has(fact)) return 'listed';
-      if (this.knowinglyReplaced.has(fact) || this.removed.has(fact.slice(owner.length + 1)))
+      if (this.emptied.has(owner)) return 'replaced knowingly';
+      if (this.knowinglyReplaced.has(fact) || this.undonePayouts.has(fact.slice(owner.length + 1)))
         return 'replaced knowingly';
-      const typeId = name === 'jobTypeId' && value.slice(1, -1);
-      const isTypeGone = typeId && (this.removed.has(typeId) || !live.has(recordKey('jobTypes', typeId)));
-      const isPayoutEmptied = this.removed.has(owner.replace('payouts/', 'reverted ')) && !live.has(owner);
-      return isTypeGone || isPayoutEmptied ? 'gone with their type or payout' : undefined;
+      const [link] = referencesIn(owner.split('/')[0] as RecordType, {
+        [name ?? '']: /^"[\w-]+"$/.test(value) && value.slice(1, -1),
+      });
+      const isLinkGone = link && (removedByRules.has(link.id) || !live.has(recordKey(link.to, link.id)));
+      return isLinkGone || removedByRules.has(owner.replace('payouts/', ''))
+        ? 'gone by the rules'
+        : undefined;
     };
     return [...this.saved].flatMap((fact) => {
       const fate = fateOf(fact);

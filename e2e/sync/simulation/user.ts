@@ -33,8 +33,8 @@ export class User {
     if (!(await this.attempt(() => phone.save(command)))) return;
     const write = phone.state.waiting.at(-1);
     if (write?.command.id !== command.id) throw new Error('A saved write is not last in the queue');
+    this.values.save(write, before.ledger, this.saved);
     this.saved.push(write);
-    this.values.save(write, before);
   }
 
   async reviewNotSynced(): Promise<void> {
@@ -57,7 +57,7 @@ export class User {
       values.discard(card);
       return choose('cards discarded', (edit) => closeCards(edit, [card]));
     }
-    for (const command of commands) values.replace(command, { ...phone.state, refused: [] });
+    for (const command of commands) values.replace(command, ledger);
     return choose('cards sent again', (edit) => resend(edit, card, commands));
   }
 

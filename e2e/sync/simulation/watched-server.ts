@@ -1,4 +1,6 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
+import type { Changes } from '@tracker/core/records/changes';
+import { recordKey } from '@tracker/core/records/history';
 import { blankLedger } from '@tracker/core/testing/ledgers';
 
 import type { TestServer } from '../../../server/testing/test-server';
@@ -26,6 +28,9 @@ export interface Past {
 export class WatchedServer {
   past: Past = { start: blankLedger(), effects: [] };
 
+  /** Types that were deleted or joined, and payouts and their own adjustments that went by a revert. */
+  readonly removedByRules = new Set<string>();
+
   constructor(
     private readonly server: TestServer,
     readonly email: string,
@@ -37,6 +42,14 @@ export class WatchedServer {
     const reply = await this.server.fastify.inject({ url, method, headers, payload: body });
     if (reply.statusCode >= 500) throw new Error(`The server failed on ${method} ${url}`);
     if (key && before !== (await this.changeCount())) this.past.effects.push(key);
+    if (key && reply.statusCode === 200) {
+      const { jobTypes, companies, payouts, adjustments } = reply.json<{ changes: Changes }>().changes
+        .deleted;
+      const reverted = url.endsWith('/revert-payout')
+        ? payouts
+        : adjustments.filter((id) => payouts.includes(id)).map((id) => recordKey('adjustments', id));
+      for (const id of [...jobTypes, ...companies, ...reverted]) this.removedByRules.add(id);
+    }
     return {
       status: reply.statusCode,
       isFromApi: 'commission-tracker-api' in reply.headers,

@@ -9,7 +9,6 @@ import { CrashGuard, ErrorScreen } from '@/components/ErrorScreen';
 import { loadIcons } from '@/components/Icon';
 import { MoneyContext } from '@/components/money-context';
 import { NextFrame } from '@/components/NextFrame';
-import { Toast } from '@/components/Toast';
 import { FirstLoad } from '@/features/sync/FirstLoad';
 import { forgetDocuments } from '@/services/documents';
 import { afterPaint } from '@/services/idle';
@@ -90,7 +89,6 @@ export function App(): ReactNode {
           </Suspense>
           {start === 'ready' && <PreloadScreens />}
           {start === 'failed' && <ErrorScreen />}
-          <Toast />
           <ConfirmDialog />
         </CrashGuard>
       </Theme>

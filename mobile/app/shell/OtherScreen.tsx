@@ -1,11 +1,15 @@
 import type { ComponentType, ReactNode } from 'react';
+import { z } from 'zod';
 
+import { AdjustmentEditorScreen } from '../adjustment-editor';
 import { AnalyticsScreen } from '../analytics';
+import { CompanyEditorScreen } from '../company-editor';
 import { EntryEditorScreen } from '../entry-editor';
 import { ForgotPasswordScreen } from '../forgot-password';
 import { JobEditorScreen } from '../job-editor';
 import { JobsScreen } from '../jobs';
 import { NotSyncedScreen } from '../not-synced';
+import { PayTermsScreen } from '../pay-terms';
 import { PayoutScreen } from '../payout';
 import { PayoutsScreen } from '../payouts';
 import { RegisterScreen } from '../register';
@@ -15,7 +19,9 @@ import { SignInScreen } from '../sign-in';
 import { TrackerScreen } from '../tracker';
 
 const SCREENS = {
+  adjustmentEditor: AdjustmentEditorScreen,
   analytics: AnalyticsScreen,
+  companyEditor: CompanyEditorScreen,
   entryEditor: EntryEditorScreen,
   forgotPassword: ForgotPasswordScreen,
   jobEditor: JobEditorScreen,
@@ -23,6 +29,7 @@ const SCREENS = {
   notSynced: NotSyncedScreen,
   payout: PayoutScreen,
   payouts: PayoutsScreen,
+  payTerms: PayTermsScreen,
   register: RegisterScreen,
   resetPassword: ResetPasswordScreen,
   settings: SettingsScreen,
@@ -38,3 +45,6 @@ export default function OtherScreen({ name, ...props }: { name?: ScreenName }): 
   const Screen = SCREENS[name] as ComponentType<object>;
   return <Screen {...props} />;
 }
+
+// Otherwise zod soon tries to compile its checks with eval, which the web app's security policy forbids.
+z.config({ jitless: true });

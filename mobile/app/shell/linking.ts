@@ -8,6 +8,9 @@ const LISTS: Record<string, keyof TabRoutes> = {
   jobEditor: 'jobs',
   entryEditor: 'tracker',
   payout: 'payouts',
+  adjustmentEditor: 'payouts',
+  payTerms: 'settings',
+  companyEditor: 'settings',
 };
 
 /** A record that is opened by its address has its own list behind it. */
@@ -59,6 +62,9 @@ export function linkingFor(home: 'tabs' | 'signIn', takeLaunchLink: TakeLink): L
         jobEditor: 'jobs/:id',
         entryEditor: 'entries/:id',
         payout: 'payouts/:id',
+        adjustmentEditor: 'adjustments/:id',
+        payTerms: 'pay-terms',
+        companyEditor: 'companies/:id',
         analytics: 'analytics',
         notSynced: 'not-synced',
         signIn: 'sign-in',

@@ -22,6 +22,15 @@ interface ChangedMeanwhileProps<V extends FormValues> {
   isBanner?: boolean;
 }
 
+const MOST_QUOTED = 60;
+
+/** Short, because the notice shares the screen with the form. */
+function quote(text: string): string {
+  const characters = [...text];
+  if (characters.length === 0) return 'empty';
+  return `“${characters.length > MOST_QUOTED ? `${characters.slice(0, MOST_QUOTED).join('')}…` : text}”`;
+}
+
 /** Says when a field that the user typed in is saved with another value, so that neither is replaced unseen. */
 export function ChangedMeanwhile<V extends FormValues>({
   form,
@@ -55,7 +64,7 @@ export function ChangedMeanwhile<V extends FormValues>({
       setFields(form, { [name]: showsSaved ? typed : textOf(field, record[name], money) } as Partial<V>);
       setNames(names.filter((other) => other !== name));
     };
-    const quoted = (value: unknown): string => `“${fieldText(field, value, currentLedger(), money)}”`;
+    const quoted = (value: unknown): string => quote(fieldText(field, value, currentLedger(), money));
     const reading = readText(field, typed ?? '', money);
     return (
       <Notice

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 
 import { Button } from '@/components/Button';
@@ -23,9 +23,24 @@ interface EditorScreenProps<V extends FormValues> {
 
 export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorScreenProps<V>): ReactNode {
   const navigation = useStack();
+  const { form, record } = editor;
+  // A refusal was about the record as it was then.
+  useEffect(() => () => form.clearErrors('root'), [form, record]);
+
+  function startOver(): void {
+    const question = {
+      title: 'Start over?',
+      message: "What you typed here isn't saved.",
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep it',
+    };
+    void confirm(question).then((isYes) => isYes && editor.startOver());
+  }
+
   return (
     <Screen
       title={editor.title}
+      footer={props.footer}
       onBack={navigation.goBack}
       actions={<Button label="Save" icon="checkmark" small onPress={() => editor.save()} />}
     >
@@ -34,7 +49,7 @@ export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorS
       {editor.record && (
         <ChangedMeanwhile
           form={editor.form}
-          of={editor.collection}
+          of={editor.type}
           record={editor.record}
           outdated={editor.outdated}
           isBanner
@@ -45,7 +60,7 @@ export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorS
           <Notice
             signal="brand"
             message="Here is what you were typing."
-            action={{ label: 'Start over', onPress: editor.startOver }}
+            action={{ label: 'Start over', onPress: startOver }}
           />
         )}
         {editor.isDeleted && (
@@ -53,7 +68,6 @@ export function EditorScreen<V extends FormValues>({ editor, ...props }: EditorS
         )}
         {props.children}
       </Page>
-      {props.footer}
     </Screen>
   );
 }

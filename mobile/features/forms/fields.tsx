@@ -1,58 +1,26 @@
-import { fieldOf, type RecordType } from '@tracker/core/records/collections';
-import { useState, type ReactNode, type Ref } from 'react';
-import { useController, useFormState, type Path } from 'react-hook-form';
+import { fieldOf } from '@tracker/core/records/collections';
+import { useState, type ReactNode } from 'react';
+import { useFormState, type Path } from 'react-hook-form';
 
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ChoiceField, type ChoiceFieldProps } from '@/components/ChoiceField';
 import type { DateFieldProps } from '@/components/date-field-props';
 import { DateField } from '@/components/DateField';
-import type { FieldHandle } from '@/components/Field';
-import { useMoney } from '@/components/money-context';
 import { Notice } from '@/components/Notice';
+import { NumberField } from '@/components/NumberField';
+import { SwitchRow } from '@/components/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/TextField';
+import { TimeField } from '@/components/TimeField';
 
+import { useBinding, type Bound } from './use-binding';
 import type { Form, FormValues } from './use-form';
-
-interface Bound<V extends FormValues> {
-  form: Form<V>;
-  name: Path<V>;
-  /** By default the label that the field has in `of`. */
-  label?: string;
-  of?: RecordType;
-  /** Hears the user's own changes, after the form has. */
-  onEdit?(value: string): void;
-}
 
 interface TextProps<V extends FormValues> extends Bound<V>, Omit<TextFieldProps, 'label'> {
   /** Where the keyboard's Next key goes. */
   next?: Path<V>;
 }
 
-interface Binding {
-  ref: Ref<FieldHandle>;
-  label: string;
-  value: string;
-  error: string | undefined;
-  onChange(value: string): void;
-}
-
-function useBinding<V extends FormValues>({ form, name, label, of, onEdit }: Bound<V>): Binding {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const error = fieldState.error?.message;
-  return {
-    ref: field.ref,
-    label: label ?? (of ? fieldOf(of, name).label : name),
-    value: field.value,
-    error,
-    onChange(value) {
-      field.onChange(value);
-      onEdit?.(value);
-    },
-  };
-}
-
-export function FormText<V extends FormValues>({
+function useTextBinding<V extends FormValues>({
   form,
   name,
   label,
@@ -60,50 +28,45 @@ export function FormText<V extends FormValues>({
   onEdit,
   next,
   ...input
-}: TextProps<V>): ReactNode {
-  const { onChange, error, ...binding } = useBinding({ form, name, label, of, onEdit });
+}: TextProps<V>): TextFieldProps {
+  const { onChange, ...binding } = useBinding({ form, name, label, of, onEdit });
   const moveOn = next && {
     enterKeyHint: 'next' as const,
     submitBehavior: 'submit' as const,
     onSubmitEditing: (): void => form.setFocus(next),
   };
+  return { ...moveOn, ...input, ...binding, onChangeText: onChange };
+}
+
+export function FormText<V extends FormValues>(props: TextProps<V>): ReactNode {
+  return <TextField {...useTextBinding(props)} />;
+}
+
+/** An amount, or a percentage if that is what the field is in `of`. */
+export function FormNumber<V extends FormValues>(props: TextProps<V>): ReactNode {
+  const field = props.of && fieldOf(props.of, props.name);
   return (
-    <TextField {...moveOn} {...input} {...binding} error={error ?? input.error} onChangeText={onChange} />
+    <NumberField
+      {...useTextBinding(props)}
+      percent={field?.kind === 'percent' ? field.decimals : undefined}
+    />
   );
 }
 
-/** An amount, or with `isRate` a percentage. What can't be read is explained once the field is left. */
-export function FormNumber<V extends FormValues>({
-  isRate,
-  ...props
-}: TextProps<V> & { isRate?: boolean }): ReactNode {
-  const money = useMoney();
-  const [leftAs, setLeftAs] = useState<{ text: string; complaint: string }>();
-  const unit = (
-    <AppText aria-hidden tone="quiet" style={isRate && { paddingRight: 12 }}>
-      {isRate ? '%' : money.symbol}
-    </AppText>
-  );
-  const text: string = props.form.getValues(props.name);
+export function FormSwitch<V extends FormValues>(bound: Bound<V>): ReactNode {
+  const { label, value, isLocked, onChange } = useBinding(bound);
   return (
-    <FormText
-      inputMode="decimal"
-      autoComplete="off"
-      placeholder={isRate ? undefined : money.amountText(0)}
-      {...(isRate ? { after: unit } : { before: unit })}
-      {...props}
-      error={leftAs?.text === text ? leftAs.complaint : undefined}
-      onEdit={(value) => {
-        setLeftAs(undefined);
-        props.onEdit?.(value);
-      }}
-      onBlur={() => {
-        const typed: string = props.form.getValues(props.name);
-        const reading = isRate ? money.readRate(typed) : money.readAmount(typed);
-        if (!reading.ok) setLeftAs({ text: typed, complaint: reading.message });
-      }}
+    <SwitchRow
+      label={label}
+      isOn={value !== ''}
+      disabled={isLocked}
+      onChange={(isOn) => onChange(isOn ? 'true' : '')}
     />
   );
+}
+
+export function FormTime<V extends FormValues>(bound: Bound<V>): ReactNode {
+  return <TimeField {...useBinding(bound)} />;
 }
 
 export function FormPassword<V extends FormValues>({
@@ -134,9 +97,10 @@ export function FormPassword<V extends FormValues>({
 export function FormChoice<V extends FormValues>({
   hint,
   choices,
+  isOpenWhenLocked,
   ...bound
-}: Bound<V> & Pick<ChoiceFieldProps, 'hint' | 'choices'>): ReactNode {
-  return <ChoiceField {...{ hint, choices }} {...useBinding(bound)} />;
+}: Bound<V> & Pick<ChoiceFieldProps, 'hint' | 'choices' | 'isOpenWhenLocked'>): ReactNode {
+  return <ChoiceField {...{ hint, choices, isOpenWhenLocked }} {...useBinding(bound)} />;
 }
 
 export function FormDate<V extends FormValues>({

@@ -1,5 +1,5 @@
 import { changedFields, omit, pick, type Values } from '@tracker/core/values/objects';
-import { useEffect, useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { z } from 'zod';
 
 import { useLatest } from '@/components/use-latest';
@@ -11,7 +11,8 @@ import { typedFields, useTextForm, type Form, type FormValues } from './use-form
 export interface DraftForm<V extends FormValues, Output> {
   form: Form<V, Output>;
   /** The id that a new record will get. It is fixed beforehand, so that no retry can make two. */
-  newId: RefObject<string>;
+  newId: string;
+  hasStartedOver: boolean;
   isRestored: boolean;
   /** The draft's typing that is left out, because those fields have been saved with other values since. */
   outdated?: FormValues;
@@ -26,8 +27,8 @@ interface DraftOptions<V extends FormValues, Output> {
   /** Forms with one name share one draft. */
   name: string;
   schema: z.ZodType<Output>;
-  stored: V;
-  /** The saved record that `stored` shows. */
+  /** The record's texts, or without one what a new one starts from now. */
+  texts(): V;
   record?: Values;
   /** Typing to start from, unless there is a draft. */
   prefill?: Partial<V>;
@@ -41,7 +42,7 @@ const DRAFT_DELAY_MS = 200;
 export function useDraftForm<V extends FormValues, Output>({
   name,
   schema,
-  stored,
+  texts,
   record,
   prefill,
   exists,
@@ -50,19 +51,24 @@ export function useDraftForm<V extends FormValues, Output>({
     const found = readDraft(name);
     // The app was closed between saving the record and dropping its draft.
     if (!found || exists(found.id)) return undefined;
-    const changed = Object.keys(changedFields(record ?? {}, found.seen ?? {}));
+    const changed = Object.keys(changedFields(record ?? {}, found.seen ?? {})).filter(
+      (field) => field in found.values,
+    );
     return { id: found.id, values: omit(found.values, changed), outdated: pick(found.values, changed) };
   });
-  const form = useTextForm(schema, stored, (draft?.values as Partial<V> | undefined) ?? prefill);
-  const [firstId] = useState(() => draft?.id ?? newId());
-  const id = useRef(firstId);
+  // Once the form shows a new record's date and terms, neither midnight nor a sync moves them.
+  const [start, setStart] = useState(() => ({ id: draft?.id ?? newId(), blank: texts(), isRepeat: false }));
+  const form = useTextForm(
+    schema,
+    record ? texts() : start.blank,
+    (draft?.values as Partial<V> | undefined) ?? prefill,
+  );
   const isFinished = useRef(false);
 
   const hasChanges = useLatest(() => !isFinished.current && Object.keys(typedFields(form)).length > 0);
   const store = useLatest(() => {
-    const values = typedFields(form) as FormValues;
-    const seen = record && pick(record, Object.keys(values));
-    storeDraft(name, hasChanges() ? { id: id.current, values, seen } : undefined);
+    const values = { ...(record ? typedFields(form) : form.getValues()) } as FormValues;
+    storeDraft(name, hasChanges() ? { id: start.id, values, seen: record } : undefined);
   });
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -83,7 +89,8 @@ export function useDraftForm<V extends FormValues, Output>({
 
   return {
     form,
-    newId: id,
+    newId: start.id,
+    hasStartedOver: start.isRepeat,
     isRestored: draft !== undefined,
     outdated: draft?.outdated,
     hasChanges,
@@ -92,8 +99,9 @@ export function useDraftForm<V extends FormValues, Output>({
       store();
     },
     startOver() {
-      id.current = newId();
-      form.reset(stored, { keepFieldsRef: true });
+      const blank = texts();
+      setStart({ id: newId(), blank, isRepeat: true });
+      form.reset(blank, { keepFieldsRef: true });
       setDraft(undefined);
       store();
     },

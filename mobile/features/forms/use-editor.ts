@@ -1,10 +1,12 @@
 import {
   definitionOf,
-  type Collection,
+  idOf,
   type EditableOf,
   type RecordOf,
+  type RecordType,
 } from '@tracker/core/records/collections';
 import { recordKey } from '@tracker/core/records/history';
+import { findRecord } from '@tracker/core/rules/context';
 import { review } from '@tracker/core/sync/review';
 import type { Values } from '@tracker/core/values/objects';
 import { capitalized } from '@tracker/core/values/text';
@@ -13,56 +15,67 @@ import type { z } from 'zod';
 
 import { toast } from '@/components/toast-messages';
 import { afterPaint } from '@/services/idle';
-import { createRecord, currentLedger, updateRecord } from '@/store/actions';
+import { currentLedger } from '@/store/actions';
+import { createRecord, updateRecord } from '@/store/record-actions';
 import { closeRefused, findRefused } from '@/store/sync-actions';
 
 import { NEW, useStack } from '../routes';
-import type { Texts } from './record-texts';
 import { useDraftForm, type DraftForm } from './use-draft-form';
 import { useSubmit, type FormValues } from './use-form';
 
-interface EditorOptions<C extends Collection> {
-  collection: C;
+interface EditorOptions<T extends RecordType, V extends FormValues> {
+  type: T;
+  /** In place of the type's own. */
+  noun?: string;
   /** Absent for a new one. If it was deleted elsewhere, as it was last seen. */
-  record?: RecordOf[C];
-  isDeleted: boolean;
+  record?: RecordOf[T];
+  isDeleted?: boolean;
   /** Without a record, what a new one starts from. */
-  textsFor(record?: RecordOf[C]): Texts<C>;
-  schema: z.ZodType<Partial<EditableOf<C>>>;
+  textsFor(record?: RecordOf[T]): V;
+  schema: z.ZodType<Partial<EditableOf<T>>>;
   /** The refused write whose typing to start from. */
   refusedKey?: string;
-  copy?: { ofId: string; texts: Partial<Texts<C>> };
+  /** For a new record that starts from another, which gives it a draft of its own. */
+  origin?: { name: string; texts?: Partial<V> };
+  /** A last question for the user. */
+  mayBeSaved?(edited: Partial<EditableOf<T>>): Promise<boolean>;
 }
 
 export interface Editor<V extends FormValues> extends DraftForm<V, unknown> {
   title: string;
-  collection: Collection;
+  type: RecordType;
   record?: Values;
   isDeleted: boolean;
-  /** It opened with nothing filled in. */
+  /** It started with nothing filled in. */
   isBlank: boolean;
   /** `then` runs in place of closing. */
   save(then?: () => void): void;
   close(): void;
 }
 
+export function draftName(type: RecordType, suffix: string): string {
+  return `${definitionOf(type).name}/${suffix}`;
+}
+
 /** A record's own screen: what it starts from, and how it saves and closes. */
-export function useEditor<C extends Collection>(options: EditorOptions<C>): Editor<Texts<C>> {
-  const { collection, record, isDeleted, textsFor, schema, refusedKey, copy } = options;
-  const { name, noun } = definitionOf(collection);
+export function useEditor<T extends RecordType, V extends FormValues>(
+  options: EditorOptions<T, V>,
+): Editor<V> {
+  const { type, record, isDeleted = false, textsFor, schema, refusedKey, origin } = options;
+  const { noun = definitionOf(type).noun } = options;
   const navigation = useStack();
   const [card] = useState(() => findRefused(refusedKey));
   const [prefill] = useState(() => {
     const typed = card && review(card, currentLedger()).commands[0]?.body;
-    return typed && record ? textsFor({ ...record, ...typed }) : copy?.texts;
+    return typed && record ? textsFor({ ...record, ...typed }) : origin?.texts;
   });
   const draft = useDraftForm({
-    name: copy ? `${name}/copy/${copy.ofId}` : `${name}/${refusedKey ?? record?.id ?? NEW}`,
+    name: draftName(type, origin?.name ?? refusedKey ?? (record ? idOf(record) : NEW)),
     schema,
-    stored: textsFor(record),
+    texts: () => textsFor(record),
     record,
     prefill,
-    exists: (id) => currentLedger()[collection].has(id),
+    exists: (id) => type !== 'profile' && findRecord(currentLedger(), type, id) !== undefined,
   });
 
   function close(): void {
@@ -72,8 +85,9 @@ export function useEditor<C extends Collection>(options: EditorOptions<C>): Edit
   }
 
   const save = useSubmit(draft.form, async (edited, then: () => void = close) => {
-    if (!record || isDeleted) await createRecord(collection, record?.id ?? draft.newId.current, edited);
-    else if (draft.hasChanges()) await updateRecord(collection, record, edited);
+    if (options.mayBeSaved && !(await options.mayBeSaved(edited))) return;
+    if (!record || isDeleted) await createRecord(type, record ? idOf(record) : draft.newId, edited);
+    else if (draft.hasChanges()) await updateRecord(type, record, edited);
     if (card) await closeRefused([card]);
     toast(`${capitalized(noun)} saved`);
     then();
@@ -82,10 +96,10 @@ export function useEditor<C extends Collection>(options: EditorOptions<C>): Edit
   return {
     ...draft,
     title: `${record ? 'Edit' : 'New'} ${noun}`,
-    collection,
+    type,
     record,
-    isDeleted: isDeleted && currentLedger().tombstones.has(recordKey(collection, record?.id ?? '')),
-    isBlank: !record && !prefill,
+    isDeleted: isDeleted && !!record && currentLedger().tombstones.has(recordKey(type, idOf(record))),
+    isBlank: !record && (!prefill || draft.hasStartedOver),
     save,
     close,
   };

@@ -1,3 +1,4 @@
+import { companyName } from '@tracker/core/records/company';
 import { PAYOUT_LABELS, STATUS_LABELS, type JobStatus, type PayoutStatus } from '@tracker/core/records/job';
 import { jobTypeName, UNTYPED } from '@tracker/core/records/job-type';
 import { daySchema } from '@tracker/core/records/schemas';
@@ -11,12 +12,13 @@ import { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
-import { useAppState } from '@/store/hooks';
+import { useLedger } from '@/store/hooks';
 import { useToday } from '@/store/today';
 import { layout } from '@/styles/theme';
 
 import { FormChoice, FormDate } from '../forms/fields';
 import { useSubmit, useTextForm } from '../forms/use-form';
+import { companyChoices } from '../pay-terms/CompanyField';
 import { typeChoices } from './job-type-choices';
 
 interface FilterProps {
@@ -31,15 +33,17 @@ const PRESET_LABELS: Record<DatePreset, string> = {
   lastMonth: 'Last month',
 };
 const ANY = ['', 'Any'] as const;
+const ANY_COMPANY = 'any';
 const CUSTOM = 'custom';
 
 export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
-  const jobTypes = useAppState((state) => state.ledger.jobTypes);
+  const ledger = useLedger();
   const today = useToday();
-  const { status, jobTypeId, payoutStatus, dates } = filter;
+  const { status, jobTypeId, companyId, payoutStatus, dates } = filter;
   const labels: Record<keyof JobFilter, string | undefined> = {
     status: status && STATUS_LABELS[status],
-    jobTypeId: jobTypeId === undefined ? undefined : jobTypeName(jobTypes, jobTypeId),
+    jobTypeId: jobTypeId === undefined ? undefined : jobTypeName(ledger.jobTypes, jobTypeId),
+    companyId: companyId === undefined ? undefined : companyName(ledger, companyId),
     payoutStatus: payoutStatus && PAYOUT_LABELS[payoutStatus],
     dates: dates && (typeof dates === 'string' ? PRESET_LABELS[dates] : describeRange(dates, today)),
   };
@@ -54,7 +58,7 @@ export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
 }
 
 const filterSchema = z
-  .record(z.enum(['status', 'payoutStatus', 'jobTypeId', 'dates', 'from', 'to']), z.string())
+  .record(z.enum(['status', 'payoutStatus', 'jobTypeId', 'companyId', 'dates', 'from', 'to']), z.string())
   .superRefine(({ dates, from, to }, context) => {
     if (dates !== CUSTOM) return;
     const complain = (name: string, message: string): void =>
@@ -64,20 +68,22 @@ const filterSchema = z
     }
     if (to < from) complain('to', "Can't be before the first day");
   })
-  .transform(({ status, payoutStatus, jobTypeId, dates, from, to }): JobFilter => ({
+  .transform(({ status, payoutStatus, jobTypeId, companyId, dates, from, to }): JobFilter => ({
     status: (status as JobStatus) || undefined,
     payoutStatus: (payoutStatus as PayoutStatus) || undefined,
     jobTypeId: jobTypeId === UNTYPED ? null : jobTypeId || undefined,
+    companyId: companyId === ANY_COMPANY ? undefined : companyId || null,
     dates: dates === CUSTOM ? { from, to } : (dates as DatePreset) || undefined,
   }));
 
 export function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): void }): ReactNode {
-  const jobTypes = useAppState((state) => state.ledger.jobTypes);
+  const ledger = useLedger();
   const thisMonth = monthRange(monthOf(useToday()));
   const form = useTextForm(filterSchema, {
     status: filter.status ?? '',
     payoutStatus: filter.payoutStatus ?? '',
     jobTypeId: filter.jobTypeId === null ? UNTYPED : (filter.jobTypeId ?? ''),
+    companyId: filter.companyId === undefined ? ANY_COMPANY : (filter.companyId ?? ''),
     ...(typeof filter.dates === 'object'
       ? { dates: CUSTOM, ...filter.dates }
       : { dates: filter.dates ?? '', ...thisMonth }),
@@ -112,8 +118,16 @@ export function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClo
         form={form}
         name="jobTypeId"
         label="Job type"
-        choices={[ANY, ...typeChoices(jobTypes), [UNTYPED, UNTYPED]]}
+        choices={[ANY, ...typeChoices(ledger.jobTypes), [UNTYPED, UNTYPED]]}
       />
+      {ledger.companies.size > 0 && (
+        <FormChoice
+          form={form}
+          of="jobs"
+          name="companyId"
+          choices={[[ANY_COMPANY, 'Any'], ...companyChoices(ledger)]}
+        />
+      )}
       <FormChoice
         form={form}
         name="dates"

@@ -1,25 +1,28 @@
 import type { Job } from '@tracker/core/records/job';
 import { newJob } from '@tracker/core/rules/jobs';
+import { lockedFields } from '@tracker/core/rules/pay-lock';
+import { formatDay } from '@tracker/core/values/days';
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { reportFailure } from '@/components/errors';
+import { confirm } from '@/components/ConfirmDialog';
 import { useMoney } from '@/components/money-context';
 import { currentLedger } from '@/store/actions';
-import { useAppState } from '@/store/hooks';
-import { useToday } from '@/store/today';
+import { currentDay } from '@/store/today';
 import { layout } from '@/styles/theme';
 
+import { JobAdjustments } from '../adjustments/JobAdjustments';
+import { DeleteButton } from '../forms/DeleteButton';
 import { EditorScreen } from '../forms/EditorScreen';
+import { LockedFields } from '../forms/locked-fields';
 import { useEditor } from '../forms/use-editor';
 import { NEW, useStack, type StackRoutes } from '../routes';
 import { CommissionPanel } from './CommissionPanel';
-import { deleteJob } from './job-actions';
-import { copiedValues, jobSchema, jobValues, type JobValues } from './job-form';
+import { deletionMessage } from './job-actions';
+import { copyOfJob, jobSchema, jobValues, type JobValues } from './job-form';
 import { JobFields } from './JobFields';
 import { PaidNotice } from './PaidNotice';
-import { useJobTerms } from './use-job-terms';
 
 interface JobFormProps extends Omit<StackRoutes['jobEditor'], 'id'> {
   /** Absent for a new job. */
@@ -27,55 +30,71 @@ interface JobFormProps extends Omit<StackRoutes['jobEditor'], 'id'> {
   isDeleted: boolean;
 }
 
+/** Asks before a paid job is moved past its payout. */
+async function confirmDates({ completedDate }: Partial<Job>, job?: Job): Promise<boolean> {
+  const paidDate = currentLedger().payouts.get(job?.payoutId ?? '')?.paidDate;
+  if (!paidDate || !completedDate || completedDate <= paidDate || completedDate === job?.completedDate)
+    return true;
+  return confirm({
+    title: 'Paid before it was completed?',
+    message: `This job was paid on ${formatDay(paidDate)}, and you have it completed on ${formatDay(completedDate)}.`,
+    confirmLabel: 'Keep this date',
+    cancelLabel: 'Change it',
+    isHarmless: true,
+  });
+}
+
 export function JobForm({ job, isDeleted, copyOf, refusedKey }: JobFormProps): ReactNode {
   const navigation = useStack();
   const money = useMoney();
-  const today = useToday();
-  const profile = useAppState((state) => state.ledger.profile);
   const schema = useMemo(() => jobSchema(money), [money]);
-  const textsFor = (source: Job = newJob(profile, today)): JobValues => jobValues(source, money, today);
-  const [copy] = useState(() => {
+  const locked = useMemo(() => (job && !isDeleted ? lockedFields(job) : []), [job, isDeleted]);
+  const textsFor = (source: Job = newJob(currentLedger(), currentDay())): JobValues =>
+    jobValues(source, money);
+  const [origin] = useState(() => {
     const original = currentLedger().jobs.get(copyOf ?? '');
-    return copyOf ? { ofId: copyOf, texts: copiedValues(textsFor(original)) } : undefined;
+    return copyOf
+      ? {
+          name: `copy/${copyOf}`,
+          texts: textsFor(original && copyOfJob(original, currentLedger(), currentDay())),
+        }
+      : undefined;
   });
   const editor = useEditor({
-    collection: 'jobs',
+    type: 'jobs',
     record: job,
     isDeleted,
     textsFor,
     schema,
     refusedKey,
-    copy,
+    origin,
+    mayBeSaved: (edited) => confirmDates(edited, job),
   });
   const { form } = editor;
-  const terms = useJobTerms(form, job?.payoutStatus === 'paid');
-
-  function startAnother(): void {
-    editor.startOver();
-    terms.unpinAll();
-    form.setFocus('client');
-  }
 
   return (
     <EditorScreen editor={editor} footer={<CommissionPanel form={form} />}>
       {job?.payoutId && <PaidNotice payoutId={job.payoutId} />}
-      <JobFields form={form} terms={terms} isNew={editor.isBlank} />
+      <LockedFields value={locked}>
+        <JobFields key={editor.newId} form={form} job={job} isBlank={editor.isBlank} />
+      </LockedFields>
       {!job && (
-        <Button label="Save and add another" kind="outline" onPress={() => editor.save(startAnother)} />
+        <Button label="Save and add another" kind="outline" onPress={() => editor.save(editor.startOver)} />
       )}
       {job && !isDeleted && (
         <View style={layout.tightStack}>
+          <JobAdjustments job={job} />
           <Button
             label="Copy to new job"
             icon="copy-outline"
             kind="outline"
             onPress={() => navigation.replace('jobEditor', { id: NEW, copyOf: job.id })}
           />
-          <Button
-            label="Delete job"
-            icon="trash-outline"
-            kind="dangerOutline"
-            onPress={() => reportFailure(deleteJob(job).then((isGone) => isGone && editor.close()))}
+          <DeleteButton
+            collection="jobs"
+            record={job}
+            message={deletionMessage(job)}
+            onDeleted={editor.close}
           />
         </View>
       )}

@@ -1,5 +1,5 @@
-import { BASIS_LABELS } from '@tracker/core/records/job';
 import type { JobType } from '@tracker/core/records/job-type';
+import { BASIS_LABELS } from '@tracker/core/records/pay-terms';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { newId } from '@/services/ids';
-import { createRecord, updateRecord } from '@/store/actions';
+import { createRecord, updateRecord } from '@/store/record-actions';
 import { layout } from '@/styles/theme';
 
 import { ChangedMeanwhile } from '../forms/ChangedMeanwhile';
@@ -49,7 +49,7 @@ export function JobTypeSheet({ jobType, onSaved, onClose }: JobTypeSheetProps): 
           <FormChoice form={form} of="jobTypes" name="commissionBasis" choices={BASES} />
         </View>
         <View style={layout.grow}>
-          <FormNumber form={form} of="jobTypes" name="commissionRate" isRate placeholder="Default" />
+          <FormNumber form={form} of="jobTypes" name="commissionRate" placeholder="Default" />
         </View>
       </View>
       <AppText variant="secondary" tone="quiet">

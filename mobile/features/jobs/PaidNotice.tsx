@@ -13,7 +13,7 @@ export function PaidNotice({ payoutId }: { payoutId: string }): ReactNode {
     <Notice
       signal="good"
       message={payout && `Paid on ${formatDay(payout.paidDate)}`}
-      detail="Its status and commission are locked."
+      detail="What would change its pay is locked until you revert it."
       action={{ label: 'View payout', onPress: () => navigation.navigate('payout', { id: payoutId }) }}
     />
   );

@@ -1,10 +1,11 @@
-import type { Job } from '@tracker/core/records/job';
-import { requireUnpaid } from '@tracker/core/rules/jobs';
+import { jobDate, jobPlace, STATUS_LABELS, type Job } from '@tracker/core/records/job';
+import { formatDay } from '@tracker/core/values/days';
 import type { MoneyFormat } from '@tracker/core/values/money';
 
-import { confirm } from '@/components/ConfirmDialog';
 import { toast } from '@/components/toast-messages';
-import { deleteRecord, updateRecord } from '@/store/actions';
+import { updateRecord } from '@/store/record-actions';
+
+import { confirmDeletion } from '../forms/DeleteButton';
 
 export function isOpen(job: Job): boolean {
   return job.status === 'scheduled' || job.status === 'in_progress';
@@ -14,21 +15,17 @@ export async function completeJob(job: Job, money: MoneyFormat): Promise<void> {
   await updateRecord('jobs', job, { status: 'completed' });
   const undo = (): Promise<void> =>
     updateRecord('jobs', { ...job, status: 'completed' }, { status: job.status });
-  toast(`Completed: ${money.format(job.commissionAmount)} earned`, undo);
+  toast(`Completed: ${money.format(job.commissionAmount)} earned`, {
+    action: undo,
+    done: `Undone: ${STATUS_LABELS[job.status].toLowerCase()} again`,
+  });
 }
 
-/** Says whether the user went through with it. */
-export async function deleteJob(job: Job): Promise<boolean> {
-  // Refused before the question, rather than after the user has said yes.
-  requireUnpaid(job);
-  const entries = job.status === 'completed' ? ', and its entries leave the Tracker' : '';
-  const isConfirmed = await confirm({
-    title: 'Delete this job?',
-    message: `The job for ${job.client} is removed for good${entries}.`,
-    confirmLabel: 'Delete',
-  });
-  if (!isConfirmed) return false;
-  await deleteRecord('jobs', job);
-  toast('Job deleted');
-  return true;
+export function deletionMessage(job: Job): string {
+  const which = [job.client, jobPlace(job), formatDay(jobDate(job))].filter(Boolean).join(', ');
+  return `The job for ${which} is removed for good${job.status === 'completed' ? ', and its entries leave the Tracker' : ''}.`;
+}
+
+export function deleteJob(job: Job): Promise<boolean> {
+  return confirmDeletion('jobs', job, deletionMessage(job));
 }

@@ -1,5 +1,5 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
-import { typesByName } from '@tracker/core/reports/job-types';
+import { typesByName } from '@tracker/core/reports/by-name';
 
 import type { Choices } from '@/components/ChoiceField';
 

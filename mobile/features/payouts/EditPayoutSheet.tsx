@@ -1,21 +1,37 @@
-import type { Payout } from '@tracker/core/records/payout';
-import type { ReactNode } from 'react';
+import { receivedOf, type Payout } from '@tracker/core/records/payout';
+import { mayOweOffice } from '@tracker/core/rules/payday';
+import type { Payable } from '@tracker/core/rules/payouts';
+import { useMemo, type ReactNode } from 'react';
 
-import { Button } from '@/components/Button';
+import { useMoney } from '@/components/money-context';
 import { Sheet } from '@/components/Sheet';
 import { toast } from '@/components/toast-messages';
-import { updateRecord } from '@/store/actions';
+import { updateRecord } from '@/store/record-actions';
 
 import { ChangedMeanwhile } from '../forms/ChangedMeanwhile';
-import { FormError } from '../forms/fields';
-import { useSubmit } from '../forms/use-form';
-import { useRecordForm } from '../forms/use-record-form';
-import { PAYOUT_FORM_FIELDS, PayoutFields } from './PayoutFields';
+import { useSubmit, useTextForm } from '../forms/use-form';
+import { PayoutFields, payoutSchema, ReceivedFields, receivedTexts } from './PayoutFields';
+import { PayoutFooter } from './PayoutFooter';
 
-export function EditPayoutSheet({ payout, onClose }: { payout: Payout; onClose(): void }): ReactNode {
-  const form = useRecordForm('payouts', PAYOUT_FORM_FIELDS, payout);
-  const submit = useSubmit(form, async (edited) => {
-    await updateRecord('payouts', payout, edited);
+interface EditPayoutSheetProps {
+  payout: Payout;
+  items: readonly Payable[];
+  onClose(): void;
+}
+
+export function EditPayoutSheet({ payout, items, onClose }: EditPayoutSheetProps): ReactNode {
+  const money = useMoney();
+  const schema = useMemo(() => payoutSchema(money), [money]);
+  const form = useTextForm(schema, {
+    ...receivedTexts(receivedOf(payout), money),
+    paidDate: payout.paidDate,
+    note: payout.note,
+  });
+  const submit = useSubmit(form, async ({ received, ...edited }) => {
+    const corrected = received !== receivedOf(payout) && {
+      received: received === payout.expected && items.length > 0 ? null : received,
+    };
+    await updateRecord('payouts', payout, { ...edited, ...corrected });
     onClose();
     toast('Payout saved');
   });
@@ -24,10 +40,16 @@ export function EditPayoutSheet({ payout, onClose }: { payout: Payout; onClose()
       title="Edit payout"
       holdsTyping
       onClose={onClose}
-      footer={<Button label="Save" onPress={submit} />}
+      footer={
+        <PayoutFooter {...{ form, items }} savedDate={payout.paidDate} label="Save" onSubmit={submit} />
+      }
     >
-      <FormError form={form} />
       <ChangedMeanwhile form={form} of="payouts" record={payout} />
+      <ReceivedFields
+        form={form}
+        isEitherWay={mayOweOffice(items)}
+        hint="A difference from what was expected is carried to the next payday."
+      />
       <PayoutFields form={form} />
     </Sheet>
   );

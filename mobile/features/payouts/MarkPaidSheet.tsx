@@ -1,126 +1,165 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
-import type { Job } from '@tracker/core/records/job';
-import { pendingJobs } from '@tracker/core/reports/payout-figures';
-import { findAll } from '@tracker/core/rules/context';
-import { commissionSum } from '@tracker/core/rules/payouts';
+import type { CompanyId } from '@tracker/core/records/company';
+import { balanceOf, owingIn, pendingOf } from '@tracker/core/reports/balances';
+import { mayOweOffice, paydayBody } from '@tracker/core/rules/payday';
+import { dueSum, isJob, type Payable } from '@tracker/core/rules/payouts';
+import type { Write } from '@tracker/core/sync/write';
 import type { Day } from '@tracker/core/values/days';
-import { counted } from '@tracker/core/values/text';
-import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
+import type { Cents, MoneyFormat } from '@tracker/core/values/money';
+import { invalid } from '@tracker/core/values/refusal';
+import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useMoney } from '@/components/money-context';
-import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
-import { toast } from '@/components/toast-messages';
-import { useLatest } from '@/components/use-latest';
 import { newId } from '@/services/ids';
-import { save } from '@/store/actions';
-import { closeRefused, findRefused } from '@/store/sync-actions';
+import { closeRefused } from '@/store/sync-actions';
 
-import { FormError, FormNumber } from '../forms/fields';
 import { textsSchema } from '../forms/record-texts';
 import { useSubmit, useTextForm } from '../forms/use-form';
-import { PayCheckResult } from './PayCheckResult';
-import { PAYOUT_FORM_FIELDS, PayoutFields } from './PayoutFields';
-import type { Selection } from './use-selection';
+import { DifferenceFields, outcomeLabel, type DifferenceChoice } from './DifferenceFields';
+import { PayableChecklist } from './PayableChecklist';
+import { recordPayout } from './payout-actions';
+import { countOfPayables } from './payout-rows';
+import { PayoutFields, payoutSchema, readReceived, ReceivedFields, receivedTexts } from './PayoutFields';
+import { PayoutFooter } from './PayoutFooter';
+import { PossibleCauses } from './PossibleCauses';
+import { LeftOutNotice, typedInRefused } from './refused-payout';
+import { useSelection } from './use-selection';
 
-interface MarkPaidSheetProps {
+export interface Paying {
+  companyId: CompanyId;
+  items: readonly Payable[];
+  /** The refused payout that this one puts right. */
+  card?: Write;
+}
+
+interface MarkPaidSheetProps extends Paying {
   ledger: Ledger;
   today: Day;
-  selection: Selection;
-  /** The key of a refused payout that this one replaces. */
-  refusedKey?: string;
+  onPaid(): void;
   onClose(): void;
 }
 
-const MOST_NAMED = 5;
-
-function whyLeftOut(job: Job | undefined): string {
-  if (!job) return 'One was deleted.';
-  return `${job.client} is ${{ none: 'not completed', pending: 'not selected', paid: 'already paid' }[job.payoutStatus]}.`;
+function titleOf(items: readonly Payable[], asked: Cents, money: MoneyFormat): string {
+  if (items.length === 0) return 'A payment with no jobs';
+  return `${asked < 0 ? 'You owe ' : ''}${money.format(Math.abs(asked))} for ${countOfPayables(items)}`;
 }
 
 export function MarkPaidSheet({
   ledger,
   today,
-  selection,
-  refusedKey,
+  companyId,
+  card,
+  onPaid,
   onClose,
+  ...props
 }: MarkPaidSheetProps): ReactNode {
   const money = useMoney();
-  // Fixed when the sheet opens: a job paid elsewhere meanwhile is refused by name, not dropped unseen.
-  const [jobIds, setJobIds] = useState(() => selection.jobs.map(({ id }) => id));
-  const jobs = useMemo(() => findAll(ledger.jobs, jobIds), [ledger.jobs, jobIds]);
-  const amount = money.format(commissionSum(jobs));
-  const [card] = useState(() => findRefused(refusedKey));
+  // What it opened with stays: a job paid elsewhere meanwhile is refused by name, not dropped unseen.
+  const opened = useMemo(
+    () => props.items.map((item) => (isJob(item) ? ledger.jobs : ledger.adjustments).get(item.id) ?? item),
+    [ledger, props.items],
+  );
+  const candidates = useMemo(
+    () => [...new Set([...opened, ...pendingOf(ledger, companyId)])],
+    [opened, ledger, companyId],
+  );
+  const selection = useSelection(candidates, opened);
+  const { items } = selection;
+  const { carried } = balanceOf(companyId, owingIn(ledger));
+  const asked = dueSum(items) + carried;
+
   const refused = card?.command.type === 'payout.create' ? card.command : undefined;
-  const leftOut = refused?.body.jobIds.filter((id) => !jobIds.includes(id)) ?? [];
-  const schema = useMemo(() => textsSchema('payouts', money, PAYOUT_FORM_FIELDS), [money]);
+  const retyped = refused && typedInRefused(refused.body, money);
+  const [firstDay] = useState(today);
+  // The amount follows what is asked until the user has typed one.
+  const [askedWhenTyped, setAskedWhenTyped] = useState(retyped?.received ? asked : undefined);
+  const schema = useMemo(
+    () => payoutSchema(money).and(textsSchema('adjustments', money, ['label'])),
+    [money],
+  );
   const form = useTextForm(
     schema,
-    { paidDate: today, note: '', received: '' },
-    refused && { paidDate: refused.body.paidDate, note: refused.body.note ?? '' },
+    { ...receivedTexts(askedWhenTyped ?? asked, money), paidDate: firstDay, note: '', label: '' },
+    retyped,
   );
-  const received = money.readAmount(useDeferredValue(useWatch({ control: form.control, name: 'received' })));
-  const isChecking = received.ok && received.value !== null;
-  useEffect(() => {
-    // Scrolls the field up, or the verdict under it would be behind the keyboard.
-    if (isChecking) form.setFocus('received');
-  }, [form, isChecking]);
-  const adjust = useLatest((adjusted: readonly Job[]) => {
-    setJobIds(adjusted.map(({ id }) => id));
-    selection.replace(adjusted);
-  });
+  const [received, payer] = useWatch({ control: form.control, name: ['received', 'payer'] });
+  const reading = readReceived({ received, payer }, money);
+  const difference = reading.ok && askedWhenTyped !== undefined ? reading.value - asked : 0;
+  const [choice, setChoice] = useState<DifferenceChoice>(refused?.body.adjustment ? 'accept' : 'carry');
+  const [listed, setListed] = useState<readonly Payable[]>();
 
-  const submit = useSubmit(form, async ({ paidDate, note }) => {
-    const id = refused?.id ?? newId();
-    await save({ type: 'payout.create', id, body: { jobIds, paidDate, note } });
+  const submit = useSubmit(form, async ({ label, received: amount, ...typed }) => {
+    if (items.length === 0 && amount === 0 && choice !== 'accept')
+      throw invalid({ received: 'Enter an amount' });
+    const body = paydayBody({
+      companyId,
+      items,
+      carried,
+      received: amount,
+      acceptAs: choice === 'accept' ? label : undefined,
+    });
+    await recordPayout(
+      refused?.id ?? newId(),
+      { ...body, ...typed },
+      `${money.format(Math.abs(amount))} marked paid`,
+    );
     if (card) await closeRefused([card]);
-    selection.replace([]);
-    onClose();
-    toast(`${amount} marked paid`, () => save({ type: 'payout.delete', id, body: {} }));
+    onPaid();
   });
 
   return (
     <Sheet
-      title={`${amount} for ${counted(jobs.length, 'job')}`}
+      title={titleOf(items, asked, money)}
       holdsTyping
       onClose={onClose}
       footer={
-        <>
-          <FormError form={form} />
-          <Button label="Mark paid" onPress={submit} />
-        </>
+        <PayoutFooter
+          {...{ form, items }}
+          label={outcomeLabel(difference, choice, money)}
+          onSubmit={submit}
+        />
       }
     >
-      {leftOut.length > 0 && (
-        <Notice
-          signal="waiting"
-          message={`This leaves out ${counted(leftOut.length, 'job')} that you had marked paid.`}
-          detail={leftOut
-            .slice(0, MOST_NAMED)
-            .map((id) => whyLeftOut(ledger.jobs.get(id)))
-            .join(' ')}
+      {refused && <LeftOutNotice ledger={ledger} body={refused.body} selection={selection} />}
+      <ReceivedFields
+        form={form}
+        isEitherWay={carried < 0 || mayOweOffice(items)}
+        hint={
+          carried === 0 ? undefined : `What is asked includes ${money.format(carried)} carried from earlier.`
+        }
+        onEdit={() => setAskedWhenTyped(askedWhenTyped ?? asked)}
+      />
+      {difference !== 0 && (
+        <DifferenceFields {...{ form, difference, choice }} hasItems={opened.length > 0} onChoice={setChoice}>
+          <PossibleCauses {...{ candidates, selection, difference, today }} onChoose={setListed} />
+        </DifferenceFields>
+      )}
+      {listed || choice === 'jobs' ? (
+        <PayableChecklist
+          {...{ selection, today }}
+          items={choice === 'jobs' || !listed ? candidates : listed}
         />
+      ) : (
+        difference === 0 &&
+        items.length > 1 && (
+          <Button
+            label="Leave out jobs"
+            kind="text"
+            small
+            style={styles.lister}
+            onPress={() => setListed(opened)}
+          />
+        )
       )}
       <PayoutFields form={form} />
-      <FormNumber
-        form={form}
-        name="received"
-        label="Amount received"
-        hint="Optional. Checks your pay against the selected jobs."
-        placeholder={money.amountText(commissionSum(jobs))}
-      />
-      {received.ok && received.value !== null && (
-        <PayCheckResult
-          selected={jobs}
-          pending={pendingJobs(ledger.jobs)}
-          received={received.value}
-          today={today}
-          onAdjust={adjust}
-        />
-      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  lister: { alignSelf: 'flex-start', marginLeft: -12, marginVertical: -10 },
+});

@@ -1,12 +1,9 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
-import type { Job } from '@tracker/core/records/job';
+import { termsOf, type CompanyId } from '@tracker/core/records/company';
 import type { Payout } from '@tracker/core/records/payout';
-import {
-  groupByWeek,
-  newestPayouts,
-  pendingJobs,
-  type PendingWeek,
-} from '@tracker/core/reports/payout-figures';
+import { balanceOf, owingIn, pendingOf } from '@tracker/core/reports/balances';
+import { groupByPeriod, newestPayouts, type PendingPeriod } from '@tracker/core/reports/payout-figures';
+import type { Payable } from '@tracker/core/rules/payouts';
 import { formatMonth, type Day, type Month } from '@tracker/core/values/days';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 
@@ -14,54 +11,95 @@ import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { syncNow } from '@/store/actions';
 
-import { PayoutRow, PendingRow, WeekRow } from './payout-rows';
-import type { Selection } from './use-selection';
+import { PayoutRow, PendingRow, PeriodRow } from './payout-rows';
+import { keyOfPayable, type Selection } from './use-selection';
 
 export type PayoutList = 'pending' | 'paid';
 
 type Row = { key: string } & (
-  { type: 'week'; week: PendingWeek } | { type: 'job'; job: Job } | { type: 'payout'; payout: Payout }
+  | { type: 'period'; group: PendingPeriod }
+  | { type: 'pending'; item: Payable }
+  | { type: 'payout'; payout: Payout }
+  | { type: 'empty' | 'footer' }
 );
 
 interface PayoutListsProps {
   ledger: Ledger;
+  companyId: CompanyId;
   today: Day;
   list: PayoutList;
   /** Narrows the Paid list. */
   month: Month | undefined;
   selection: Selection;
   header: ReactElement;
+  footer?: ReactElement;
 }
 
-function rowsOf(ledger: Ledger, list: PayoutList, month: Month | undefined): Row[] {
+function rowsOf(ledger: Ledger, companyId: CompanyId, list: PayoutList, month: Month | undefined): Row[] {
   if (list === 'paid')
-    return newestPayouts(ledger, month).map((payout) => ({ type: 'payout', key: payout.id, payout }));
-  return groupByWeek(pendingJobs(ledger.jobs)).flatMap((week): Row[] => [
-    { type: 'week', key: week.range.from, week },
-    ...week.jobs.map((job): Row => ({ type: 'job', key: job.id, job })),
-  ]);
+    return newestPayouts(ledger, companyId, month).map((payout) => ({
+      type: 'payout',
+      key: payout.id,
+      payout,
+    }));
+  return groupByPeriod(pendingOf(ledger, companyId), termsOf(ledger, companyId).paySchedule).flatMap(
+    (group): Row[] => [
+      { type: 'period', key: group.period.from, group },
+      ...group.items.map((item): Row => ({ type: 'pending', key: keyOfPayable(item), item })),
+    ],
+  );
 }
 
-export function PayoutLists({ ledger, today, list, month, selection, header }: PayoutListsProps): ReactNode {
+export function PayoutLists({
+  ledger,
+  companyId,
+  today,
+  list,
+  month,
+  selection,
+  header,
+  footer,
+}: PayoutListsProps): ReactNode {
   const rowsUpTo = useMemo(() => {
-    const rows = rowsOf(ledger, list, month);
+    const found = rowsOf(ledger, companyId, list, month);
+    // As a row, the footer and its chart aren't built until they are near.
+    const rows: Row[] = [
+      ...(found.length > 0 ? found : [{ type: 'empty', key: 'empty' } as const]),
+      { type: 'footer', key: 'footer' },
+    ];
     return () => rows;
-  }, [ledger, list, month]);
+  }, [ledger, companyId, list, month]);
   const { has, toggle } = selection;
 
   function renderRow(row: Row): ReactElement {
-    if (row.type === 'payout') return <PayoutRow payout={row.payout} />;
-    if (row.type === 'job')
-      return <PendingRow job={row.job} today={today} isTicked={has(row.job)} onToggle={toggle} />;
-    const state = row.week.jobs.every(has) || (row.week.jobs.some(has) && 'mixed');
-    return <WeekRow week={row.week} today={today} state={state} onToggle={toggle} />;
+    switch (row.type) {
+      case 'payout':
+        return <PayoutRow payout={row.payout} />;
+      case 'pending':
+        return <PendingRow item={row.item} today={today} isTicked={has(row.item)} onToggle={toggle} />;
+      case 'period':
+        return (
+          <PeriodRow
+            group={row.group}
+            today={today}
+            state={row.group.items.every(has) || (row.group.items.some(has) && 'mixed')}
+            onToggle={toggle}
+          />
+        );
+      case 'empty':
+        return empty;
+      case 'footer':
+        return <>{footer}</>;
+    }
   }
 
   const empty =
     list === 'pending' ? (
       <EmptyState
         icon="checkmark-done-outline"
-        title="Nothing is owed"
+        title={
+          balanceOf(companyId, owingIn(ledger)).carried === 0 ? 'Nothing is owed' : 'No jobs are pending'
+        }
         hint="Completed jobs wait here until you mark them paid."
       />
     ) : (
@@ -71,5 +109,5 @@ export function PayoutLists({ ledger, today, list, month, selection, header }: P
         hint="On payday, select jobs under Pending and mark them paid."
       />
     );
-  return <List {...{ rowsUpTo, renderRow, header, empty }} onRefresh={syncNow} />;
+  return <List {...{ rowsUpTo, renderRow, header }} resetKey={`${companyId} ${list}`} onRefresh={syncNow} />;
 }

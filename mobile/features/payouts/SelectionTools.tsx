@@ -1,7 +1,10 @@
-import { jobDate, type Job } from '@tracker/core/records/job';
-import { commissionSum } from '@tracker/core/rules/payouts';
-import { shiftDay, weekRange, type Day } from '@tracker/core/values/days';
-import { counted } from '@tracker/core/values/text';
+import type { PaySchedule } from '@tracker/core/records/pay-terms';
+import { payableDate } from '@tracker/core/reports/balances';
+import { payPeriodOf } from '@tracker/core/reports/pay-periods';
+import { dueSum, type Payable } from '@tracker/core/rules/payouts';
+import { shiftDay, type Day } from '@tracker/core/values/days';
+import { LIMITS } from '@tracker/core/values/limits';
+import { formatCount } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,20 +13,23 @@ import { Band } from '@/components/Band';
 import { Button } from '@/components/Button';
 import { DateField } from '@/components/DateField';
 import { useMoney } from '@/components/money-context';
+import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
 import { layout } from '@/styles/theme';
 
+import { countOfPayables } from './payout-rows';
 import type { Selection } from './use-selection';
 
 interface SelectionToolsProps {
-  pending: readonly Job[];
+  pending: readonly Payable[];
+  schedule: PaySchedule | null;
   selection: Selection;
   today: Day;
 }
 
-export function SelectionShortcuts({ pending, selection, today }: SelectionToolsProps): ReactNode {
+export function SelectionShortcuts({ pending, schedule, selection, today }: SelectionToolsProps): ReactNode {
   const [isChoosingDate, setIsChoosingDate] = useState(false);
-  const isAll = selection.jobs.length === pending.length;
+  const isAll = selection.items.length === pending.length;
   return (
     <View style={layout.row}>
       <Button
@@ -41,7 +47,10 @@ export function SelectionShortcuts({ pending, selection, today }: SelectionTools
         onPress={() => setIsChoosingDate(true)}
       />
       {isChoosingDate && (
-        <ThroughDateSheet {...{ pending, selection, today }} onClose={() => setIsChoosingDate(false)} />
+        <ThroughDateSheet
+          {...{ pending, schedule, selection, today }}
+          onClose={() => setIsChoosingDate(false)}
+        />
       )}
     </View>
   );
@@ -49,16 +58,16 @@ export function SelectionShortcuts({ pending, selection, today }: SelectionTools
 
 function ThroughDateSheet({
   pending,
+  schedule,
   selection,
   today,
   onClose,
 }: SelectionToolsProps & { onClose(): void }): ReactNode {
   const money = useMoney();
-  // Most pay periods end on a Sunday.
-  const [lastDay, setLastDay] = useState(() => shiftDay(weekRange(today).from, -1));
-  const jobs = pending.filter((job) => jobDate(job) <= lastDay);
+  const [lastDay, setLastDay] = useState(() => shiftDay(payPeriodOf(schedule, today).from, -1));
+  const items = pending.filter((item) => payableDate(item) <= lastDay);
   const select = (): void => {
-    selection.replace(jobs);
+    selection.replace(items);
     onClose();
   };
   return (
@@ -66,16 +75,12 @@ function ThroughDateSheet({
       title="Select through a date"
       onClose={onClose}
       footer={
-        <Button
-          label={`Select ${counted(jobs.length, 'job')}`}
-          disabled={jobs.length === 0}
-          onPress={select}
-        />
+        <Button label={`Select ${countOfPayables(items)}`} disabled={items.length === 0} onPress={select} />
       }
     >
       <DateField
         label="Completed on or before"
-        hint={`${money.format(commissionSum(jobs))} in commission`}
+        hint={`${money.format(dueSum(items))} due`}
         value={lastDay}
         onChange={setLastDay}
       />
@@ -83,20 +88,33 @@ function ThroughDateSheet({
   );
 }
 
-export function SelectionBar({ jobs, onMarkPaid }: { jobs: readonly Job[]; onMarkPaid(): void }): ReactNode {
+export function SelectionBar({
+  items,
+  onMarkPaid,
+}: {
+  items: readonly Payable[];
+  onMarkPaid(): void;
+}): ReactNode {
   const money = useMoney();
+  const isTooMany = items.length > LIMITS.jobsInPayout;
   return (
     <Band isFooter label="Selection">
+      {isTooMany && (
+        <Notice
+          signal="bad"
+          message={`One payout holds at most ${formatCount(LIMITS.jobsInPayout)} jobs. Select through an earlier date.`}
+        />
+      )}
       <View style={layout.row}>
         <View style={layout.grow}>
           <AppText variant="caption" tone="quiet">
-            {jobs.length === 0 ? 'Select jobs to pay' : `${counted(jobs.length, 'job')} selected`}
+            {items.length === 0 ? 'Select jobs to pay' : `${countOfPayables(items)} selected`}
           </AppText>
           <AppText variant="section" tone="brand" numberOfLines={1} adjustsFontSizeToFit>
-            {money.format(commissionSum(jobs))}
+            {money.format(dueSum(items))}
           </AppText>
         </View>
-        <Button label="Mark paid" disabled={jobs.length === 0} onPress={onMarkPaid} />
+        <Button label="Mark paid" disabled={items.length === 0 || isTooMany} onPress={onMarkPaid} />
       </View>
     </Band>
   );

@@ -1,6 +1,12 @@
-import { BASIS_LABELS, jobDate, type Job } from '@tracker/core/records/job';
-import type { Payout } from '@tracker/core/records/payout';
-import type { PendingWeek } from '@tracker/core/reports/payout-figures';
+import { cutText } from '@tracker/core/documents/pay-text';
+import { ADJUSTMENT_LABELS, adjustmentName } from '@tracker/core/records/adjustment';
+import { jobPlace } from '@tracker/core/records/job';
+import { BASIS_LABELS } from '@tracker/core/records/pay-terms';
+import { receivedOf, shortfallOf, type Payout } from '@tracker/core/records/payout';
+import { payableDate } from '@tracker/core/reports/balances';
+import type { PayPeriod } from '@tracker/core/reports/pay-periods';
+import type { PendingPeriod } from '@tracker/core/reports/payout-figures';
+import { dueOf, isJob, type Payable } from '@tracker/core/rules/payouts';
 import {
   describeDay,
   describeRange,
@@ -9,11 +15,15 @@ import {
   weekRange,
   type Day,
 } from '@tracker/core/values/days';
+import type { MoneyFormat } from '@tracker/core/values/money';
+import { pick } from '@tracker/core/values/objects';
 import { counted } from '@tracker/core/values/text';
+import isEqual from 'fast-deep-equal';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { useMoney } from '@/components/money-context';
 import { RowCard } from '@/components/RowCard';
@@ -31,71 +41,106 @@ function Tick({ state }: { state: Ticked }): ReactNode {
   return <Icon name={name} size={24} tone={state ? 'brand' : 'quiet'} />;
 }
 
-function weekName({ range }: PendingWeek, today: Day): string {
-  if (range.from === weekRange(today).from) return 'This week';
-  return range.from === weekRange(shiftDay(today, -7)).from ? 'Last week' : describeRange(range, today);
+function periodName(period: PayPeriod, today: Day): string {
+  const isWeekOf = (day: Day): boolean => isEqual(pick(period, ['from', 'to']), weekRange(day));
+  if (isWeekOf(today)) return 'This week';
+  return isWeekOf(shiftDay(today, -7)) ? 'Last week' : describeRange(period, today);
 }
 
-interface WeekRowProps {
-  week: PendingWeek;
+/** "4 jobs", "4 jobs and 1 adjustment" */
+export function countOfPayables(items: readonly Payable[]): string {
+  const jobs = items.filter(isJob).length;
+  const others = items.length - jobs;
+  return [(jobs > 0 || others === 0) && counted(jobs, 'job'), others > 0 && counted(others, 'adjustment')]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+export function detailOfPayable(item: Payable, today: Day): string {
+  return [describeDay(payableDate(item), today), isJob(item) ? jobPlace(item) : item.note]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+interface PeriodRowProps {
+  group: PendingPeriod;
   today: Day;
   state: Ticked;
-  onToggle(jobs: readonly Job[]): void;
+  onToggle(items: readonly Payable[]): void;
 }
 
-export const WeekRow = memo(function WeekRow({ week, today, state, onToggle }: WeekRowProps): ReactNode {
-  const amount = useMoney().format(week.amount);
-  const name = weekName(week, today);
-  const count = counted(week.jobs.length, 'job');
+export const PeriodRow = memo(function PeriodRow({
+  group,
+  today,
+  state,
+  onToggle,
+}: PeriodRowProps): ReactNode {
+  const amount = useMoney().format(group.amount);
+  const { payday } = group.period;
+  const name = periodName(group.period, today);
+  const isOverdue = payday !== null && payday < today;
+  const details = [
+    countOfPayables(group.items),
+    payday && `payday ${formatDay(payday, 'EEE, MMM d')}`,
+  ].filter(Boolean);
   return (
     <Tap
       role="checkbox"
       aria-checked={state}
-      aria-label={`${name}, ${count}, ${amount}`}
-      style={styles.week}
-      onPress={() => onToggle(week.jobs)}
+      aria-label={[name, ...details, isOverdue && 'overdue', amount].filter(Boolean).join(', ')}
+      style={styles.period}
+      onPress={() => onToggle(group.items)}
     >
       <Tick state={state} />
       <View style={layout.grow}>
         <AppText variant="strong">{name}</AppText>
         <AppText variant="caption" tone="quiet">
-          {count}
+          {details.join(' · ')}
         </AppText>
       </View>
-      <AppText variant="strong">{amount}</AppText>
+      <View style={styles.sum}>
+        <AppText variant="strong">{amount}</AppText>
+        {isOverdue && <Badge label="Overdue" signal="bad" />}
+      </View>
     </Tap>
   );
 });
 
 interface EarningRowProps extends Pick<Parameters<typeof RowCard>[0], 'onPress' | 'trailing'> {
-  job: Job;
+  item: Payable;
   today: Day;
   /** Given where the row is a checkbox. */
   isTicked?: boolean;
 }
 
-/** A completed job as payday sees it: when, and how its commission came about. */
-export function EarningRow({ job, today, isTicked, ...card }: EarningRowProps): ReactNode {
+function originOf(item: Payable, money: MoneyFormat): string {
+  if (!isJob(item)) return item.label ? ADJUSTMENT_LABELS[item.kind] : 'Adjustment';
+  if (item.dueAmount !== item.commissionAmount) return `${money.format(item.commissionAmount)} earned`;
+  const isPlain = item.flatPay === null && item.share === 100;
+  return cutText(item, money) + (isPlain ? ` of ${BASIS_LABELS[item.commissionBasis].toLowerCase()}` : '');
+}
+
+/** A completed job or an adjustment as payday sees it: when, and what is due for it. */
+export function EarningRow({ item, today, isTicked, ...card }: EarningRowProps): ReactNode {
   const money = useMoney();
-  const day = describeDay(jobDate(job), today);
-  const amount = money.format(job.commissionAmount);
-  const terms = `${money.rateText(job.commissionRate)}% of ${BASIS_LABELS[job.commissionBasis].toLowerCase()}`;
+  const title = isJob(item) ? item.client : adjustmentName(item);
+  const detail = detailOfPayable(item, today);
+  const amount = money.format(dueOf(item));
   return (
     <View style={layout.gutters}>
       <RowCard
         {...card}
+        {...{ title, amount, detail }}
         {...(isTicked !== undefined && {
           role: 'checkbox',
           'aria-checked': isTicked,
           leading: <Tick state={isTicked} />,
         })}
-        stripe={job.payoutStatus === 'paid' ? 'brand' : 'waiting'}
-        title={job.client}
-        amount={amount}
-        detail={day}
-        aside={terms}
-        isUnsynced={useIsUnsynced(job.id)}
-        spokenLabel={`${job.client}, ${day}, ${amount}`}
+        stripe={item.payoutId ? 'brand' : 'waiting'}
+        amountTone={dueOf(item) < 0 ? 'bad' : 'brand'}
+        aside={originOf(item, money)}
+        isUnsynced={useIsUnsynced(item.id)}
+        spokenLabel={`${title}, ${detail}, ${amount}`}
       />
     </View>
   );
@@ -104,13 +149,16 @@ export function EarningRow({ job, today, isTicked, ...card }: EarningRowProps): 
 export const PendingRow = memo(function PendingRow({
   onToggle,
   ...row
-}: Omit<EarningRowProps, 'onPress'> & Pick<WeekRowProps, 'onToggle'>): ReactNode {
-  return <EarningRow {...row} onPress={() => onToggle([row.job])} />;
+}: Omit<EarningRowProps, 'onPress'> & Pick<PeriodRowProps, 'onToggle'>): ReactNode {
+  return <EarningRow {...row} onPress={() => onToggle([row.item])} />;
 });
 
 export const PayoutRow = memo(function PayoutRow({ payout }: { payout: Payout }): ReactNode {
   const navigation = useStack();
-  const amount = useMoney().format(payout.amount);
+  const money = useMoney();
+  const amount = money.format(receivedOf(payout));
+  const shortfall = shortfallOf(payout);
+  const gap = shortfall !== 0 && `${money.format(Math.abs(shortfall))} ${shortfall > 0 ? 'short' : 'over'}`;
   const date = formatDay(payout.paidDate);
   const count = counted(payout.jobIds.length, 'job');
   return (
@@ -119,10 +167,10 @@ export const PayoutRow = memo(function PayoutRow({ payout }: { payout: Payout })
         stripe="brand"
         title={date}
         amount={amount}
-        detail={payout.note || 'No note'}
+        detail={[gap, payout.note].filter(Boolean).join(' · ') || 'No note'}
         aside={count}
         isUnsynced={useIsUnsynced(payout.id)}
-        spokenLabel={[`Payout of ${date}`, count, amount, payout.note].filter(Boolean).join(', ')}
+        spokenLabel={[`Payout of ${date}`, count, amount, gap, payout.note].filter(Boolean).join(', ')}
         onPress={() => navigation.navigate('payout', { id: payout.id })}
       />
     </View>
@@ -130,7 +178,8 @@ export const PayoutRow = memo(function PayoutRow({ payout }: { payout: Payout })
 });
 
 const styles = StyleSheet.create({
-  week: {
+  sum: { alignItems: 'flex-end' },
+  period: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

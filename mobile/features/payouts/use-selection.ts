@@ -1,28 +1,34 @@
-import type { Job } from '@tracker/core/records/job';
+import { recordKey } from '@tracker/core/records/history';
+import { isJob, type Payable } from '@tracker/core/rules/payouts';
 import { useCallback, useMemo, useState } from 'react';
 
 export interface Selection {
-  /** Oldest first. A job that stops being pending drops out. */
-  jobs: readonly Job[];
-  has(job: Job): boolean;
+  /** Oldest first. What stops being pending drops out. */
+  items: readonly Payable[];
+  has(item: Payable): boolean;
   /** Selects them all, or deselects them if all are selected already. */
-  toggle(jobs: readonly Job[]): void;
-  replace(jobs: readonly Job[]): void;
+  toggle(items: readonly Payable[]): void;
+  replace(items: readonly Payable[]): void;
 }
 
-export function useSelection(pending: readonly Job[]): Selection {
-  const [ids, setIds] = useState<ReadonlySet<string>>(new Set());
-  const toggle = useCallback((jobs: readonly Job[]) => {
-    setIds((before) => {
+/** An adjustment may have the id of a job. */
+export function keyOfPayable(item: Payable): string {
+  return recordKey(isJob(item) ? 'jobs' : 'adjustments', item.id);
+}
+
+export function useSelection(candidates: readonly Payable[], first: readonly Payable[] = []): Selection {
+  const [keys, setKeys] = useState<ReadonlySet<string>>(() => new Set(first.map(keyOfPayable)));
+  const toggle = useCallback((items: readonly Payable[]) => {
+    setKeys((before) => {
       const after = new Set(before);
-      const isAdding = jobs.some(({ id }) => !before.has(id));
-      for (const { id } of jobs) after[isAdding ? 'add' : 'delete'](id);
+      const isAdding = items.some((item) => !before.has(keyOfPayable(item)));
+      for (const item of items) after[isAdding ? 'add' : 'delete'](keyOfPayable(item));
       return after;
     });
   }, []);
-  const replace = useCallback((jobs: readonly Job[]) => setIds(new Set(jobs.map(({ id }) => id))), []);
+  const replace = useCallback((items: readonly Payable[]) => setKeys(new Set(items.map(keyOfPayable))), []);
   return useMemo(() => {
-    const has = (job: Job): boolean => ids.has(job.id);
-    return { jobs: pending.filter(has), has, toggle, replace };
-  }, [pending, ids, toggle, replace]);
+    const has = (item: Payable): boolean => keys.has(keyOfPayable(item));
+    return { items: candidates.filter(has), has, toggle, replace };
+  }, [candidates, keys, toggle, replace]);
 }

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { confirm } from '@/components/ConfirmDialog';
 import { reportFailure } from '@/components/errors';
-import { countUnsynced, syncNow } from '@/store/actions';
+import { countUnsynced, isInTouch, syncNow } from '@/store/actions';
 import { signOut } from '@/store/auth-actions';
 
 import { ChangePasswordSheet } from '../account/ChangePasswordSheet';
@@ -14,16 +14,21 @@ import { DeleteAccountSheet } from '../account/DeleteAccountSheet';
 // A write made a moment ago is usually on its way; it isn't worth a warning, or a long wait.
 const LAST_SYNC_MS = 1_500;
 
+const OUT_OF_TOUCH = {
+  title: 'Sign out while offline?',
+  message:
+    "Signing out deletes this device's copy. If the server has lost anything, that may be the last one.",
+};
+
 async function confirmSignOut(): Promise<void> {
-  if (countUnsynced() > 0)
-    await Promise.race([syncNow(), new Promise((done) => setTimeout(done, LAST_SYNC_MS))]);
+  await Promise.race([syncNow(), new Promise((done) => setTimeout(done, LAST_SYNC_MS))]);
   const unsynced = countUnsynced();
-  const question = {
+  const losing = {
     title: 'Sign out and lose changes?',
     message: `The server doesn't have ${counted(unsynced, 'change')} from this device. Signing out deletes what isn't synced.`,
-    confirmLabel: 'Sign out anyway',
   };
-  if (unsynced === 0 || (await confirm(question))) await signOut();
+  const question = unsynced > 0 ? losing : !isInTouch() && OUT_OF_TOUCH;
+  if (!question || (await confirm({ ...question, confirmLabel: 'Sign out anyway' }))) await signOut();
 }
 
 export function AccountCard({ email }: { email: string }): ReactNode {

@@ -1,6 +1,6 @@
-import { BASIS_LABELS } from '@tracker/core/records/job';
 import { UNTYPED, type JobType } from '@tracker/core/records/job-type';
-import { typesByName } from '@tracker/core/reports/job-types';
+import { BASIS_LABELS } from '@tracker/core/records/pay-terms';
+import { typesByName } from '@tracker/core/reports/by-name';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -11,8 +11,8 @@ import { confirm } from '@/components/ConfirmDialog';
 import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
 import { toast } from '@/components/toast-messages';
-import { deleteRecord } from '@/store/actions';
 import { useWhileFocused } from '@/store/hooks';
+import { deleteRecord } from '@/store/record-actions';
 import { layout } from '@/styles/theme';
 
 import { JobTypeSheet } from '../jobs/JobTypeSheet';

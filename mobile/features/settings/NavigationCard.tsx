@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { reportFailure } from '@/components/errors';
 import { SwitchRow } from '@/components/SwitchRow';
-import { updateRecord } from '@/store/actions';
+import { updateRecord } from '@/store/record-actions';
 import { layout } from '@/styles/theme';
 
 export function NavigationCard({ profile }: { profile: Profile }): ReactNode {

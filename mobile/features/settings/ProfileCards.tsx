@@ -1,4 +1,4 @@
-import { BASIS_LABELS } from '@tracker/core/records/job';
+import { BASIS_LABELS } from '@tracker/core/records/pay-terms';
 import type { Profile } from '@tracker/core/records/profile';
 import { CURRENCIES } from '@tracker/core/values/currencies';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import type { Choices } from '@/components/ChoiceField';
 import { toast } from '@/components/toast-messages';
-import { updateRecord } from '@/store/actions';
+import { updateRecord } from '@/store/record-actions';
 import { layout } from '@/styles/theme';
 
 import { ChangedMeanwhile } from '../forms/ChangedMeanwhile';
@@ -57,7 +57,7 @@ export function DefaultsCard({ profile }: { profile: Profile }): ReactNode {
           <FormChoice form={form} of="profile" name="defaultBasis" choices={Object.entries(BASIS_LABELS)} />
         </View>
         <View style={layout.grow}>
-          <FormNumber form={form} of="profile" name="defaultRate" isRate onSubmitEditing={() => submit()} />
+          <FormNumber form={form} of="profile" name="defaultRate" onSubmitEditing={() => submit()} />
         </View>
       </View>
       <FormError form={form} />

@@ -8,7 +8,7 @@ import { Notice } from '@/components/Notice';
 import { SwitchRow } from '@/components/SwitchRow';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifier';
-import { updateRecord } from '@/store/actions';
+import { updateRecord } from '@/store/record-actions';
 import { replanReminders } from '@/store/reminders';
 
 const REMINDERS = ['notifyDailyLog', 'notifyPendingPayouts'] as const;

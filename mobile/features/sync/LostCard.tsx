@@ -20,7 +20,7 @@ import { toast } from '@/components/toast-messages';
 import { afterPaint } from '@/services/idle';
 import { closeRefused, putBackLost } from '@/store/sync-actions';
 
-import { clashRows, descriptionOf } from './describe-write';
+import { clashRows, descriptionOf, headingOf } from './describe-write';
 
 const FIRST_SHOWN = 8;
 const MORE_SHOWN = 50;
@@ -78,7 +78,7 @@ export function LostCard({ cards, ledger }: { cards: readonly Write[]; ledger: L
       />
       {cards.slice(0, shown).map((card) => (
         <View key={card.key}>
-          <AppText variant="label">{card.title}</AppText>
+          <AppText variant="label">{headingOf(card)}</AppText>
           <AppText variant="secondary" tone="quiet">
             {detailOf(card, ledger, money)}
           </AppText>

@@ -1,7 +1,8 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
 import { definitionOf } from '@tracker/core/records/collections';
-import { recordTypeOf, verbOf } from '@tracker/core/rules/commands';
-import { findAll } from '@tracker/core/rules/context';
+import { isPending } from '@tracker/core/reports/balances';
+import { findPayables } from '@tracker/core/reports/payout-figures';
+import { recordTypeOf } from '@tracker/core/rules/commands';
 import { review, type Review } from '@tracker/core/sync/review';
 import { HELD, type Write } from '@tracker/core/sync/write';
 import { notFound } from '@tracker/core/values/refusal';
@@ -10,32 +11,41 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { ComparisonRows } from '@/components/ComparisonRows';
 import { confirm } from '@/components/ConfirmDialog';
 import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
 import { Notice } from '@/components/Notice';
-import { toast } from '@/components/toast-messages';
 import { ValueRows } from '@/components/ValueRows';
-import { closeRefused, sendRefused } from '@/store/sync-actions';
+import { closeRefused } from '@/store/sync-actions';
 import { layout } from '@/styles/theme';
 
 import { useStack } from '../routes';
-import { clashRows, descriptionOf, reasonText, typedRows } from './describe-write';
+import { dropCard, sendCard } from './card-actions';
+import { ClashCard } from './ClashCard';
+import { descriptionOf, headingOf, reasonText, typedRows } from './describe-write';
 
-function explanation(card: Write, { state, refusal }: Review): { message: string; detail?: string } {
+function explanation(
+  card: Write,
+  { state, refusal }: Review,
+  [awaited]: readonly Write[],
+): { message: string; detail?: string } {
   const { noun } = definitionOf(recordTypeOf(card.command.type));
   const obstacle = refusal && reasonText(card, refusal);
+  if (awaited)
+    return {
+      message: `This waits for your choice about ${headingOf(awaited)}.`,
+      detail: 'It then follows by itself.',
+    };
   if (state === 'deleted')
     return { message: notFound(noun).message, detail: obstacle ?? 'Another device deleted it.' };
-  if (state === 'clash') {
-    const message = `Another device changed this ${noun} meanwhile. Its version stands until you choose.`;
-    return { message, detail: obstacle && `To keep yours: ${obstacle}` };
-  }
   if (obstacle) return { message: obstacle };
   if (card.refusal?.code === HELD.setAside)
     return { message: 'Set aside, because the server kept failing on it.' };
-  return { message: (card.refusal && reasonText(card, card.refusal)) || 'This waited for another change.' };
+  const earlier = card.refusal && reasonText(card, card.refusal);
+  return {
+    message: 'This can be sent again.',
+    detail: earlier ? `Last time the server said: ${earlier}` : undefined,
+  };
 }
 
 async function discard(card: Write): Promise<void> {
@@ -58,9 +68,14 @@ function useFix({ key: refusedKey, command }: Write, ledger: Ledger): (() => voi
     case 'entry.create':
     case 'entry.update':
       return () => navigation.navigate('entryEditor', { id, refusedKey });
+    case 'adjustment.create':
+    case 'adjustment.update':
+      return () => navigation.navigate('adjustmentEditor', { id, refusedKey });
+    case 'company.create':
+    case 'company.update':
+      return () => navigation.navigate('companyEditor', { id, refusedKey });
     case 'payout.create':
-      if (!findAll(ledger.jobs, command.body.jobIds).some((job) => job.payoutStatus === 'pending'))
-        return undefined;
+      if (!findPayables(ledger, command.body).some(isPending)) return undefined;
       return () => navigation.popTo('tabs', { screen: 'payouts', params: { refusedKey } });
     default:
       return undefined;
@@ -68,44 +83,28 @@ function useFix({ key: refusedKey, command }: Write, ledger: Ledger): (() => voi
 }
 
 function isPaidElsewhere({ command }: Write, ledger: Ledger): boolean {
-  return (
-    command.type === 'payout.create' &&
-    !ledger.payouts.has(command.id) &&
-    command.body.jobIds.every((id) => ledger.jobs.get(id)?.payoutId)
-  );
+  if (command.type !== 'payout.create' || ledger.payouts.has(command.id)) return false;
+  const { jobIds = [], adjustmentIds = [] } = command.body;
+  const paid = findPayables(ledger, command.body).filter((item) => item.payoutId);
+  return paid.length > 0 && paid.length === jobIds.length + adjustmentIds.length;
 }
 
-export function RefusedCard({ card, ledger }: { card: Write; ledger: Ledger }): ReactNode {
+interface RefusedCardProps {
+  card: Write;
+  /** The cards that have to be dealt with first. */
+  awaited: readonly Write[];
+  ledger: Ledger;
+}
+
+export function RefusedCard({ card, awaited, ledger }: RefusedCardProps): ReactNode {
   const money = useMoney();
   const onFix = useFix(card, ledger);
   const outcome = review(card, ledger);
   const { state, commands, refusal } = outcome;
-  const isDeletion = verbOf(card.command.type) === 'delete';
-  const send = (done: string) => (): void =>
-    reportFailure(sendRefused(card, commands).then(() => toast(done)));
-  const close = (): void => reportFailure(closeRefused([card]));
-  const heading = { title: card.title, description: descriptionOf(card, money) };
+  if (state === 'clash') return <ClashCard card={card} outcome={outcome} ledger={ledger} onFix={onFix} />;
 
-  if (state === 'clash') {
-    return (
-      <Card {...heading}>
-        <Notice signal="waiting" {...explanation(card, outcome)} />
-        <ComparisonRows headings={['Mine', 'Theirs']} rows={clashRows(card, outcome, ledger, money)} />
-        <View style={layout.pair}>
-          <Button
-            label={isDeletion ? 'Delete anyway' : 'Keep mine'}
-            kind={isDeletion ? 'dangerOutline' : 'outline'}
-            small
-            disabled={refusal !== undefined}
-            style={layout.grow}
-            onPress={send(isDeletion ? 'Deleted' : 'Kept yours')}
-          />
-          <Button label="Keep theirs" kind="outline" small style={layout.grow} onPress={close} />
-        </View>
-        {onFix && <Button label="Fix" small kind="text" onPress={onFix} />}
-      </Card>
-    );
-  }
+  const send = (done: string) => (): void => sendCard(card, commands, done);
+  const heading = { title: headingOf(card), description: descriptionOf(card, money) };
   const rows = typedRows(card, outcome, ledger, money);
   if (isPaidElsewhere(card, ledger)) {
     return (
@@ -115,18 +114,27 @@ export function RefusedCard({ card, ledger }: { card: Write; ledger: Ledger }): 
           message="Another device already marked the same work paid, so this payout wasn't recorded as well."
         />
         <ValueRows rows={rows} />
-        <Button label="OK" small kind="outline" onPress={close} />
+        <Button label="OK" small kind="outline" onPress={() => dropCard(card, 'Removed')} />
       </Card>
     );
   }
   return (
     <Card {...heading}>
-      <Notice signal="waiting" {...explanation(card, outcome)} />
+      <Notice signal="waiting" {...explanation(card, outcome, awaited)} />
       {rows.length > 0 && <ValueRows rows={rows} />}
       <View style={layout.wrap}>
         {!refusal && state === 'deleted' && <Button label="Restore" small onPress={send('Restored')} />}
-        {state === 'ready' && <Button label="Try again" small onPress={send('Sent again')} />}
-        {onFix && <Button label="Fix" small kind={refusal ? 'solid' : 'outline'} onPress={onFix} />}
+        {state === 'ready' && awaited.length === 0 && (
+          <Button label="Try again" small onPress={send('Sent again')} />
+        )}
+        {onFix && (
+          <Button
+            label="Fix"
+            small
+            kind={refusal && awaited.length === 0 ? 'solid' : 'outline'}
+            onPress={onFix}
+          />
+        )}
         <Button label="Discard" small kind="dangerOutline" onPress={() => reportFailure(discard(card))} />
       </View>
     </Card>

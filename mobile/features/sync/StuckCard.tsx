@@ -10,14 +10,14 @@ import { Notice } from '@/components/Notice';
 import { useAppState } from '@/store/hooks';
 import { setStuckAside } from '@/store/sync-actions';
 
-import { descriptionOf } from './describe-write';
+import { descriptionOf, headingOf } from './describe-write';
 
 /** The write at the head of the queue, which the server fails on every time. */
 export function StuckCard({ write }: { write: Write }): ReactNode {
   const money = useMoney();
   const behind = useAppState((state) => state.waiting.length - 1);
   return (
-    <Card title={write.title} description={descriptionOf(write, money)}>
+    <Card title={headingOf(write)} description={descriptionOf(write, money)}>
       <Notice
         signal="waiting"
         message="The server keeps failing on this change."

@@ -6,14 +6,11 @@ import type { MoneyFormat } from '@tracker/core/values/money';
 import { useMemo, type ReactNode } from 'react';
 import type { z } from 'zod';
 
-import { Button } from '@/components/Button';
-import { confirm } from '@/components/ConfirmDialog';
-import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
-import { toast } from '@/components/toast-messages';
-import { currentLedger, deleteRecord } from '@/store/actions';
-import { useToday } from '@/store/today';
+import { currentLedger } from '@/store/actions';
+import { currentDay } from '@/store/today';
 
+import { DeleteButton } from '../forms/DeleteButton';
 import { EditorScreen } from '../forms/EditorScreen';
 import { textsOf, textsSchema } from '../forms/record-texts';
 import { useEditor } from '../forms/use-editor';
@@ -35,31 +32,22 @@ function entrySchema(money: MoneyFormat): z.ZodType<EditableOf<'entries'>> {
 
 export function EntryForm({ entry, isDeleted, date, refusedKey }: EntryFormProps): ReactNode {
   const money = useMoney();
-  const today = useToday();
   // On the web the date comes from the address, where anything can be typed.
-  const day = daySchema.safeParse(date).data ?? today;
+  const day = daySchema.safeParse(date).data ?? currentDay();
   const schema = useMemo(() => entrySchema(money), [money]);
   const textsFor = (source?: Entry): EntryValues =>
     textsOf('entries', source ?? { kind: 'expense', date: day }, money);
-  const editor = useEditor({ collection: 'entries', record: entry, isDeleted, textsFor, schema, refusedKey });
-
-  async function remove(stored: Entry): Promise<void> {
-    const message = `${stored.category}, ${money.format(stored.amount)}, is removed for good.`;
-    if (!(await confirm({ title: 'Delete this entry?', message, confirmLabel: 'Delete' }))) return;
-    await deleteRecord('entries', stored);
-    toast('Entry deleted');
-    editor.close();
-  }
+  const editor = useEditor({ type: 'entries', record: entry, isDeleted, textsFor, schema, refusedKey });
 
   return (
     <EditorScreen editor={editor}>
       <EntryFields form={editor.form} isNew={editor.isBlank} />
       {entry && !isDeleted && (
-        <Button
-          label="Delete entry"
-          icon="trash-outline"
-          kind="dangerOutline"
-          onPress={() => reportFailure(remove(entry))}
+        <DeleteButton
+          collection="entries"
+          record={entry}
+          message={`${entry.category}, ${money.format(entry.amount)}, is removed for good.`}
+          onDeleted={editor.close}
         />
       )}
     </EditorScreen>

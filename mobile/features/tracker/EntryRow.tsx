@@ -1,4 +1,5 @@
-import { KIND_LABELS, type Entry } from '@tracker/core/records/entry';
+import { KIND_LABELS } from '@tracker/core/records/entry';
+import type { LogLine } from '@tracker/core/reports/daily-log';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,12 +13,13 @@ import { useStack } from '../routes';
 const FROM_JOB = 'From job';
 
 /** An entry that comes from a job can't be edited, so it opens the job. */
-export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): ReactNode {
+export const EntryRow = memo(function EntryRow({ entry }: { entry: LogLine }): ReactNode {
   const navigation = useStack();
   const money = useMoney();
-  const { id, jobId, kind, category, amount, note } = entry;
+  const { id, jobId, adjustmentId, kind, category, amount, note } = entry;
   const client = useWhileFocused((state) => (jobId ? state.ledger.jobs.get(jobId)?.client : undefined));
   const signal = kind === 'income' ? 'good' : 'bad';
+  const origin = jobId ? FROM_JOB : adjustmentId && 'Adjustment';
   const detail = client ?? note;
   return (
     <View style={layout.gutters}>
@@ -27,13 +29,13 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): Rea
         amount={money.signed(kind === 'income' ? amount : -amount)}
         amountTone={signal}
         detail={detail || KIND_LABELS[kind]}
-        aside={jobId ? FROM_JOB : undefined}
+        aside={origin}
         isUnsynced={useIsUnsynced(jobId ?? id)}
-        spokenLabel={[category, `${kind} ${money.format(amount)}`, jobId && FROM_JOB, detail]
-          .filter(Boolean)
-          .join(', ')}
+        spokenLabel={[category, `${kind} ${money.format(amount)}`, origin, detail].filter(Boolean).join(', ')}
         onPress={() =>
-          jobId ? navigation.navigate('jobEditor', { id: jobId }) : navigation.navigate('entryEditor', { id })
+          jobId
+            ? navigation.navigate('jobEditor', { id: jobId })
+            : navigation.navigate(adjustmentId ? 'adjustmentEditor' : 'entryEditor', { id })
         }
       />
     </View>

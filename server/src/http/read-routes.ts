@@ -11,13 +11,14 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import { profileOf, readAccount } from '../accounts/accounts';
+import { readBalances } from '../ledger/balances';
 import { exportCsv } from '../ledger/export';
 import { readChanges } from '../ledger/feed';
 import { findRecords, listRecords } from '../ledger/records';
 import type { Services } from '../services';
 import { cursorSchema, idParams, lastSeenHeader, recordId, type Api } from './api';
 import { accountIdOf } from './authentication';
-import { changesPageSchema, RECORD_SCHEMAS } from './reply-schemas';
+import { balancesSchema, changesPageSchema, RECORD_SCHEMAS } from './reply-schemas';
 
 const LIMIT_RULE = `Must be a whole number from 1 to ${formatCount(LIMITS.pageSize)}`;
 const limit = z.coerce.number(LIMIT_RULE).int(LIMIT_RULE).min(1, LIMIT_RULE).max(LIMITS.pageSize, LIMIT_RULE);
@@ -79,6 +80,11 @@ export function addReadRoutes(api: Api, { db }: Services): void {
       inTurn(request, (accountId) =>
         readChanges(db, accountId, { ...request.query, lastSeen: request.headers['last-seen'] }),
       ),
+  });
+
+  api.get('/balances', {
+    schema: { summary: 'What each company owes', tags: ['payouts'], response: { 200: balancesSchema } },
+    handler: async (request) => ({ items: await readBalances(db, accountIdOf(request)) }),
   });
 
   const csv = { description: 'UTF-8, with a header row', content: { 'text/csv': { schema: z.string() } } };

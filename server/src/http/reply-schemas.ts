@@ -9,6 +9,7 @@ import {
   type RecordType,
 } from '@tracker/core/records/collections';
 import { replySchema } from '@tracker/core/records/schemas';
+import type { Balance } from '@tracker/core/reports/balances';
 import { fromKeys, keysOf } from '@tracker/core/values/objects';
 import { SIGN_OUT_REASONS, type ErrorBody } from '@tracker/core/values/refusal';
 import { capitalized } from '@tracker/core/values/text';
@@ -39,6 +40,15 @@ export const changesPageSchema = changesSchema.extend({
   more: z.boolean(),
   progress: z.number().min(0).max(1),
 }) satisfies z.ZodType<ChangesPage>;
+
+const amounts = fromKeys(['pendingCommission', 'pendingDue', 'carried', 'balance'], () =>
+  z.int().describe('Cents'),
+);
+const balanceSchema = z.strictObject({
+  companyId: z.string().nullable(),
+  ...amounts,
+}) satisfies z.ZodType<Balance>;
+export const balancesSchema = z.strictObject({ items: z.array(balanceSchema) });
 
 export const sessionSchema = z.strictObject({ token: z.string(), profile }) satisfies z.ZodType<Session>;
 

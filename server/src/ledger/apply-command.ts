@@ -8,7 +8,7 @@ import { decide } from '@tracker/core/rules/decide';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
 import { loadRecords, type StoredAccount } from '@tracker/core/rules/queries';
 import type { Moment } from '@tracker/core/values/days';
-import { fromKeys } from '@tracker/core/values/objects';
+import { fromKeys, pick } from '@tracker/core/values/objects';
 import AsyncLock from 'async-lock';
 
 import { profileOf, readAccount, withAccountLocked } from '../accounts/accounts';
@@ -33,8 +33,8 @@ interface Unfinished {
 
 /**
  * The one place where records are written. The transaction must hold the account's lock.
- * Of a command that moves more than a batch of a type's jobs, it stores one batch and leaves the rest,
- * with the deletion itself, to `finishCommand`.
+ * Of a command that deletes what more than a batch of records refer to, it moves one batch and leaves
+ * the rest, with the deletion itself, to `finishCommand`.
  */
 export async function applyCommand(
   transaction: Db,
@@ -48,13 +48,13 @@ export async function applyCommand(
   const find: StoredAccount['find'] = async (query) => {
     const found = await queryRecords(transaction, account.id, query);
     if (query.collection === 'jobs') countWork?.(found.records.length);
-    if (query.jobTypeId && found.records.length === BATCH) isUnfinished = true;
+    if ((query.jobTypeId ?? query.referringTo) && found.records.length === BATCH) isUnfinished = true;
     return found;
   };
   const records = await loadRecords(command, { profile: profileOf(account), counts, find });
   const stamp = newStamp();
   const changes = decide(command, records, { actedAt, revision: account.sequence + 1, stamp });
-  const stored = isUnfinished ? changesOf({ jobs: changes.jobs }) : changes;
+  const stored = isUnfinished ? changesOf(pick(changes, COLLECTIONS)) : changes;
   const { profile } = stored;
   const sequence = (await putRecords(transaction, account.id, stored, account.sequence)) + (profile ? 1 : 0);
   await transaction

@@ -3,22 +3,26 @@ import { setImmediate as otherRequestsTurn } from 'node:timers/promises';
 import { csvHeader, csvRows, type CsvTable } from '@tracker/core/documents/csv';
 import { sql } from 'kysely';
 
-import { readAccount } from '../accounts/accounts';
+import { profileOf, readAccount } from '../accounts/accounts';
 import type { Db } from '../database/tables';
-import { allJobTypes, liveRowsOf, recordsIn, rowsOf } from './records';
+import { allById, liveRowsOf, recordsIn } from './records';
 
 const BATCH = 250;
 
 /** The file in pieces. No transaction stays open between them, so a slow download holds nobody up. */
 export async function* exportCsv(db: Db, accountId: string, table: CsvTable): AsyncGenerator<string> {
-  const { sequence: start } = await readAccount(db, accountId);
-  const jobTypes = new Map((await allJobTypes(db, accountId)).map((jobType) => [jobType.id, jobType]));
+  const account = await readAccount(db, accountId);
+  const names = {
+    profile: profileOf(account),
+    jobTypes: await allById(db, accountId, 'jobTypes'),
+    companies: await allById(db, accountId, 'companies'),
+  };
   // A record whose date is edited meanwhile moves in the order. It must still appear, and only once.
   const written = new Set<string>();
   const linesFor = (rows: { id: string; body: string }[]): string => {
     const fresh = rows.filter(({ id }) => !written.has(id));
     for (const { id } of fresh) written.add(id);
-    return csvRows(table, recordsIn(table, fresh), jobTypes);
+    return csvRows(table, recordsIn(table, fresh), names);
   };
 
   yield csvHeader(table);
@@ -34,11 +38,12 @@ export async function* exportCsv(db: Db, accountId: string, table: CsvTable): As
     last = rows[BATCH - 1];
     await otherRequestsTurn();
   }
-  const edited = await rowsOf(db, accountId)
-    .select(['collection', 'id', 'body'])
-    .where('sequence', '>', start)
-    .execute();
-  yield linesFor(
-    edited.flatMap(({ collection, id, body }) => (collection === table && body ? { id, body } : [])),
-  );
+  const edited = liveRowsOf(db, accountId, table).select(['id', 'sequence']).orderBy('sequence').limit(BATCH);
+  for (let after: number | undefined = account.sequence; after !== undefined;) {
+    const rows: { id: string; body: string; sequence: number }[] = await edited
+      .where('sequence', '>', after)
+      .execute();
+    yield linesFor(rows);
+    after = rows[BATCH - 1]?.sequence;
+  }
 }

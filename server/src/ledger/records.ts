@@ -4,6 +4,7 @@ import { recordKey } from '@tracker/core/records/history';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import { jobIdOfEntry } from '@tracker/core/rules/job-entries';
 import type { Query, StoredAccount } from '@tracker/core/rules/queries';
+import type { Values } from '@tracker/core/values/objects';
 import type { SelectQueryBuilder } from 'kysely';
 
 import { batchesOf } from '../batches';
@@ -46,6 +47,19 @@ export async function readPage<Row>(
   const rows: Row[] = await query.limit(count + 1).execute();
   const [firstLeftOut] = rows.splice(count);
   return { rows, firstLeftOut };
+}
+
+/** Finds records by their JSON, where a quote in a user's text is escaped and so can't pass for a field. */
+export function rowsHolding(
+  db: Db,
+  accountId: string,
+  collection: Collection,
+  values: Values,
+): ReturnType<typeof liveRowsOf> {
+  return Object.entries(values).reduce(
+    (rows, [field, value]) => rows.where('body', 'like', `%"${field}":${JSON.stringify(value)}%`),
+    liveRowsOf(db, accountId, collection),
+  );
 }
 
 export function recordsIn<C extends Collection>(
@@ -94,15 +108,20 @@ export async function listRecords<C extends Collection>(
   return { items, next: firstLeftOut ? (items.at(-1)?.id ?? null) : null };
 }
 
-export async function allJobTypes(db: Db, accountId: string): Promise<RecordOf['jobTypes'][]> {
-  return recordsIn('jobTypes', await liveRowsOf(db, accountId, 'jobTypes').execute());
+export async function allById<C extends Collection>(
+  db: Db,
+  accountId: string,
+  collection: C,
+): Promise<Map<string, RecordOf[C]>> {
+  const records = recordsIn(collection, await liveRowsOf(db, accountId, collection).execute());
+  return new Map(records.map((record) => [record.id, record]));
 }
 
-/** Of a type's jobs, which may be all that the account has, it gives one batch. */
+/** Of those that refer to a record, which may be all that the account has, it gives one batch. */
 export async function queryRecords(
   db: Db,
   accountId: string,
-  { collection, ids, jobTypeId }: Query,
+  { collection, ids, jobTypeId, referringTo }: Query,
 ): ReturnType<StoredAccount['find']> {
   if (ids) {
     const found = await findRecords(db, accountId, { [collection]: ids });
@@ -115,7 +134,11 @@ export async function queryRecords(
         .select('body')
         .limit(BATCH)
         .$narrowType<{ body: string }>()
-    : liveRowsOf(db, accountId, collection);
+    : referringTo
+      ? rowsHolding(db, accountId, collection, { [referringTo.field]: referringTo.id }).limit(
+          referringTo.isOneEnough ? 1 : BATCH,
+        )
+      : liveRowsOf(db, accountId, collection);
   return { records: recordsIn(collection, await rows.execute()), tombstones: [] };
 }
 

@@ -135,10 +135,10 @@ test("the feed is paged, can leave out the jobs' entries, and carries the profil
   const since = await user.pull({ limit: '2', entries: 'manual' }, (page) =>
     pages.push(changesPageSchema.parse(page)),
   );
-  expect(pages.map(({ more }) => more)).toEqual([true, true, false]);
-  expect(pages.map(({ profile }) => profile?.name)).toEqual(['Sam', undefined, undefined]);
+  expect(pages.map(({ more }) => more)).toEqual([true, true, true, false]);
+  expect(pages.map(({ profile }) => profile?.name)).toEqual(['Sam', undefined, undefined, undefined]);
   expect(pages.flatMap((page) => [...page.entries, ...page.deleted.entries])).toEqual([entry]);
-  expect(pages[2]).toMatchObject({ progress: 1, deleted: { jobs: [gone.id] } });
+  expect(pages[3]).toMatchObject({ progress: 1, deleted: { jobs: [gone.id] } });
   expect((await user.get(`/changes?since=${since}`)).body).toMatchObject({
     jobs: [],
     next: since,

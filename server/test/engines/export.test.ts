@@ -1,5 +1,6 @@
 import { csvHeader, csvRows } from '@tracker/core/documents/csv';
 import { jobDate } from '@tracker/core/records/job';
+import { withPayTerms } from '@tracker/core/testing/sample-terms';
 import { sampleWork } from '@tracker/core/testing/sample-work';
 import { compareText } from '@tracker/core/values/text';
 
@@ -10,20 +11,27 @@ import { serverFor, signUp } from '../fixtures';
 
 async function busyAccount() {
   const { db, url } = await serverFor();
-  const history = sampleWork({ seed: 4, jobs: 600, months: 3, today: '2026-03-10' });
+  const history = withPayTerms(sampleWork({ seed: 4, jobs: 600, months: 3, today: '2026-03-10' }), 4);
   const { token, profile } = await seedAccount(db, { history });
   const user = new Client(url, token);
-  return { db, user, uid: profile.uid, records: await user.records() };
+  return { db, user, profile, uid: profile.uid, records: await user.records() };
 }
 
 test('each file holds every record, by date and then id', async () => {
-  const { user, records } = await busyAccount();
-  const jobTypes = new Map(records.jobTypes.map((jobType) => [jobType.id, jobType]));
-  const dates = { jobs: jobDate, entries: (entry) => entry.date, payouts: (payout) => payout.paidDate };
+  const { user, profile, records } = await busyAccount();
+  const byId = (list) => new Map(list.map((record) => [record.id, record]));
+  const names = { profile, jobTypes: byId(records.jobTypes), companies: byId(records.companies) };
+  const dates = {
+    jobs: jobDate,
+    entries: (entry) => entry.date,
+    payouts: (payout) => payout.paidDate,
+    adjustments: (adjustment) => adjustment.date,
+  };
   for (const [table, dateOf] of Object.entries(dates)) {
     const sorted = records[table].sort((a, b) => compareText(dateOf(a) + a.id, dateOf(b) + b.id));
     const { text, headers } = await user.get(`/export/${table}.csv`);
-    expect(text).toBe(csvHeader(table) + csvRows(table, sorted, jobTypes));
+    expect(text).toBe(csvHeader(table) + csvRows(table, sorted, names));
+    expect(sorted).not.toEqual([]);
     expect(headers.get('content-type')).toBe('text/csv; charset=utf-8');
   }
 });
@@ -52,6 +60,6 @@ test('a job whose date moves during the export appears once', async () => {
     .trim()
     .split('\r\n')
     .slice(1)
-    .map((line) => line.split(',').at(-2));
+    .map((line) => line.match(/[\da-f-]{36}/)[0]);
   expect(ids.sort()).toEqual(records.jobs.map(({ id }) => id));
 });

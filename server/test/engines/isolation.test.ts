@@ -8,6 +8,7 @@ import {
   routesOf,
   serverFor,
   signUp,
+  TRIP_FEE,
   validBody,
 } from '../fixtures';
 
@@ -72,11 +73,13 @@ test("choosing another account's ids and idempotency keys makes records of one's
     jobs: { ...DONE_JOB, client: 'Ben', jobTypeId: records['job-types'].id },
     payouts: { jobIds: [records.jobs.id], paidDate: '2026-01-01' },
     entries: { ...FUEL, amount: 1 },
+    companies: { name: 'Ace Keys' },
+    adjustments: { ...TRIP_FEE, companyId: records.companies.id },
   };
   for (const [path, body] of Object.entries(bodies)) {
     expect(await create(stranger, `/${path}`, { ...body, id: records[path].id })).toMatchObject(body);
   }
-  for (const path of ['job-types', 'payouts', 'jobs', 'entries']) {
+  for (const path of ['job-types', 'payouts', 'jobs', 'entries', 'adjustments', 'companies']) {
     expect((await stranger.call('DELETE', `/${path}/${records[path].id}`)).status).toBe(200);
   }
   expect(await snapshot()).toBe(before);

@@ -1,0 +1,46 @@
+import { adjustmentName } from '../records/adjustment';
+import { jobPlace } from '../records/job';
+import { payableDate } from '../reports/balances';
+import { dueOf, dueSum, isJob, type Payable } from '../rules/payouts';
+import { formatDay } from '../values/days';
+import type { MoneyFormat } from '../values/money';
+import { formatCount } from '../values/text';
+import {
+  closingLines,
+  partLines,
+  statementHeading,
+  statementNotes,
+  type Statement,
+  type SumLine,
+} from './statement';
+
+const MOST_ITEMS = 40;
+
+/** Short enough for a message. */
+export function statementText(statement: Statement, money: MoneyFormat): string {
+  const { profile, company, jobs, adjustments } = statement;
+  const items: Payable[] = [...jobs, ...adjustments];
+  const rest = items.slice(MOST_ITEMS);
+  const line = ({ label, amount }: SumLine): string => `${label}: ${money.format(amount)}`;
+  const nameOf = (item: Payable): string =>
+    isJob(item) ? [item.client, jobPlace(item)].filter(Boolean).join(', ') : adjustmentName(item);
+  const paragraphs = [
+    [
+      [statementHeading(statement), profile.name, company].filter(Boolean).join(' · '),
+      ...statementNotes(statement, money),
+    ],
+    [
+      ...items
+        .slice(0, MOST_ITEMS)
+        .map((item) =>
+          line({ label: `${formatDay(payableDate(item), 'MMM d')} ${nameOf(item)}`, amount: dueOf(item) }),
+        ),
+      ...(rest.length > 0 ? [line({ label: `${formatCount(rest.length)} more`, amount: dueSum(rest) })] : []),
+    ],
+    [...partLines(statement), ...closingLines(statement)].map(line),
+  ];
+  return paragraphs
+    .map((lines) => lines.join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}
