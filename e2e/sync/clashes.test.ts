@@ -1,6 +1,7 @@
 /** A is offline and reconnects last. */
 import { setAside } from '@tracker/core/sync/not-synced';
 import {
+  addCompany,
   addCompletedJob,
   addJob,
   addJobType,
@@ -139,6 +140,12 @@ test('a note arrives though the total typed with it is refused', async () => {
     [{ total: 50_000, notes: 'Side door' }],
     [{ state: 'blocked', commands: [{ body: { total: 1 } }] }],
   ]);
+});
+
+test('a payout of only an accepted extra follows its company into a namesake', async () => {
+  const extra = addPayout(5, { companyId: testId(1), adjustment: { kind: 'extra', amount: 900, label: '' } });
+  await play({ onA: [addCompany(1, { name: 'Metro' }), extra], onB: [addCompany(2, { name: 'metro' })] });
+  expect((await onServer()).payouts).toMatchObject([{ companyId: testId(2), expected: 900 }]);
 });
 
 test('two edits of a deleted job are one card, and give one job with its own id', async () => {

@@ -255,3 +255,12 @@ test('deleting the account on one device erases it on the other, which says why'
     0,
   ]);
 });
+
+test('a lost edit that only gave a job a lost type is put back with it', async () => {
+  await save(a, addJobType(8, { name: 'Safe' }), editJob(3, { jobTypeId: testId(8) }));
+  await copyBack();
+  await sync(a);
+  await a.putBack();
+  await sync(a);
+  expect((await onServer()).jobs.map((job) => job.jobTypeId)).toEqual([null, null, testId(8)]);
+});

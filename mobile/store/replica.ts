@@ -96,8 +96,9 @@ export class Replica {
   /** Call once the feed has been read to its end, so that the cause is in the records. */
   refuse(write: Write, refusal: ErrorBody): Promise<void> {
     return this.change(async () => {
-      if (!this.waiting.includes(write)) return;
-      const later = this.waiting.slice(this.waiting.indexOf(write) + 1);
+      const [first, ...later] = this.waiting;
+      // What has been put back ahead of it meanwhile may be just what it lacked.
+      if (first !== write) return;
       await this.edit(this.confirmed.ledger, (edit) => adjustLaterWrites(edit, write, later));
       await this.edit(this.confirmed.ledger, (edit) => takeRefusal(edit, write, refusal));
       await this.edit(this.confirmed.ledger, closeFinished);

@@ -54,10 +54,6 @@ export class Cards {
     return others.filter((card) => !restores || card.command.restores);
   }
 
-  waitsForAnother(attempt: Attempt, records: Records): boolean {
-    return this.waitsForLost(attempt) || this.awaitedBy(attempt, records).length > 0;
-  }
-
   shown(): Write[] {
     return this.all().filter((card) => !this.waitsForLost(card));
   }

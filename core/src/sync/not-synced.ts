@@ -26,7 +26,11 @@ export function isLost(write: Write): boolean {
 }
 
 function settleCard({ cards, records }: QueueEdit, card: Write): Settlement {
-  const mustWait = isDone(card, records) ? cards.waitsForLost(card) : cards.waitsForAnother(card, records);
+  // A link to a lost record seems to have nothing to do, until that record is back.
+  const awaited = cards
+    .awaitedBy(card, records)
+    .filter((other) => other.command.restores || !isDone(card, records));
+  const mustWait = cards.waitsForLost(card) || awaited.length > 0;
   return mustWait ? ASK : settle(card, records);
 }
 
@@ -111,8 +115,13 @@ export function holdNeededRecords(
 }
 
 export function holdLost(edit: QueueEdit, lost: readonly Attempt[]): void {
+  const missing = new Set(
+    lost.flatMap(({ command }) => (verbOf(command.type) === 'create' ? recordKeyOf(command) : [])),
+  );
   for (const attempt of lost) {
-    if (isDone(attempt, edit.records)) edit.send(review(attempt, edit.records).commands, attempt);
+    const needsAnother = recordsBehind(attempt.command).some((key) => missing.has(key));
+    if (!needsAnother && isDone(attempt, edit.records))
+      edit.send(review(attempt, edit.records).commands, attempt);
     else edit.hold(attempt, { code: HELD.lost, message: '' });
   }
 }

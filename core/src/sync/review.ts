@@ -84,7 +84,8 @@ function planCreation(attempt: Attempt, records: Records): Review {
     withCompletion(type, { ...inputOf(type, attempt.record), ...body }),
     records,
   );
-  if (type === 'payouts' && isEmptyPayout({ ...defaultsOf(PAYOUT_FIELDS), ...input })) return DONE;
+  if (type === 'payouts' && !input.adjustment && isEmptyPayout({ ...defaultsOf(PAYOUT_FIELDS), ...input }))
+    return DONE;
   const history = historyOf(records, type, id);
   const isNew = restores
     ? descendsFrom(restores.history, history)

@@ -49,6 +49,7 @@ export class SavedValues {
   private readonly saved = new Set<string>();
   private readonly knowinglyReplaced = new Set<string>();
   private readonly undonePayouts = new Set<string>();
+  private readonly discardedIds = new Set<string>();
   /** Payouts whose last job the user took out. */
   private readonly emptied = new Set<string>();
 
@@ -82,6 +83,7 @@ export class SavedValues {
 
   discard(card: Write): void {
     this.excuse(factsOfCard(card));
+    this.discardedIds.add(card.command.id);
   }
 
   faults(
@@ -107,7 +109,11 @@ export class SavedValues {
       const [link] = referencesIn(owner.split('/')[0] as RecordType, {
         [name ?? '']: /^"[\w-]+"$/.test(value) && value.slice(1, -1),
       });
-      const isLinkGone = link && (removedByRules.has(link.id) || !live.has(recordKey(link.to, link.id)));
+      const isLinkGone =
+        link &&
+        (removedByRules.has(link.id) ||
+          this.discardedIds.has(link.id) ||
+          !live.has(recordKey(link.to, link.id)));
       return isLinkGone || removedByRules.has(owner.replace('payouts/', ''))
         ? 'gone by the rules'
         : undefined;

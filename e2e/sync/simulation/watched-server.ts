@@ -28,7 +28,7 @@ export interface Past {
 export class WatchedServer {
   past: Past = { start: blankLedger(), effects: [] };
 
-  /** Types that were deleted or joined, and payouts and their own adjustments that went by a revert. */
+  /** Deleted records that a link may have led to, and payouts and their own adjustments that went by a revert. */
   readonly removedByRules = new Set<string>();
 
   constructor(
@@ -43,12 +43,12 @@ export class WatchedServer {
     if (reply.statusCode >= 500) throw new Error(`The server failed on ${method} ${url}`);
     if (key && before !== (await this.changeCount())) this.past.effects.push(key);
     if (key && reply.statusCode === 200) {
-      const { jobTypes, companies, payouts, adjustments } = reply.json<{ changes: Changes }>().changes
+      const { jobTypes, companies, jobs, payouts, adjustments } = reply.json<{ changes: Changes }>().changes
         .deleted;
       const reverted = url.endsWith('/revert-payout')
         ? payouts
         : adjustments.filter((id) => payouts.includes(id)).map((id) => recordKey('adjustments', id));
-      for (const id of [...jobTypes, ...companies, ...reverted]) this.removedByRules.add(id);
+      for (const id of [...jobTypes, ...companies, ...jobs, ...reverted]) this.removedByRules.add(id);
     }
     return {
       status: reply.statusCode,
