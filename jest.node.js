@@ -2,6 +2,8 @@
 module.exports = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.ts'],
+  // Jest's resolver can't read this package's map of exports.
+  moduleNameMapper: { '^chrono-node/en$': require.resolve('chrono-node/en') },
   transform: {
     '\\.ts$': [
       'babel-jest',

@@ -106,9 +106,16 @@ export function jobDate(job: Job): Day {
   return job.completedDate ?? job.scheduledDate;
 }
 
+export function isOpen({ status }: Job): boolean {
+  return status === 'scheduled' || status === 'in_progress';
+}
+
+/** "#48213" */
+export function ticketText(ticket: string): string {
+  return ticket && `#${ticket.replace(/^#/, '')}`;
+}
+
 /** What tells a job from another for the same client: "#48213 · 5 Quay Rd". */
 export function jobPlace({ ticket, address, client }: Pick<Job, 'ticket' | 'address' | 'client'>): string {
-  return [ticket && `#${ticket.replace(/^#/, '')}`, address !== client && address]
-    .filter(Boolean)
-    .join(' · ');
+  return [ticketText(ticket), address !== client && address].filter(Boolean).join(' · ');
 }

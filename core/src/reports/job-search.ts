@@ -1,6 +1,6 @@
 import type { Ledger } from '../ledger/ledger';
 import type { CompanyId } from '../records/company';
-import { jobDate, type Job, type JobStatus, type PayoutStatus } from '../records/job';
+import { isOpen, jobDate, ticketText, type Job, type JobStatus, type PayoutStatus } from '../records/job';
 import {
   monthOf,
   monthRange,
@@ -10,15 +10,16 @@ import {
   type Day,
   type DayRange,
 } from '../values/days';
+import { phoneKey } from '../values/phones';
 import { compareText, fold, wordMatcher } from '../values/text';
 import { addFigures, figuresOf, type JobFigures } from './job-figures';
 
-export const DATE_PRESETS = ['thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
+export const DATE_PRESETS = ['today', 'thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
 export type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** An absent field lets every job through. */
 export interface JobFilter {
-  status?: JobStatus;
+  status?: JobStatus | 'open';
   /** Null asks for untyped jobs. */
   jobTypeId?: string | null;
   companyId?: CompanyId;
@@ -33,6 +34,7 @@ export interface JobMatches {
 }
 
 export function rangeOfDates(dates: DatePreset | DayRange, today: Day): DayRange {
+  if (dates === 'today') return { from: today, to: today };
   if (dates === 'thisWeek') return weekRange(today);
   if (dates === 'lastWeek') return weekRange(shiftDay(today, -7));
   if (dates === 'thisMonth') return monthRange(monthOf(today));
@@ -53,7 +55,22 @@ interface Indexed {
 const listed = (jobs: readonly Job[]): readonly Job[] => jobs;
 
 function indexed(jobs: readonly Job[]): Indexed {
-  return { jobs, texts: jobs.map((job) => fold(`${job.client} ${job.address}`)) };
+  const textOf = ({ client, address, ticket, phone, notes }: Job): string =>
+    fold(`${client} ${address} ${ticketText(ticket)} ${phone} ${phone && phoneKey(phone)} ${notes}`);
+  return { jobs, texts: jobs.map(textOf) };
+}
+
+/** What looks like a phone number is also looked for without its punctuation. */
+function matcherOf(query: string): (folded: string) => boolean {
+  const bare = fold(query).replace(/[+(]*(?:\d[ ().-]{0,2}){3,}\d/g, phoneKey);
+  const [asTyped, asPhone] = [wordMatcher(query), wordMatcher(bare)];
+  return bare === fold(query) ? asTyped : (folded) => asTyped(folded) || asPhone(folded);
+}
+
+/** The newest day first. In a day, the open jobs that have a time lead, in the order that they are due. */
+function listOrder(a: Job, b: Job): number {
+  const dueAt = (job: Job): string => (isOpen(job) && job.scheduledTime) || '24:00';
+  return compareText(jobDate(b), jobDate(a)) || compareText(dueAt(a), dueAt(b)) || b.revision - a.revision;
 }
 
 export function searchJobs(ledger: Ledger, query: string, filter: JobFilter, today: Day): JobMatches {
@@ -63,9 +80,9 @@ export function searchJobs(ledger: Ledger, query: string, filter: JobFilter, tod
     return matchesIn(ledger.jobs.summaries(listed, range), ledger.jobs.summaries(figuresOf, range));
   }
 
-  const hasWords = wordMatcher(query);
+  const hasWords = matcherOf(query);
   const passes = (job: Job): boolean =>
-    (!status || job.status === status) &&
+    (!status || (status === 'open' ? isOpen(job) : job.status === status)) &&
     (jobTypeId === undefined || job.jobTypeId === jobTypeId) &&
     (companyId === undefined || job.companyId === companyId) &&
     (!payoutStatus || job.payoutStatus === payoutStatus);
@@ -82,7 +99,7 @@ function matchesIn(newestGroupFirst: readonly (readonly Job[])[], figures: JobFi
       let jobs: Job[] = [];
       for (const group of newestGroupFirst) {
         if (jobs.length >= count) break;
-        jobs = jobs.concat([...group].sort(oldestFirst).reverse());
+        jobs = jobs.concat([...group].sort(listOrder));
       }
       return jobs.slice(0, count);
     },

@@ -16,6 +16,7 @@ export const LIMITS = {
   jobsInPayout: 5_000,
   /** What one payout can come to. */
   payoutAmount: 20_000_000_000_000,
+  message: 4_000,
   ticket: 40,
   phone: 40,
   otherPayments: 10,

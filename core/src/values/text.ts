@@ -13,13 +13,15 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
 
-/** Text as search sees it: no case, accents, apostrophes or doubled spaces. */
+/** Text as search sees it: no case, accents, apostrophes or doubled spaces, and plain quotes and dashes. */
 export function fold(text: string): string {
-  const lower = text.toLowerCase().replace(/['’]| (?= )/g, '');
+  const lower = text.toLowerCase().replace(/['‘’]| (?= )/g, '');
   if (!NOT_ASCII.test(lower)) return lower;
   return lower
     .normalize('NFD')
     .replace(ACCENTS, '')
+    .replace(/[“”„«»]/g, '"')
+    .replace(/[\u2010-\u2015−]/g, '-')
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 

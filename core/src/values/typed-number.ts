@@ -10,7 +10,7 @@ export type Reading<T> = { ok: true; value: T } | { ok: false; message: string }
 const GROUPED = /^[1-9]\d{0,2}(?:(?:_\d{3})+|(?:_\d{2})+_\d{3})$/;
 const GROUP_MARKS = /[., '’]/g;
 // Pasted text often carries these: zero-width spaces and marks of writing direction.
-const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+export const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
 // Arabic, Persian, Devanagari, Bengali, Thai and Burmese.
 const OTHER_DIGITS = /[٠-٩۰-۹०-९০-৯๐-๙၀-၉]/g;
 const OTHER_ZEROS = [...'٠۰०০๐၀'].map((zero) => zero.charCodeAt(0));

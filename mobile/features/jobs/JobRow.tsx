@@ -1,4 +1,4 @@
-import type { Job } from '@tracker/core/records/job';
+import { isOpen, type Job } from '@tracker/core/records/job';
 import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -9,7 +9,7 @@ import { Sheet } from '@/components/Sheet';
 import { SwipeRow } from '@/components/SwipeRow';
 
 import { NEW, useStack } from '../routes';
-import { completeJob, deleteJob, isOpen } from './job-actions';
+import { completeJob, deleteJob } from './job-actions';
 import { JobCard } from './JobCard';
 
 /** A job in the list. Whatever a swipe does, its menu does too. */

@@ -7,10 +7,6 @@ import { updateRecord } from '@/store/record-actions';
 
 import { confirmDeletion } from '../forms/DeleteButton';
 
-export function isOpen(job: Job): boolean {
-  return job.status === 'scheduled' || job.status === 'in_progress';
-}
-
 export async function completeJob(job: Job, money: MoneyFormat): Promise<void> {
   await updateRecord('jobs', job, { status: 'completed' });
   const undo = (): Promise<void> =>
