@@ -18,7 +18,7 @@ runScript(async () => {
       `A year of a locksmith's work, thrown away when you stop it. Sign in with\n\n` +
         `  Email:    ${SIGN_IN.email}\n  Password: ${SIGN_IN.password}\n\n`,
     );
-    const env = { ...process.env, DATA_DIR: dataDir, DATABASE_URL: '', SMTP_URL: '' };
+    const env = { ...process.env, DATA_DIR: dataDir, BACKUP_DIR: '', DATABASE_URL: '', SMTP_URL: '' };
     await runTogether([{ command: BUILT_COMMAND, options: { env } }]);
   } finally {
     removeFolder(dataDir);

@@ -1,4 +1,4 @@
-import { chmodSync, mkdirSync, readdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { HostError, reasonOf } from './faults';
@@ -12,6 +12,18 @@ export function sqliteFileIn(dataDir: string): string {
 
 export function outboxIn(dataDir: string): string {
   return join(dataDir, 'outbox');
+}
+
+/** An empty file, which says that the SQLite database beside it is out of date. */
+export function movedMarkIn(dataDir: string): string {
+  return join(dataDir, 'moved-to-postgres');
+}
+
+export function requireNotMoved(dataDir: string): void {
+  if (!existsSync(movedMarkIn(dataDir))) return;
+  throw new HostError(
+    `${sqliteFileIn(dataDir)} was moved to PostgreSQL. Serve with that DATABASE_URL, or go back with "restore FILE"`,
+  );
 }
 
 /** As part of a file's name, where Windows allows no colon. */

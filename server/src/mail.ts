@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rename, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 
@@ -10,7 +11,7 @@ import MimeNode from 'nodemailer/lib/mime-node';
 import { fileTime, makePrivateFolder, outboxIn, PRIVATE_FILE } from './data-folder';
 import { isLoopback } from './loopback';
 import type { Settings } from './settings';
-import { SECOND } from './time';
+import { DAY, SECOND } from './time';
 
 export interface Mail {
   to: string;
@@ -23,6 +24,7 @@ export type SendMail = (mail: Mail) => Promise<void>;
 
 const SMTP_TIMEOUTS = { connectionTimeout: 15 * SECOND, socketTimeout: 30 * SECOND };
 const SHUTDOWN_GRACE = 3 * SECOND;
+const OUTBOX_NAME = /Z-[\da-f-]{36}\.(eml|part)$/;
 
 export function createMailer({ smtpUrl, mailFrom, dataDir }: Settings, stopping: AbortSignal): SendMail {
   if (!smtpUrl) return (mail) => writeToOutbox(outboxIn(dataDir), compose(mailFrom, mail).raw);
@@ -59,4 +61,13 @@ async function writeToOutbox(outbox: string, raw: string): Promise<void> {
   const file = join(outbox, `${fileTime(new Date())}-${randomUUID()}`);
   await writeFile(`${file}.part`, raw, { mode: PRIVATE_FILE });
   await rename(`${file}.part`, `${file}.eml`);
+}
+
+/** A day-old mail's link is long dead, and its address may be that of a deleted account. */
+export async function pruneOutbox(dataDir: string, now: number): Promise<void> {
+  const outbox = outboxIn(dataDir);
+  for (const name of existsSync(outbox) ? await readdir(outbox) : []) {
+    const file = join(outbox, name);
+    if (OUTBOX_NAME.test(name) && (await stat(file)).mtimeMs <= now - DAY) await rm(file, { force: true });
+  }
 }

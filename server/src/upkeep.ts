@@ -1,8 +1,9 @@
 import { eraseDeletedAccounts } from './accounts/deletion';
 import { retryResetMails } from './accounts/reset-mail';
 import { backUpIfDue } from './database/backups';
-import { pruneExpired } from './database/prune';
+import { pruneExpired, pruneStamps, STAMPS_KEPT } from './database/prune';
 import type { Api } from './http/api';
+import { pruneOutbox } from './mail';
 import type { Services } from './services';
 import { HOUR, SECOND } from './time';
 
@@ -15,6 +16,8 @@ async function runUpkeep(services: Services): Promise<void> {
   await background.start('prune expired rows', () =>
     pruneExpired(db, clock().getTime(), background.stopping),
   );
+  await background.start('prune old stamps', () => pruneStamps(db, STAMPS_KEPT, background.stopping));
+  await background.start('prune the outbox', () => pruneOutbox(settings.dataDir, clock().getTime()));
   await background.start('erase deleted accounts', () => eraseDeletedAccounts(services));
 }
 

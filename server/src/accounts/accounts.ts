@@ -32,6 +32,7 @@ export async function insertAccount(
       id: profile.uid,
       email,
       password_hash: passwordHash,
+      password_changed_at: 0,
       profile: JSON.stringify(profile),
       profile_sequence: 1,
       sequence: 1,

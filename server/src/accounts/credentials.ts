@@ -22,11 +22,12 @@ export async function replacePassword(
   transaction: Db,
   account: AccountRow,
   passwordHash: string,
+  now: Date,
   kept?: TokenRow,
 ): Promise<void> {
   await transaction
     .updateTable('accounts')
-    .set({ password_hash: passwordHash })
+    .set({ password_hash: passwordHash, password_changed_at: now.getTime() })
     .where('id', '=', account.id)
     .execute();
   await endSignIns(transaction, 'ended', (row) =>
@@ -52,7 +53,7 @@ export async function changePassword(
   }
   const passwordHash = await hashPassword(newPassword, services.hashCost);
   await whileSignedIn(services, signIn, (transaction, account) =>
-    replacePassword(transaction, account, passwordHash, signIn),
+    replacePassword(transaction, account, passwordHash, services.clock(), signIn),
   );
 }
 

@@ -19,7 +19,7 @@ export async function resetPassword(
   await withAccountLocked(db, accountId, async (transaction, account) => {
     // Again under the lock, so that of two requests with one link only the first gets through.
     await ownerOfLink(transaction, token, clock());
-    await replacePassword(transaction, account, passwordHash);
+    await replacePassword(transaction, account, passwordHash, clock());
   });
 }
 

@@ -31,6 +31,11 @@ function backupsIn(folder: string, now: Date): Backup[] {
   });
 }
 
+export function latestBackup(folder: string, now: Date): string | undefined {
+  const whole = backupsIn(folder, now).filter(({ isPartial }) => !isPartial);
+  return whole.sort((a, b) => a.age - b.age)[0]?.file;
+}
+
 async function backUp({ dataDir, backupDir }: Settings, label: string, now: Date): Promise<void> {
   makePrivateFolder(backupDir, 'BACKUP_DIR');
   await copyDatabase(sqliteFileIn(dataDir), join(backupDir, `tracker-${fileTime(now)}-${label}.sqlite`));

@@ -26,6 +26,13 @@ export function migrationsFor(engine: Engine): Record<string, Migration> {
     '003-histories': { up: (db) => keepHistories(db, engine) },
     '004-work-to-resume': { up: (db) => keepWorkToResume(db) },
     '005-known-addresses-and-deletions': { up: (db) => keepAddressesAndDeletions(db, engine) },
+    '006-password-times': {
+      up: ({ schema }) =>
+        schema
+          .alterTable('accounts')
+          .addColumn('password_changed_at', 'bigint', (column) => column.notNull().defaultTo(0))
+          .execute(),
+    },
   };
 }
 

@@ -1,15 +1,15 @@
 import { closeSync, existsSync, openSync } from 'node:fs';
 
-import { Kysely, Migrator, sql } from 'kysely';
+import { Kysely, Migrator } from 'kysely';
 
-import { makePrivateFolder, PRIVATE_FILE, sqliteFileIn } from '../data-folder';
+import { makePrivateFolder, PRIVATE_FILE, requireNotMoved, sqliteFileIn } from '../data-folder';
 import { HostError, reasonOf } from '../faults';
 import type { Settings } from '../settings';
 import { backUpBeforeMigration } from './backups';
 import { migrationsFor, type Engine } from './migrations';
 import { postgresDialect, REQUEST_TIMEOUTS } from './postgres';
-import { sqliteDialect } from './sqlite';
-import { requireSoundFile } from './sqlite-checks';
+import { sqliteDialect, withSqlite } from './sqlite';
+import { countRows, requireSoundFile, requireUnused } from './sqlite-checks';
 import type { Db, Tables } from './tables';
 
 /** The database for serving requests, which is created if there is none. */
@@ -24,24 +24,27 @@ export async function openConfiguredDatabase(settings: Settings): Promise<Db> {
   const file = sqliteFileIn(dataDir);
   // SQLite would make it readable by all, and gives its journals the same mode.
   if (!existsSync(file)) closeSync(openSync(file, 'a', PRIVATE_FILE));
-  return openDatabase('sqlite', file, (db) => prepareUpgrade(db, settings));
+  await prepareUpgrade(file, settings);
+  return openDatabase('sqlite', file);
 }
 
 /** For a command that would do nothing, and seem to succeed, on the empty database of a mistyped setting. */
 export async function openExistingDatabase(settings: Settings): Promise<Db> {
   if (settings.databaseUrl) {
-    return openDatabase('postgres', settings.databaseUrl, (db) => requireAccounts(db, 'DATABASE_URL'));
+    return openDatabase('postgres', settings.databaseUrl, async (db) => {
+      if (!(await hasAccounts(db))) throw noAccounts('DATABASE_URL');
+    });
   }
   await requireExistingFile(settings.dataDir);
   return openConfiguredDatabase(settings);
 }
 
 export async function requireExistingFile(dataDir: string): Promise<void> {
+  requireNotMoved(dataDir);
   const file = sqliteFileIn(dataDir);
   if (!existsSync(file)) throw new HostError(`There is no database at ${file}. Check DATA_DIR`);
   requireSoundFile(file);
-  const db = new Kysely<Tables>({ dialect: sqliteDialect(file) });
-  await requireAccounts(db, 'DATA_DIR').finally(() => db.destroy());
+  if (countRows(file, 'accounts') === 0) throw noAccounts('DATA_DIR');
 }
 
 export async function hasAccounts(db: Db): Promise<boolean> {
@@ -50,8 +53,8 @@ export async function hasAccounts(db: Db): Promise<boolean> {
   return (await db.selectFrom('accounts').select('id').limit(1).execute()).length > 0;
 }
 
-async function requireAccounts(db: Db, setting: string): Promise<void> {
-  if (!(await hasAccounts(db))) throw new HostError(`That database holds no accounts. Check ${setting}`);
+function noAccounts(setting: string): HostError {
+  return new HostError(`That database holds no accounts. Check ${setting}`);
 }
 
 /** Connects and brings the tables up to date. `location` is a file, `:memory:` or a PostgreSQL address. */
@@ -75,21 +78,20 @@ export async function openDatabase(
   }
 }
 
-function migratorFor(db: Db, engine: Engine): Migrator {
-  return new Migrator({ db, provider: { getMigrations: async () => migrationsFor(engine) } });
-}
-
-async function prepareUpgrade(db: Db, settings: Settings): Promise<void> {
-  const migrations = await migratorFor(db, 'sqlite').getMigrations();
-  const next = migrations.find(({ executedAt }) => !executedAt);
-  if (!next || next === migrations[0]) return;
-  await backUpBeforeMigration(settings, next.name, new Date());
+async function prepareUpgrade(file: string, settings: Settings): Promise<void> {
+  const applied = countRows(file, 'kysely_migration');
+  const next = Object.keys(migrationsFor('sqlite'))[applied];
+  if (applied === 0 || !next) return;
+  // An older release that is still serving would fail on the changed tables.
+  requireUnused(file);
+  await backUpBeforeMigration(settings, next, new Date());
   // Release 1.0.0 left what it deleted in the file's free space.
-  await sql`vacuum`.execute(db);
+  withSqlite(file, {}, (sqlite) => sqlite.exec('vacuum'));
 }
 
 async function migrate(db: Db, engine: Engine): Promise<void> {
-  const { error } = await migratorFor(db, engine).migrateToLatest();
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrationsFor(engine) } });
+  const { error } = await migrator.migrateToLatest();
   if (!error) return;
   if (/previously executed migration .* is missing/.test(reasonOf(error))) {
     throw new HostError('This database comes from a newer release. Upgrade commission-tracker to use it');

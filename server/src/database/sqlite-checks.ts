@@ -8,8 +8,18 @@ import { withSqlite } from './sqlite';
 const HEADER = { size: 100, writeVersion: 18, userVersion: 60 };
 const WAL_VERSION = 2;
 
-function isEmpty(file: string): boolean {
+export function isEmpty(file: string): boolean {
   return !statSync(file, { throwIfNoEntry: false })?.size;
+}
+
+/** Zero if the file or the table is missing. */
+export function countRows(file: string, table: 'accounts' | 'kysely_migration'): number {
+  if (isEmpty(file)) return 0;
+  return withSqlite(file, { readonly: true }, (sqlite) =>
+    sqlite.prepare('select 1 from sqlite_schema where name = ?').get(table)
+      ? Number(sqlite.prepare(`select count(*) from ${table}`).pluck().get())
+      : 0,
+  );
 }
 
 /** Compares the count that `emptyLog` keeps with the file's own, which SQLite would read through the log. */

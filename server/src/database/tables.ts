@@ -23,6 +23,8 @@ export interface AccountRow {
   id: string;
   email: string;
   password_hash: string;
+  /** 0 until the first change. A restore keeps the later of two passwords. */
+  password_changed_at: number;
   /** The Profile as JSON. */
   profile: string;
   /** The change counter's value at the last change of the profile. */

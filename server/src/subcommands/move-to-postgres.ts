@@ -1,6 +1,8 @@
+import { writeFileSync } from 'node:fs';
+
 import { counted } from '@tracker/core/values/text';
 
-import { sqliteFileIn } from '../data-folder';
+import { movedMarkIn, PRIVATE_FILE, sqliteFileIn } from '../data-folder';
 import { hasAccounts, openConfiguredDatabase, openDatabase, requireExistingFile } from '../database/open';
 import { requireUnused } from '../database/sqlite-checks';
 import type { Db, Tables } from '../database/tables';
@@ -22,6 +24,7 @@ export async function moveToPostgres({ databaseUrl, ...settings }: Settings): Pr
     const rows = await postgres
       .transaction()
       .execute((target) => sqlite.transaction().execute((source) => copyTables(source, target)));
+    writeFileSync(movedMarkIn(settings.dataDir), '', { mode: PRIVATE_FILE });
     return [
       `Moved ${counted(rows, 'row')} to PostgreSQL. Start the server with the same DATABASE_URL`,
       `Once PostgreSQL is backed up, delete ${file} and its backups in ${settings.backupDir}`,

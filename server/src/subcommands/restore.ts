@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
+import { counted } from '@tracker/core/values/text';
 import { sql } from 'kysely';
 
-import { fileTime, makePrivateFolder, sqliteFileIn } from '../data-folder';
+import { fileTime, makePrivateFolder, movedMarkIn, sqliteFileIn } from '../data-folder';
 import { copyDatabase } from '../database/copy';
 import { openDatabase } from '../database/open';
 import { withSqlite } from '../database/sqlite';
@@ -28,16 +29,20 @@ export async function restore(
   makePrivateFolder(dataDir);
   const current = sqliteFileIn(dataDir);
   const staged = join(dataDir, `restoring-${randomUUID()}.sqlite`);
-  const report = [`Restored from ${resolve(file)}`];
+  const report = [`Restored ${current} from ${resolve(file)}`];
   try {
     await stageBackup(file, staged);
-    const isSound = existsSync(current) && !findFlaw(current);
+    const isReliable = existsSync(current) && !existsSync(movedMarkIn(dataDir)) && !findFlaw(current);
     requireUnused(current);
     const db = await openDatabase('sqlite', staged);
     try {
-      const isCarriedOver = isSound && (await carryOverAccounts(db, current));
-      if (!isCarriedOver) report.push('Passwords are those of the backup');
-      const signOut = options.signOut || !isCarriedOver;
+      const carriedOver = isReliable ? await carryOverAccounts(db, current) : 0;
+      const others = (await db.selectFrom('accounts').select('id').execute()).length - carriedOver;
+      if (others > 0)
+        report.push(
+          `Passwords are those of the backup for ${counted(others, 'account')}, which must sign in again`,
+        );
+      const signOut = options.signOut || carriedOver === 0;
       if (signOut) report.push(SIGNED_OUT);
       await beginNewHistory(db, { signOut });
     } finally {
@@ -52,6 +57,7 @@ export async function restore(
     // SQLite would replay a journal left by a deleted database into the restored one.
     removeDatabase(current);
     renameSync(staged, current);
+    rmSync(movedMarkIn(dataDir), { force: true });
   } finally {
     removeDatabase(staged);
   }
@@ -75,30 +81,35 @@ async function stageBackup(file: string, staged: string): Promise<void> {
 
 /**
  * A restore takes back records, not passwords or deletions: devices stay signed in, a sign-in that was ended
- * stays ended, and a deleted account stays deleted. False if the replaced database has no tables.
+ * stays ended, and a deleted account stays deleted. Gives the number of accounts that were carried over.
  */
-async function carryOverAccounts(db: Db, replaced: string): Promise<boolean> {
+async function carryOverAccounts(db: Db, replaced: string): Promise<number> {
   await sql`attach database ${replaced} as replaced`.execute(db);
-  const { rows } = await sql<{ name: string }>`select name from replaced.sqlite_schema`.execute(db);
-  const has = (table: string): boolean => rows.some(({ name }) => name === table);
-  if (!has('accounts')) return false;
-  const steps = [
-    sql`update main.accounts set password_hash = newer.password_hash
-      from replaced.accounts as newer where newer.id = accounts.id`,
-    // Also those of an account that the replaced database lacks, since nothing vouches for them.
-    sql`delete from main.tokens`,
-    sql`insert into main.tokens select * from replaced.tokens where account_id in (select id from main.accounts)`,
-    // Release 1.0.0 had neither table.
-    ...['ended_tokens', 'deleted_accounts']
-      .filter(has)
-      .map(
-        (name) =>
-          sql`insert or replace into ${sql.id('main', name)} select * from ${sql.id('replaced', name)}`,
-      ),
-  ];
-  for (const step of steps) await step.execute(db);
+  const columnsOf = async (table: string): Promise<string[]> => {
+    const query = sql<{ name: string }>`select name from pragma_table_info(${table}, 'replaced')`;
+    return (await query.execute(db)).rows.map(({ name }) => name);
+  };
+  const columns = await columnsOf('accounts');
+  if (columns.length === 0) return 0;
+  // Release 1.0.0 had neither this column nor these tables.
+  const changedAt = columns.includes('password_changed_at') ? sql`theirs.password_changed_at` : sql`0`;
+  for (const table of ['ended_tokens', 'deleted_accounts']) {
+    const copy = sql`insert or replace into ${sql.id('main', table)} select * from ${sql.id('replaced', table)}`;
+    if ((await columnsOf(table)).length > 0) await copy.execute(db);
+  }
   await dropDeletedAccounts(db);
-  return true;
+
+  // The replaced database may be the older of the two, as after restoring the wrong backup.
+  const { numAffectedRows } = await sql`update main.accounts
+    set password_hash = theirs.password_hash, password_changed_at = ${changedAt}
+    from replaced.accounts as theirs
+    where theirs.id = accounts.id and ${changedAt} >= accounts.password_changed_at`.execute(db);
+  // The other accounts' sign-ins go too, since nothing vouches for them.
+  await sql`delete from main.tokens`.execute(db);
+  await sql`insert into main.tokens select * from replaced.tokens
+    where account_id in (select id from main.accounts join replaced.accounts as theirs using (id, password_hash))
+      and digest not in (select digest from main.ended_tokens)`.execute(db);
+  return Number(numAffectedRows);
 }
 
 /** An account that is merely missing stays: the replaced database may be the empty one that followed a loss. */

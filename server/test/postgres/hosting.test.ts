@@ -3,19 +3,23 @@ import { connect, createServer } from 'node:net';
 
 import { Client as PostgresClient } from 'pg';
 
+import { sqliteFileIn } from '../../src/data-folder';
 import { Client } from '../../testing/client';
-import { withDataFolder } from '../../testing/seed';
+import { seedAccount, withDataFolder } from '../../testing/seed';
 import { runCli } from '../../testing/spawn-server';
 import {
   addJobs,
   afterTest,
   freshDatabase,
   FUEL,
+  logIn,
   oneOfEach,
+  processFor,
   serverFor,
   signInAgain,
   signUp,
   statusesOf,
+  tempFolder,
   times,
 } from '../fixtures';
 
@@ -97,6 +101,7 @@ test('move-to-postgres copies every row, and devices carry on', async () => {
   const since = await user.pull();
   expect((await runCli(['move-to-postgres'], { env })).stderr).toContain('Stop the server');
   await before.close();
+  await expect(processFor(env)).rejects.toThrow('Run "move-to-postgres"');
 
   expect(await runCli(['move-to-postgres'], { env })).toMatchObject({ code: 0, stderr: '' });
   const after = await serverFor(env);
@@ -104,5 +109,25 @@ test('move-to-postgres copies every row, and devices carry on', async () => {
   const device = new Client(after.url, user.token);
   expect((await device.post('/entries', { ...FUEL, note: '錠 🔑' }, key)).body.item).toEqual(item);
   expect(await device.pull({ since })).toBe(since);
-  expect((await runCli(['move-to-postgres'], { env })).stderr).toContain('already holds accounts');
+  const other = { ...env, DATA_DIR: tempFolder() };
+  await withDataFolder(other.DATA_DIR, seedAccount);
+  expect((await runCli(['move-to-postgres'], { env: other })).stderr).toContain('already holds accounts');
+});
+
+test('the file that a move leaves behind is used again only through a restore, which ends its sign-ins', async () => {
+  const moved = await freshDatabase();
+  const env = { DATA_DIR: moved.DATA_DIR };
+  const { email, token } = await withDataFolder(env.DATA_DIR, seedAccount);
+  await runCli(['move-to-postgres'], { env: moved });
+  expect((await new Client((await processFor(moved)).url, token).post('/auth/logout')).status).toBe(200);
+
+  const refusal = 'was moved to PostgreSQL';
+  await expect(processFor(env)).rejects.toThrow(refusal);
+  for (const command of [['mark-restored'], ['backup', `${env.DATA_DIR}/copy`]])
+    expect((await runCli(command, { env })).stderr).toContain(refusal);
+
+  await runCli(['restore', sqliteFileIn(env.DATA_DIR)], { env });
+  const back = await processFor(env);
+  expect((await new Client(back.url, token).get('/profile')).status).toBe(401);
+  expect((await logIn(back, email)).status).toBe(200);
 });

@@ -1,5 +1,15 @@
-import { chmodSync, existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import {
+  chmodSync,
+  copyFileSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
+
+import Sqlite from 'better-sqlite3';
 
 import { sqliteFileIn } from '../../src/data-folder';
 import { BACKUP_DAYS, backUpIfDue } from '../../src/database/backups';
@@ -80,13 +90,74 @@ test.each([
     const { user, job, file } = await backedUpWhileRunning();
     const env = await freshDatabase();
     await prepare(env);
-    expect(await runCli(['restore', file], { env })).toMatchObject({ code: 0, stderr: '' });
+    expect(await runCli(['restore', file], { env })).toMatchObject({
+      code: 0,
+      stdout: expect.stringMatching(/those of the backup for 1 account.*Every sign-in was ended/s),
+      stderr: '',
+    });
     const restored = await serverFor(env);
     const { status, body } = await new Client(restored.url, user.token).get('/profile');
     expect([status, body.reason]).toEqual([401, undefined]);
     expect(await (await signInAgain(restored, user.email)).list('jobs')).toEqual([job]);
   },
 );
+
+test('after the wrong backup, the right one brings its later password and ends the sign-ins in between', async () => {
+  const { env: lost, user, file: older } = await backedUpWhileRunning();
+  await user.post('/auth/change-password', { newPassword: 'nickel wafer 77' });
+  const newer = `${older}.newer`;
+  await runCli(['backup', newer], { env: lost });
+
+  const env = await freshDatabase();
+  await runCli(['restore', older], { env });
+  const mistaken = await serverFor(env);
+  const withOldPassword = await signInAgain(mistaken, user.email);
+  await mistaken.close();
+  await runCli(['restore', newer], { env });
+  const restored = await serverFor(env);
+  expect((await new Client(restored.url, withOldPassword.token).get('/profile')).status).toBe(401);
+  expect((await logIn(restored, user.email)).status).toBe(401);
+  expect((await logIn(restored, user.email, 'nickel wafer 77')).status).toBe(200);
+});
+
+test('a restore over an older copy revives no sign-in that the backup knows to be ended', async () => {
+  const { env: lost, user, file: older } = await backedUpWhileRunning();
+  await user.post('/auth/logout');
+  const newer = `${older}.newer`;
+  await runCli(['backup', newer], { env: lost });
+  const env = await freshDatabase();
+  copyFileSync(older, sqliteFileIn(env.DATA_DIR));
+  await runCli(['restore', newer], { env });
+  expect((await new Client((await serverFor(env)).url, user.token).get('/profile')).body.reason).toBe(
+    'ended',
+  );
+});
+
+test('a start with backups but no database is refused, and names the latest', async () => {
+  const env = { DATA_DIR: tempFolder(), BACKUP_DIR: tempFolder() };
+  const settings = readSettings(env, { DATA_DIR: '', WEB_DIR: '' });
+  const { email } = await withDataFolder(env.DATA_DIR, seedAccount);
+  for (const day of [0, 1])
+    await withDataFolder(env.DATA_DIR, (db) => backUpIfDue(db, settings, new Date(day * DAY)));
+  const newDisk = { ...env, DATA_DIR: tempFolder() };
+  const latest = join(env.BACKUP_DIR, 'tracker-1970-01-02T00-00-00.000Z-daily.sqlite');
+  await expect(processFor(newDisk)).rejects.toThrow(`Check DATA_DIR, run "restore ${latest}"`);
+  await runCli(['restore', latest], { env: newDisk });
+  expect((await logIn(await processFor(newDisk), email)).status).toBe(200);
+});
+
+test('a database that an older release is still serving is not migrated', async () => {
+  const env = await freshDatabase();
+  await loadFormat1(env);
+  const older = new Sqlite(sqliteFileIn(env.DATA_DIR));
+  older.pragma('journal_mode = WAL');
+  const readEpochs = () => older.prepare('select epoch from accounts').all();
+  const epochs = readEpochs();
+  await expect(processFor(env)).rejects.toThrow('Stop the server first');
+  expect(readEpochs()).toEqual(epochs);
+  older.close();
+  expect((await new Client((await processFor(env)).url).get('/health')).status).toBe(200);
+});
 
 test("a restore doesn't bring back a deleted account", async () => {
   const { env, server, user, file } = await backedUpWhileRunning();
