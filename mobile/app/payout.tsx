@@ -80,7 +80,7 @@ export function PayoutScreen({ route, navigation }: ScreenProps<'payout'>): Reac
           />
         </View>
       </Card>
-      <StatementTextButton statement={() => statement} />{' '}
+      <StatementTextButton statement={() => statement} />
     </View>
   );
 

@@ -1,6 +1,6 @@
 import { addCompletedJob, addJob, addJobType, testId } from '@tracker/core/testing/commands';
 import { recordsOf } from '@tracker/core/testing/ledgers';
-import { dayOf } from '@tracker/core/values/days';
+import { dayOf, timeOf, toLocalTime } from '@tracker/core/values/days';
 
 import { SIZE } from '@/styles/tokens';
 import { GERMANY, Handset, IS_ANDROID } from '@/testing/phone/handset';
@@ -128,4 +128,19 @@ test('the keyboard lifts the editor, and the notes scroll into view', async () =
   });
   expect(StyleSheet.flatten(frame.props.style).paddingBottom).toBe(310);
   expect(editor.findByType(ScrollView).instance.scrollTo).toHaveBeenCalledWith({ y: 900 - SIZE.gutter });
+});
+
+test("a job's time is picked, kept when the picker is left, and taken off", async () => {
+  const { app, user, handset } = await launchSignedIn([addJob(1)]);
+  await app.tap(/^Client 1, /, 'More fields');
+  await app.pickDate('Time', toLocalTime('00:05'));
+  expect(app.shows('12:05 AM')).toBe(true);
+  expect(timeOf((await app.pickDate('Time', null)).first)).toBe('00:05');
+  await app.tap('Save');
+  expect(jobsOf(user)).toMatchObject([{ scheduledTime: '00:05' }]);
+
+  await app.tap(/^Client 1, /, 'Time');
+  await (IS_ANDROID ? app.after(() => handset.dateDialog.pressThirdButton('No time')) : app.tap('No time'));
+  await app.tap('Save');
+  expect(jobsOf(user)).toMatchObject([{ scheduledTime: null }]);
 });

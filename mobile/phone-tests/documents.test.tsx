@@ -38,6 +38,18 @@ test('a statement is printed and shared under its title, and a failure is shown'
   expect(handset.haptics).toEqual(['error']);
 });
 
+test("a statement's text is shared once for a double tap, and a failure is shown", async () => {
+  const { app, handset } = await launchSignedIn([addCompletedJob(1)]);
+  await app.tap('Payouts', 'Select all');
+  await app.doubleTap('Share as text');
+  expect(handset.sharedTexts).toEqual([expect.stringMatching(/Client 1.*\$50\.00/)]);
+  expect(app.shows(/copied/)).toBe(false);
+
+  handset.broken.add('share');
+  await app.tap('Share as text');
+  expect(app.shows('Failed to open share dialog')).toBe(true);
+});
+
 test('signing out removes the files that were shared', async () => {
   const { app } = await launchSignedIn([addCompletedJob(1)]);
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- each launch has modules of its own

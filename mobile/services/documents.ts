@@ -4,6 +4,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 
 import type { PdfOptions } from './ports';
+import { openShareSheet } from './share-sheet';
 
 // In points.
 const A4 = { short: 595, long: 842 };
@@ -11,9 +12,6 @@ const LETTER = { short: 612, long: 792 };
 // Only iOS takes these; Android takes its margins from the page's own style.
 const MARGINS = { top: 45, bottom: 45, left: 40, right: 40 };
 const LETTER_REGIONS = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
-const SHEET_OPENS_MS = 600;
-
-let isOffering = false;
 
 const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
@@ -29,13 +27,8 @@ export function forgetDocuments(): void {
   if (folder.exists) folder.delete();
 }
 
-/** Ignores the second half of a double tap, which Android would refuse with an error. */
-async function offer(makeFile: () => Promise<File>, options: SharingOptions): Promise<void> {
-  if (isOffering) return;
-  isOffering = true;
-  // It doesn't wait for the sheet to close: iOS never answers for one that it couldn't open.
-  const file = await makeFile().finally(() => setTimeout(() => (isOffering = false), SHEET_OPENS_MS));
-  await shareAsync(file.uri, options);
+function offer(makeFile: () => Promise<File>, options: SharingOptions): Promise<void> {
+  return openShareSheet(makeFile, ({ uri }) => shareAsync(uri, options));
 }
 
 export function offerCsv(name: string, csv: string): Promise<void> {

@@ -16,10 +16,12 @@ export interface SharedFile extends SharingOptions {
   content: Buffer;
 }
 
+/** Android's, for a date or a time. */
 export interface DateDialog {
   options: { value: number; maximumDate?: Date | number };
   /** Null cancels. */
   answer(date: Date | null): void;
+  pressThirdButton(label: string): void;
 }
 
 /** What the operating system holds. It outlives the app's process. */
@@ -31,6 +33,7 @@ export class Handset {
   /** `change` of app state, `url` and `network`. */
   readonly events = new EventEmitter().setMaxListeners(0);
   readonly shared: SharedFile[] = [];
+  readonly sharedTexts: string[] = [];
   /** Of each PDF, in points. */
   readonly paperSizes: string[] = [];
   readonly haptics: string[] = [];

@@ -7,7 +7,7 @@ import type { SharingOptions } from 'expo-sharing';
 import type * as ReactNative from 'react-native';
 
 import { asyncStorageCalls } from './async-storage';
-import { IS_ANDROID, type Handset } from './handset';
+import { IS_ANDROID, type DateDialog, type Handset } from './handset';
 
 export const DEV_SERVER = '192.168.1.20:8081';
 
@@ -88,7 +88,7 @@ function mockExpo(handset: Handset): void {
   );
 }
 
-function mockViews(handset: Handset): void {
+function mockViews(): void {
   require('react-native-gesture-handler/jestSetup');
   // Reanimated itself stays real; its worklets run on the one thread that Jest has.
   jest.doMock('react-native-worklets', () => require('react-native-worklets/src/mock'));
@@ -105,20 +105,43 @@ function mockViews(handset: Handset): void {
     measureFirstChildLayout: sized(700),
     measureItemLayout: sized(70),
   }));
+}
+
+function mockDialogs(handset: Handset): void {
+  type Options = DateDialog['options'] & { dialogButtons: { neutral: { label?: string } } };
   const dialogs = '@react-native-community/datetimepicker/src/specs/NativeModule';
-  for (const unused of ['TimePicker', 'MaterialDatePicker', 'MaterialTimePicker'])
+  for (const unused of ['MaterialDatePicker', 'MaterialTimePicker'])
     jest.doMock(dialogs + unused, () => ({}));
-  jest.doMock(`${dialogs}DatePicker`, () => ({
-    open: (options: { value: number }) =>
-      new Promise((resolve) => {
-        handset.dateDialog = {
-          options,
-          answer: (date) =>
-            resolve(
-              date ? { action: 'dateSetAction', timestamp: date.getTime() } : { action: 'dismissedAction' },
-            ),
-        };
-      }),
+  for (const [name, action] of Object.entries({ DatePicker: 'dateSetAction', TimePicker: 'timeSetAction' })) {
+    jest.doMock(dialogs + name, () => ({
+      open: (options: Options) =>
+        new Promise((resolve) => {
+          handset.dateDialog = {
+            options,
+            answer: (date) =>
+              resolve(date ? { action, timestamp: date.getTime() } : { action: 'dismissedAction' }),
+            pressThirdButton(label) {
+              if (options.dialogButtons.neutral.label !== label)
+                throw new Error(`The dialog has no "${label}"`);
+              resolve({ action: 'neutralButtonAction' });
+            },
+          };
+        }),
+    }));
+  }
+}
+
+/** Android answers as its sheet opens. iOS answers when the sheet closes, and this one stays open. */
+function mockTextSharing(handset: Handset): void {
+  const share = async ({ message }: { message: string }): Promise<object> => {
+    if (handset.broken.has('share')) throw new Error('Failed to open share dialog');
+    handset.sharedTexts.push(message);
+    return { action: 'sharedAction' };
+  };
+  jest.doMock('react-native/Libraries/Share/NativeShareModule', () => ({ share }));
+  jest.doMock('react-native/Libraries/ActionSheetIOS/NativeActionSheetManager', () => ({
+    showShareActionSheetWithOptions: (content: { message: string }, fail: (error: Error) => void) =>
+      void share(content).catch(fail),
   }));
 }
 
@@ -146,6 +169,8 @@ export function connectNativeModules(handset: Handset): void {
   mockStorage(handset);
   mockDocuments(handset);
   mockExpo(handset);
-  mockViews(handset);
+  mockViews();
+  mockDialogs(handset);
+  mockTextSharing(handset);
   connectReactNative(handset);
 }

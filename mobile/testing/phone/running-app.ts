@@ -11,6 +11,19 @@ type Words = string | RegExp;
 // Longer than the guard against double taps, and than the pauses before a sync and a replan.
 const PAUSE_MS = 700;
 
+interface NativeView {
+  type: string;
+  children: (NativeView | string)[] | null;
+}
+
+/** As React Native's renderer does, and the test renderer doesn't. */
+function refuseLooseText(views: NativeView['children']): void {
+  for (const view of views ?? []) {
+    if (typeof view === 'string') throw new Error(`"${view}" is rendered outside a Text`);
+    if (view.type !== 'Text') refuseLooseText(view.children);
+  }
+}
+
 /** What a user can do to the app. Every action lets the work that it starts finish. */
 export class RunningApp {
   readonly handset: Handset;
@@ -31,6 +44,7 @@ export class RunningApp {
   async after(event: () => unknown, ms: number = PAUSE_MS): Promise<void> {
     await this.library.act(async () => void event());
     await this.library.act(() => jest.advanceTimersByTimeAsync(ms));
+    refuseLooseText([this.screen.toJSON() ?? []].flat());
   }
 
   wait(ms?: number): Promise<void> {
@@ -105,7 +119,7 @@ export class RunningApp {
     await this.tap('Done');
   }
 
-  /** Picks from Android's dialog, or from the calendar in its sheet on iOS. Null leaves without a choice. */
+  /** Picks from Android's dialog, or from the calendar or clock in its sheet on iOS. Null chooses nothing. */
   async pickDate(field: string, date: Date | null): Promise<{ first: Date; latest?: Date }> {
     await this.tap(field);
     const dialog = this.handset.dateDialog;
