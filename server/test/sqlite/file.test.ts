@@ -62,11 +62,15 @@ test.each([
   const [file, old] = [sqliteFileIn(env.DATA_DIR), join(tempFolder(), 'old.sqlite')];
   const { token } = await withDataFolder(env.DATA_DIR, seedAccount);
   await copy(env, old);
-  for (const signal of ['SIGTERM', 'SIGKILL']) {
+  const writeAndStop = async (signal) => {
     const server = await processFor(env);
     await create(new Client(server.url, token), '/jobs', DONE_JOB);
     await server.stop(signal);
-  }
+  };
+  await writeAndStop('SIGTERM');
+  // A kill may land just as the upkeep has emptied the log.
+  do await writeAndStop('SIGKILL');
+  while (statSync(`${file}-wal`).size === 0);
   copyFileSync(old, file);
   await expect(processFor(env)).rejects.toThrow('tracker.sqlite-wal belongs to another copy');
   expect(readFileSync(file).equals(readFileSync(old))).toBe(true);
