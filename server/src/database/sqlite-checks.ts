@@ -1,4 +1,4 @@
-import { closeSync, openSync, readSync, statSync } from 'node:fs';
+import { closeSync, existsSync, openSync, readSync, statSync } from 'node:fs';
 
 import { codeOf, HostError, reasonOf } from '../faults';
 import { isDamage } from './outage';
@@ -14,7 +14,7 @@ export function isEmpty(file: string): boolean {
 
 /** Zero if the file or the table is missing. */
 export function countRows(file: string, table: 'accounts' | 'kysely_migration'): number {
-  if (isEmpty(file)) return 0;
+  if (!existsSync(file)) return 0;
   return withSqlite(file, { readonly: true }, (sqlite) =>
     sqlite.prepare('select 1 from sqlite_schema where name = ?').get(table)
       ? Number(sqlite.prepare(`select count(*) from ${table}`).pluck().get())

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, renameSync, rmSync, statSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 
 import { counted } from '@tracker/core/values/text';
@@ -71,6 +71,7 @@ function removeDatabase(file: string): void {
 /** Copying reads every page, so a damaged backup fails here. */
 async function stageBackup(file: string, staged: string): Promise<void> {
   if (!existsSync(file)) throw new HostError(`There is no backup at ${file}`);
+  if (statSync(file).isDirectory()) throw new HostError(`${file} is a folder. Name one of the backups in it`);
   try {
     await copyDatabase(file, staged);
     withSqlite(staged, {}, (sqlite) => sqlite.prepare('select 1 from accounts, kysely_migration'));

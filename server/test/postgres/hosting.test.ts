@@ -88,6 +88,11 @@ test('a mute database gives 503, and the server recovers with it', async () => {
   expect(await statusesOf(calls())).toEqual([...times(12, () => 200), 201]);
 });
 
+test("PostgreSQL is served even if the data folder can't be looked into", async () => {
+  const { url } = await processFor({ ...(await freshDatabase()), DATA_DIR: 'too long '.repeat(50) });
+  expect((await new Client(url).get('/health')).status).toBe(200);
+});
+
 test('move-to-postgres copies every row, and devices carry on', async () => {
   const env = await freshDatabase();
   const before = await serverFor({ DATA_DIR: env.DATA_DIR });

@@ -73,6 +73,7 @@ test('a backup replaces a ruined database, and a ruined backup replaces nothing'
   const cutShort = `${file}.cut`;
   writeFileSync(cutShort, readFileSync(file).subarray(0, 10_000));
   expect((await runCli(['restore', cutShort], { env })).stderr).toContain('is not a usable backup');
+  expect((await runCli(['restore', env.DATA_DIR], { env })).stderr).toContain('is a folder');
   expect(readdirSync(env.DATA_DIR)).toEqual(['backups', 'tracker.sqlite']);
 
   writeFileSync(sqliteFileIn(env.DATA_DIR), 'ruined '.repeat(1_000));
