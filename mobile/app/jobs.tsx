@@ -48,7 +48,7 @@ export function JobsScreen(): ReactNode {
             <View style={layout.grow}>
               <InputBox
                 label="Search"
-                placeholder="Client or address"
+                placeholder="Search"
                 value={query}
                 onChangeText={setQuery}
                 autoCorrect={false}

@@ -16,6 +16,8 @@ interface RowCardProps extends Pick<TapProps, 'onPress' | 'role' | 'aria-checked
   /** Its money counts in no total. */
   isStruck?: boolean;
   detail: string;
+  /** A further line, under the detail. */
+  note?: string;
   /** Under the amount. */
   aside?: string;
   badges?: ReactNode;
@@ -70,6 +72,11 @@ export function RowCard({
               </AppText>
             )}
           </View>
+          {props.note ? (
+            <AppText variant="caption" tone="quiet" numberOfLines={2}>
+              {props.note}
+            </AppText>
+          ) : null}
           {props.badges && <View style={styles.badges}>{props.badges}</View>}
         </View>
       </Tap>

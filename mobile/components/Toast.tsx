@@ -25,7 +25,7 @@ export function Toast(): ReactNode {
   );
   const isInFront = useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
   const message = useToastMessage((shown) => (isInFront ? shown : null));
-  const undo = message?.undo;
+  const { undo, view } = message ?? {};
   return (
     <View role="status">
       {message && (
@@ -45,16 +45,17 @@ export function Toast(): ReactNode {
             <AppText variant="label" tone="onSolid" style={styles.text}>
               {message.text}
             </AppText>
-            {undo && (
+            {(undo ?? view) && (
               <Tap
                 style={styles.undo}
                 onPress={() => {
                   dismissToast();
-                  reportFailure(undo.action().then(() => toast(undo.done)));
+                  if (undo) reportFailure(undo.action().then(() => toast(undo.done)));
+                  else view?.();
                 }}
               >
                 <AppText variant="strong" tone="onSolid" style={styles.underlined}>
-                  Undo
+                  {undo ? 'Undo' : 'View'}
                 </AppText>
               </Tap>
             )}

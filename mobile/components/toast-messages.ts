@@ -7,6 +7,8 @@ interface Message {
   text: string;
   isFailure?: boolean;
   undo?: Undo;
+  /** Opens what it is about. */
+  view?(): void;
 }
 
 interface Undo {
@@ -26,7 +28,7 @@ export function dismissToast(): void {
   useToastMessage.setState(null, true);
 }
 
-/** Undo belongs to the screen where it was offered; on any other it would only cover controls. */
+/** Undo belongs to the screen where it was offered. */
 export function withdrawUndo(): void {
   if (useToastMessage.getState()?.undo) dismissToast();
 }
@@ -34,7 +36,7 @@ export function withdrawUndo(): void {
 export function showMessage(message: Message): void {
   useToastMessage.setState(message, true);
   clearTimeout(timer);
-  timer = setTimeout(dismissToast, message.undo || message.isFailure ? READ_MS : GLANCE_MS);
+  timer = setTimeout(dismissToast, message.undo || message.view || message.isFailure ? READ_MS : GLANCE_MS);
   AccessibilityInfo.announceForAccessibility(message.text);
   tick(!message.isFailure);
 }

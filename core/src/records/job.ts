@@ -30,7 +30,7 @@ export const STATUS_LABELS = {
   completed: 'Completed',
   cancelled: 'Cancelled',
 };
-export const PAYOUT_LABELS = { none: 'Not earned yet', pending: 'Pending', paid: 'Paid' };
+export const PAYOUT_LABELS = { none: 'Not earned yet', pending: 'Unpaid', paid: 'Paid' };
 
 export type JobStatus = keyof typeof STATUS_LABELS;
 export type PayoutStatus = keyof typeof PAYOUT_LABELS;

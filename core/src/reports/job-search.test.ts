@@ -78,3 +78,23 @@ test('past clients come by start of name, then use, with spellings joined and th
   ]);
   expect([suggested('pen', 1).length, suggested('pen', 0), suggested(' ', 5)]).toEqual([1, [], []]);
 });
+
+test.each(['#ab12c', '4705550177', '+1 470.555.0177', 'shop 555 0177', 'side gate', '"Ace"', '3-5'])(
+  '%s finds its job',
+  (query) => {
+    const wanted = {
+      client: 'Shop “Ace”',
+      address: '3–5 Mill Rd',
+      ticket: 'AB12C',
+      phone: '(470) 555-0177',
+      notes: 'Side gate',
+    };
+    const found = searchJobs(
+      ledgerWith(addJob(1, wanted), addJob(2, { phone: '235-1000' })),
+      query,
+      {},
+      TEST_DAY,
+    );
+    expect(found.newest(9)).toMatchObject([wanted]);
+  },
+);

@@ -14,7 +14,7 @@ export interface Bound<V extends FormValues> {
   label?: string;
   of?: RecordType;
   /** Hears the user's own changes, after the form has. */
-  onEdit?(value: string): void;
+  onEdit?(value: string, before: string): void;
 }
 
 export interface Binding<T = string> {
@@ -36,7 +36,7 @@ export function useBinding<V extends FormValues>({ form, name, label, of, onEdit
     isLocked: useIsLocked(name),
     onChange(value) {
       field.onChange(value);
-      onEdit?.(value);
+      onEdit?.(value, field.value);
     },
   };
 }

@@ -13,7 +13,7 @@ import { capitalized } from '@tracker/core/values/text';
 import { useState } from 'react';
 import type { z } from 'zod';
 
-import { toast } from '@/components/toast-messages';
+import { showMessage } from '@/components/toast-messages';
 import { afterPaint } from '@/services/idle';
 import { currentLedger } from '@/store/actions';
 import { createRecord, updateRecord } from '@/store/record-actions';
@@ -37,6 +37,8 @@ interface EditorOptions<T extends RecordType, V extends FormValues> {
   refusedKey?: string;
   /** For a new record that starts from another, which gives it a draft of its own. */
   origin?: { name: string; texts?: Partial<V> };
+  /** Offered once it is saved, since its list may not have it in view. */
+  open?(id: string): void;
   /** A last question for the user. */
   mayBeSaved?(edited: Partial<EditableOf<T>>): Promise<boolean>;
 }
@@ -86,10 +88,15 @@ export function useEditor<T extends RecordType, V extends FormValues>(
 
   const save = useSubmit(draft.form, async (edited, then: () => void = close) => {
     if (options.mayBeSaved && !(await options.mayBeSaved(edited))) return;
-    if (!record || isDeleted) await createRecord(type, record ? idOf(record) : draft.newId, edited);
+    const id = record ? idOf(record) : draft.newId;
+    if (!record || isDeleted) await createRecord(type, id, edited);
     else if (draft.hasChanges()) await updateRecord(type, record, edited);
     if (card) await closeRefused([card]);
-    toast(`${capitalized(noun)} saved`);
+    const { open } = options;
+    showMessage({
+      text: `${capitalized(noun)} saved`,
+      view: open && then === close ? () => open(id) : undefined,
+    });
     then();
   });
 

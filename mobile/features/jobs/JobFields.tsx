@@ -11,6 +11,7 @@ import { setFields } from '../forms/use-form';
 import { CompanyField } from '../pay-terms/CompanyField';
 import { ClientSuggestions, type SuggestionsHandle } from './ClientSuggestions';
 import { setListed, type JobFieldProps } from './job-form';
+import { isWholeMessage } from './job-message';
 import { fillFromClient, followTerms } from './job-terms';
 import { OPTIONAL_FIELDS, useOptionalFields, type OptionalName } from './optional-fields';
 import { RateFields } from './RateFields';
@@ -21,10 +22,14 @@ interface JobFieldsProps extends JobFieldProps {
   /** Absent for a new job. */
   job?: Job;
   isBlank: boolean;
+  /** With the message, if it was pasted into Client. */
+  onPaste(message: string): void;
 }
 
+const SHORTEST_MESSAGE = 6;
+
 /** The most used first: a finished job for a known client needs only what is above the fold. */
-export function JobFields({ form, job, isBlank }: JobFieldsProps): ReactNode {
+export function JobFields({ form, job, isBlank, onPaste }: JobFieldsProps): ReactNode {
   const money = useMoney();
   const suggestions = useRef<SuggestionsHandle>(null);
   const { wanted, others, showAll } = useOptionalFields(form);
@@ -36,6 +41,14 @@ export function JobFields({ form, job, isBlank }: JobFieldsProps): ReactNode {
     });
   const ifWanted = (...names: OptionalName[]): ReactNode =>
     fields(names.filter((name) => wanted.includes(name)));
+
+  function editClient(typed: string, before: string): void {
+    const added = typed.replace(before, '');
+    if (typed.length - before.length < SHORTEST_MESSAGE || !isWholeMessage(added, money))
+      return suggestions.current?.suggestFor(typed);
+    setFields(form, { client: before });
+    onPaste(added);
+  }
 
   function pickClient(latest: Job): void {
     setFields(form, { client: latest.client });
@@ -62,7 +75,17 @@ export function JobFields({ form, job, isBlank }: JobFieldsProps): ReactNode {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        onEdit={(typed) => suggestions.current?.suggestFor(typed)}
+        onEdit={editClient}
+        after={
+          <Button
+            label="Paste"
+            spokenLabel="Paste a message"
+            icon="clipboard-outline"
+            kind="text"
+            small
+            onPress={() => onPaste('')}
+          />
+        }
       />
       <ClientSuggestions ref={suggestions} onPick={pickClient} />
       <FormNumber form={form} of="jobs" name="total" next="materialCost" onFocus={hideSuggestions} />

@@ -4,6 +4,7 @@ import { jobTypeName, UNTYPED } from '@tracker/core/records/job-type';
 import { daySchema } from '@tracker/core/records/schemas';
 import type { DatePreset, JobFilter } from '@tracker/core/reports/job-search';
 import { describeRange, monthOf, monthRange } from '@tracker/core/values/days';
+import { omit } from '@tracker/core/values/objects';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -27,6 +28,7 @@ interface FilterProps {
 }
 
 const PRESET_LABELS: Record<DatePreset, string> = {
+  today: 'Today',
   thisWeek: 'This week',
   lastWeek: 'Last week',
   thisMonth: 'This month',
@@ -35,26 +37,52 @@ const PRESET_LABELS: Record<DatePreset, string> = {
 const ANY = ['', 'Any'] as const;
 const ANY_COMPANY = 'any';
 const CUSTOM = 'custom';
+const STATUS_CHOICES = { open: 'Open', ...STATUS_LABELS };
+
+const QUICK_FILTERS = [
+  ['Today', 'dates', 'today'],
+  ['Open', 'status', 'open'],
+  ['Unpaid', 'payoutStatus', 'pending'],
+] as const;
 
 export function FilterChips({ filter, onChange }: FilterProps): ReactNode {
   const ledger = useLedger();
   const today = useToday();
   const { status, jobTypeId, companyId, payoutStatus, dates } = filter;
   const labels: Record<keyof JobFilter, string | undefined> = {
-    status: status && STATUS_LABELS[status],
+    status: status && STATUS_CHOICES[status],
     jobTypeId: jobTypeId === undefined ? undefined : jobTypeName(ledger.jobTypes, jobTypeId),
     companyId: companyId === undefined ? undefined : companyName(ledger, companyId),
     payoutStatus: payoutStatus && PAYOUT_LABELS[payoutStatus],
     dates: dates && (typeof dates === 'string' ? PRESET_LABELS[dates] : describeRange(dates, today)),
   };
-  const chips = Object.entries(labels).flatMap(([name, label]) =>
-    label ? (
-      <Chip key={name} label={label} isRemovable onPress={() => onChange({ ...filter, [name]: undefined })} />
-    ) : (
-      []
-    ),
+  const quickNames = QUICK_FILTERS.flatMap(([, name, value]) => (filter[name] === value ? name : []));
+  const others = Object.entries(omit(labels, quickNames));
+  return (
+    <View style={layout.wrap}>
+      {QUICK_FILTERS.map(([label, name, value]) => (
+        <Chip
+          key={label}
+          label={label}
+          isSelected={quickNames.includes(name)}
+          onPress={() =>
+            onChange({ ...omit(filter, quickNames), ...(filter[name] !== value && { [name]: value }) })
+          }
+        />
+      ))}
+      {others.map(
+        ([name, label]) =>
+          label && (
+            <Chip
+              key={name}
+              label={label}
+              isRemovable
+              onPress={() => onChange({ ...filter, [name]: undefined })}
+            />
+          ),
+      )}
+    </View>
   );
-  return chips.length > 0 && <View style={layout.wrap}>{chips}</View>;
 }
 
 const filterSchema = z
@@ -102,7 +130,7 @@ export function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClo
             form={form}
             name="status"
             label="Status"
-            choices={[ANY, ...Object.entries(STATUS_LABELS)]}
+            choices={[ANY, ...Object.entries(STATUS_CHOICES)]}
           />
         </View>
         <View style={layout.grow}>

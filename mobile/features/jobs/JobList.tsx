@@ -6,6 +6,7 @@ import { memo, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { EmptyState } from '@/components/EmptyState';
+import { reportFailure } from '@/components/errors';
 import { FigureStrip } from '@/components/Figure';
 import { List, ListHeading } from '@/components/List';
 import { useMoney } from '@/components/money-context';
@@ -14,7 +15,9 @@ import { useLedger } from '@/store/hooks';
 import { useToday } from '@/store/today';
 import { layout } from '@/styles/theme';
 
-import { JobMenu, JobRow } from './JobRow';
+import { completeJob, needsPrice } from './job-actions';
+import { JobMenu, type JobMenuProps } from './JobMenu';
+import { JobRow } from './JobRow';
 import { NoJobsYet } from './NoJobsYet';
 
 type Row = { key: string } & ({ type: 'day'; day: Day } | { type: 'job'; job: Job });
@@ -38,7 +41,13 @@ export const JobList = memo(function JobList({ query, filter, onShowAll }: JobLi
   const ledger = useLedger();
   const money = useMoney();
   const today = useToday();
-  const [menuJob, setMenuJob] = useState<Job | null>(null);
+  const [menu, setMenu] = useState<Pick<JobMenuProps, 'job' | 'asksPrice'>>();
+  const openMenu = useCallback((job: Job) => setMenu({ job }), []);
+  const complete = useCallback(
+    (job: Job) =>
+      needsPrice(job) ? setMenu({ job, asksPrice: true }) : reportFailure(completeJob(job, money)),
+    [money],
+  );
   const matches = useMemo(() => searchJobs(ledger, query, filter, today), [ledger, query, filter, today]);
   const rowsUpTo = useCallback((count: number) => groupedByDay(matches.newest(count)), [matches]);
   if (ledger.jobs.size === 0) return <NoJobsYet />;
@@ -60,7 +69,7 @@ export const JobList = memo(function JobList({ query, filter, onShowAll }: JobLi
           row.type === 'day' ? (
             <ListHeading title={describeDay(row.day, today)} />
           ) : (
-            <JobRow job={row.job} onMenu={setMenuJob} />
+            <JobRow job={row.job} onMenu={openMenu} onComplete={complete} />
           )
         }
         empty={
@@ -73,7 +82,7 @@ export const JobList = memo(function JobList({ query, filter, onShowAll }: JobLi
         }
         onRefresh={syncNow}
       />
-      {menuJob && <JobMenu job={menuJob} onClose={() => setMenuJob(null)} />}
+      {menu && <JobMenu {...menu} onComplete={complete} onClose={() => setMenu(undefined)} />}
     </GestureHandlerRootView>
   );
 });

@@ -1,5 +1,7 @@
-import type { JobType } from '@tracker/core/records/job-type';
+import { UNTYPED, type JobType } from '@tracker/core/records/job-type';
 import { BASIS_LABELS } from '@tracker/core/records/pay-terms';
+import { invalid } from '@tracker/core/values/refusal';
+import { nameKey } from '@tracker/core/values/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -28,6 +30,8 @@ const BASES = [['', 'Default'], ...Object.entries(BASIS_LABELS)] as const;
 export function JobTypeSheet({ jobType, onSaved, onClose }: JobTypeSheetProps): ReactNode {
   const form = useRecordForm('jobTypes', FIELDS, jobType ?? {});
   const submit = useSubmit(form, async (edited) => {
+    if (edited.name !== jobType?.name && nameKey(edited.name) === nameKey(UNTYPED))
+      throw invalid({ name: 'That is what jobs with no type are called. Choose another name' });
     const id = jobType?.id ?? newId();
     await (jobType ? updateRecord('jobTypes', jobType, edited) : createRecord('jobTypes', id, edited));
     onSaved?.(id);

@@ -1,0 +1,153 @@
+import { addCompletedJob, addJob, addJobType, testId } from '@tracker/core/testing/commands';
+
+import { expect, test } from './fixtures';
+
+test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
+
+const DISPATCH =
+  'Co: Sample Lock\nPDL: AB12C\nPh: 1-773-555-0142 (Job Ext: 311)\nAddr: 18 Sample Ave , Exampleton, IL, 60000\nDesc: House Lockout\nNotes:';
+const ADDRESS = '18 Sample Ave, Exampleton, IL, 60000';
+const SAVED = addJob(1, {
+  client: 'Ana',
+  ticket: 'AB12C',
+  address: ADDRESS,
+  phone: '1-773-555-0142 ext. 311',
+  total: 0,
+  notes: 'Gate 4',
+});
+
+const copy = (page, text) => page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+const copied = (page) => page.evaluate(() => navigator.clipboard.readText());
+
+test('a copied dispatch is saved in 4 taps, and closed and sent in 4 and the amount', async ({
+  app,
+  page,
+  start,
+}) => {
+  const account = await start([addJobType(8, { name: 'House lockout', commissionRate: 40 })], 'Jobs');
+  await app.goOffline();
+  await copy(page, DISPATCH);
+  await app.tap('Add job', 'Paste a message');
+  await app.expectLabels('Job number: AB12C', 'Job type: House lockout', 'Notes: Co: Sample Lock');
+  await app.tap('Fill in', 'Save');
+  expect(app.taps).toBe(4);
+  await app.expectText(/^#AB12C · 1-773-555-0142 ext. 311/);
+
+  await app.tap(/^Actions for/, 'Mark completed');
+  await app.type('Job total', '260');
+  await app.pick('Cash');
+  await app.tap('Complete and send closing');
+  await app.expectText('Closing text copied');
+  expect([app.taps, await copied(page)]).toEqual([
+    8,
+    `Job #AB12C\nAddress: ${ADDRESS}\nClosed\nTotal: $260.00 cash`,
+  ]);
+  await app.goOnline();
+  await account.expectRecords('jobs', [{ client: ADDRESS, status: 'completed', commissionAmount: 10_400 }]);
+});
+
+test('a closing pasted into Client updates the job with its number', async ({ app, page, start }) => {
+  const account = await start([SAVED], 'Jobs');
+  await copy(page, `${DISPATCH}\nClosed\n260 cash\nParts 18`);
+  await app.tap('Add job');
+  await app.field('Client').press('ControlOrMeta+v');
+  await app.tap('Update that job');
+  await app.expectFields({ Client: 'Ana', 'Job total': '260.00', 'Material cost': '18.00' });
+  await app.tap('Save');
+  await account.expectRecords('jobs', [
+    {
+      id: testId(1),
+      completedDate: '2026-03-10',
+      paymentMethod: 'cash',
+      notes: 'Gate 4\nCo: Sample Lock\nDesc: House Lockout',
+    },
+  ]);
+  await expect(app.button(/^Continue/)).toHaveCount(0);
+});
+
+test('a typed number that is known offers that job, with what was typed', async ({ app, start }) => {
+  const account = await start([SAVED], 'Jobs');
+  await app.tap('Add job', 'More fields');
+  await app.fill({ 'Job total': '90', 'Job number': 'ab12c' });
+  await app.tap('Update that job');
+  await app.expectScreen('Edit job');
+  await app.tap('Save');
+  await account.expectRecords('jobs', [{ client: 'Ana', total: 9_000 }]);
+});
+
+test("the right message leaves nothing of the wrong one, and keeps the user's typing", async ({
+  app,
+  start,
+}) => {
+  await start();
+  await app.tap('Add job');
+  await app.fill({ Notes: 'Mine' });
+  for (const Message of [`${DISPATCH}\n260 cash`, 'Job #77\nAddress: 5 Quay Rd']) {
+    await app.tap('Paste a message');
+    await app.fill({ Message });
+    await app.tap('Fill in');
+  }
+  await app.expectFields({
+    Client: '5 Quay Rd',
+    Phone: '',
+    'Job total': '',
+    Notes: 'Mine',
+    Status: 'scheduled',
+  });
+});
+
+test('a saved job calls, texts, copies its address, and saves before it sends its closing', async ({
+  app,
+  page,
+  start,
+}) => {
+  const account = await start([SAVED], 'Jobs');
+  await app.tap(/^Ana,/, 'Map');
+  await expect(app.find('link', 'Call')).toHaveAttribute('href', 'tel:17735550142,311');
+  await expect(app.find('link', 'Text')).toHaveAttribute('href', 'sms:17735550142');
+  await expect.poll(() => copied(page)).toBe(ADDRESS);
+  await app.fill({ 'Job total': '175' });
+  await app.tap('Mark completed', 'Send closing');
+  await expect.poll(() => copied(page)).toContain('Closed\nTotal: $175.00');
+  await account.expectRecords('jobs', [{ total: 17_500, status: 'completed' }]);
+});
+
+test("Today, Open and Unpaid are one tap, and today's open jobs run in time order", async ({
+  app,
+  start,
+}) => {
+  await start(
+    [
+      addJob(1, { scheduledTime: '09:00' }),
+      addJob(2, { scheduledTime: '14:30' }),
+      addCompletedJob(3),
+      addJob(4, { scheduledDate: '2026-03-02', status: 'in_progress' }),
+    ],
+    'Jobs',
+  );
+  for (const [view, numbers] of Object.entries({ Today: [1, 2, 3], Open: [1, 2, 4], Unpaid: [3] })) {
+    await app.tick(view);
+    await expect(app.jobRows).toContainText(numbers.map((number) => `Client ${number}`));
+    await expect(app.jobRows).toHaveCount(numbers.length);
+  }
+  await expect(app.jobRows).toContainText('Unpaid');
+});
+
+test('the toast opens a job that a search hides', async ({ app, start }) => {
+  await start([addJob(1)], 'Jobs');
+  await app.fill({ Search: 'client' });
+  await app.tap('Add job');
+  await app.fill({ Client: 'Zed' });
+  await app.tap('Save');
+  await app.expectScreen('Jobs');
+  await app.tap('View');
+  await app.expectFields({ Client: 'Zed' });
+});
+
+test('no type can be named Untyped', async ({ app, start }) => {
+  await start();
+  await app.tap('Add job', 'New type');
+  await app.fill({ 'Type name': 'untyped ' });
+  await app.tap('Save type');
+  await expect(app.find('alert')).toHaveText(/Choose another name/);
+});
