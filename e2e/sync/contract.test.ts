@@ -84,6 +84,29 @@ describe.each([
     await refused(register('sam'), 400, 'invalid', { fields: { email: expect.any(String) } });
   });
 
+  test('a batch stops at a refusal, and shares its keys with writes that are sent alone', async () => {
+    const commands = [
+      addJob(1),
+      editJob(1, { notes: ' Gate ', client: 'Ana' }),
+      editProfile({ name: 'Sal' }),
+      editJob(9, {}),
+      addJob(2),
+    ];
+    const writes = commands.map((command, index) => ({ key: `${index}`, actedAt: TEST_MOMENT, command }));
+    await api.send(token, writes[0]);
+    const { accepted, cursor } = await api.sendBatch(token, writes);
+    expect(accepted).toBe(3);
+    for (const write of writes.slice(0, 3)) expect(await api.send(token, write)).toBe(cursor);
+    await refused(api.sendBatch(token, writes.slice(3)), 404, 'not_found');
+    await refused(api.sendBatch(token, writes.slice(4), 'unknown.1'), 410, 'cursor_expired');
+    const malformed = { ...writes[4], command: addJob(2, { total: -1 }) };
+    expect(await api.sendBatch(token, [writes[0], malformed])).toEqual({ accepted: 1, cursor });
+    expect(await api.changes(token, null)).toMatchObject({
+      jobs: [{ client: 'Ana', scheduledDate: TEST_MOMENT.slice(0, 10) }],
+      next: cursor,
+    });
+  });
+
   test('signing in needs the password, and signing out ends only that sign-in', async () => {
     await refused(logIn('guess'), 401, 'wrong_login', { message: 'Wrong email or password' });
     const second = await logIn(password);

@@ -36,7 +36,7 @@ test.each([1, 3])('the first of %i replies is lost after its commit: each is sav
   for (let number = 1; number <= count; number++) await van.save(addEntry(number));
   repliesToLose = 1;
   await van.device.sync();
-  expect([van.state.waiting.length, (await onServer()).entries.length]).toEqual([count, 1]);
+  expect([van.state.waiting.length, (await onServer()).entries.length]).toEqual([count, count]);
   await syncInTurn(van, office);
   expect(van.state).toMatchObject({ waiting: [], refused: [] });
   expect(recordsOf(office.state.ledger).entries).toHaveLength(count);

@@ -1,8 +1,8 @@
 import type { AuthAction, AuthBody } from '@tracker/core/api/auth-schemas';
-import { API_PREFIX, type ChangesPage, type Session } from '@tracker/core/api/protocol';
+import { API_PREFIX, type BatchReply, type ChangesPage, type Session } from '@tracker/core/api/protocol';
 import { routeOf } from '@tracker/core/api/routes';
 import { upgradeChanges } from '@tracker/core/records/upgrade';
-import { verbOf } from '@tracker/core/rules/commands';
+import { verbOf, type Command } from '@tracker/core/rules/commands';
 import type { Write } from '@tracker/core/sync/write';
 import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
 
@@ -20,6 +20,8 @@ export interface Api {
   ): Promise<void>;
   /** Gives the cursor after the write. `lastSeen` is a cursor that the server must still know, or it answers 410. */
   send(token: string, delivery: Delivery, lastSeen?: string): Promise<string>;
+  /** Stops before the first write that the server refuses. */
+  sendBatch(token: string, deliveries: readonly Delivery[], lastSeen?: string): Promise<BatchReply>;
   changes(
     token: string,
     since: string | null,
@@ -49,6 +51,10 @@ interface Call {
 }
 
 export const TIMEOUT_MS = 15_000;
+
+function requestBodyOf({ type, id, body, seen, restores }: Command): object {
+  return { ...body, ...(verbOf(type) === 'create' && { id }), seen, restores };
+}
 
 export function httpApi(address: string, fetcher: Fetch = (url, request) => fetch(url, request)): Api {
   async function exchange(path: string, request: RequestInit): Promise<{ status: number; answer: unknown }> {
@@ -88,15 +94,25 @@ export function httpApi(address: string, fetcher: Fetch = (url, request) => fetc
     async account(action, body, token) {
       await call('POST', `/auth/${action}`, { token, body });
     },
-    async send(token, { key, actedAt, command: { type, id, body, seen, restores } }, lastSeen) {
-      const { method, path } = routeOf(type);
-      const { cursor } = await call<{ cursor: string }>(method, path.replace(':id', id), {
+    async send(token, { key, actedAt, command }, lastSeen) {
+      const { method, path } = routeOf(command.type);
+      const { cursor } = await call<{ cursor: string }>(method, path.replace(':id', command.id), {
         token,
         lastSeen,
-        body: { ...body, ...(verbOf(type) === 'create' && { id }), seen, restores },
+        body: requestBodyOf(command),
         headers: { 'Idempotency-Key': key, 'Acted-At': actedAt },
       });
       return cursor;
+    },
+    sendBatch(token, deliveries, lastSeen) {
+      const writes = deliveries.map(({ key, actedAt, command }) => ({
+        type: command.type,
+        id: command.id,
+        body: requestBodyOf(command),
+        key,
+        actedAt,
+      }));
+      return call('POST', '/batch', { token, lastSeen, body: { writes } });
     },
     async changes(token, since, { lastSeen, limit } = {}) {
       const query = new URLSearchParams({

@@ -2,21 +2,21 @@ import type { ChangesPage } from '@tracker/core/api/protocol';
 import { applyChanges } from '@tracker/core/ledger/ledger';
 import { countChanges } from '@tracker/core/records/changes';
 
-import { TIMEOUT_MS, Unreachable } from '../services/api';
+import { Unreachable } from '../services/api';
 import type { DeviceParts } from './account';
 import type { Snapshot } from './cache';
+import { Pace } from './pace';
 
 const LARGEST_PAGE = 2_000;
-// A page that came this quickly can be doubled and still fit the timeout.
-const QUICK_MS = TIMEOUT_MS / 5;
 
 /** Reads the change feed in pages that are small enough for the connection. */
 export class Feed {
   private readonly options: Pick<DeviceParts, 'api' | 'now'> & { token: string };
-  private limit = LARGEST_PAGE;
+  private readonly pace: Pace;
 
   constructor(options: Feed['options']) {
     this.options = options;
+    this.pace = new Pace(LARGEST_PAGE, options.now);
   }
 
   /** The snapshot one page further on, or the same one if there is no news. */
@@ -30,17 +30,12 @@ export class Feed {
   }
 
   private async read(since: string | null, lastSeen?: string): Promise<ChangesPage> {
-    const { api, token, now } = this.options;
-    const start = Date.parse(now());
+    const { api, token } = this.options;
+    const limit = this.pace.size < LARGEST_PAGE ? this.pace.size : undefined;
     try {
-      const page = await api.changes(token, since, {
-        lastSeen,
-        limit: this.limit < LARGEST_PAGE ? this.limit : undefined,
-      });
-      if (Date.parse(now()) - start < QUICK_MS) this.limit = Math.min(this.limit * 2, LARGEST_PAGE);
-      return page;
+      return await this.pace.time(() => api.changes(token, since, { lastSeen, limit }));
     } catch (error) {
-      if (error instanceof Unreachable && error.timedOut) this.limit = Math.ceil(this.limit / 4);
+      if (error instanceof Unreachable && error.timedOut) this.pace.shrink();
       throw error;
     }
   }

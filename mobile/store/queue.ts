@@ -60,6 +60,14 @@ export class Queue {
     this.nextOrder = write.order + 1;
   }
 
+  /** The same for several. If it fails, `refresh` finds those that were stored. */
+  async appendAll(writes: readonly Write[]): Promise<void> {
+    await this.storage.writeAll(writes.map((write) => [nameOf(write), textOf(write)]));
+    for (const write of writes) this.known.set(nameOf(write), write);
+    this.waiting = this.waiting.concat(writes);
+    this.nextOrder += writes.length;
+  }
+
   async apply({ added, removed }: Pick<QueueEdit, 'added' | 'removed'>): Promise<void> {
     // Oldest first, and a waiting copy before its refused one, so that a kill midway resends nothing wrongly.
     const names = [...removed].sort(inOrder).flatMap((write) => [`waiting/${write.key}`, nameOf(write)]);

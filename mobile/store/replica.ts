@@ -1,3 +1,4 @@
+import { LedgerBatch } from '@tracker/core/ledger/batch';
 import { applyChanges, type Ledger } from '@tracker/core/ledger/ledger';
 import type { Profile } from '@tracker/core/records/profile';
 import type { Command } from '@tracker/core/rules/commands';
@@ -15,7 +16,8 @@ import {
 } from '@tracker/core/sync/not-synced';
 import { QueueEdit } from '@tracker/core/sync/queue-edit';
 import { attemptOf, type Write } from '@tracker/core/sync/write';
-import type { ErrorBody } from '@tracker/core/values/refusal';
+import { inGroupsOf } from '@tracker/core/values/lists';
+import { Refusal, type ErrorBody } from '@tracker/core/values/refusal';
 import { Mutex } from 'async-mutex';
 
 import type { DeviceParts } from './account';
@@ -31,6 +33,8 @@ export interface ReplicaOptions extends Pick<DeviceParts, 'otherTabs' | 'newId' 
   profile: Profile;
   publish(state: Partial<AccountState>): void;
 }
+
+const WRITES_STORED_AT_ONCE = 200;
 
 /** One account's records on this device: the confirmed snapshot, the queue, and the view made of both. */
 export class Replica {
@@ -78,6 +82,46 @@ export class Replica {
     });
   }
 
+  /** Like `submit` for thousands. It passes over those that the rules refuse, and gives their refusals. */
+  submitAll(commands: readonly Command[], onProgress?: (share: number) => void): Promise<Refusal[]> {
+    const { otherTabs, now, newId } = this.options;
+    return this.mutex.runExclusive(async () => {
+      await this.readStored();
+      const { ledger, unsyncedIds } = this.view;
+      const [batch, actedAt, keyPrefix] = [new LedgerBatch(ledger), now(), newId()];
+      const refusals: Refusal[] = [];
+      const groups = inGroupsOf(commands, WRITES_STORED_AT_ONCE);
+      for (const [index, group] of groups.entries()) {
+        const writes: Write[] = [];
+        for (const command of group) {
+          const order = this.queue.nextOrder + writes.length;
+          try {
+            const changes = decide(command, batch.records, actionOf({ actedAt, order }));
+            writes.push({
+              ...attemptOf(command, actedAt, batch.records, changes),
+              key: `${keyPrefix}.${order}`,
+              order,
+            });
+            batch.apply(changes);
+            markUnsynced(unsyncedIds, changes);
+          } catch (error) {
+            if (!(error instanceof Refusal)) throw error;
+            refusals.push(error);
+          }
+        }
+        await this.queue.appendAll(writes).catch(async (failure: unknown) => {
+          await this.rebuildView();
+          throw failure;
+        });
+        onProgress?.((index + 1) / groups.length);
+      }
+      this.view = { ledger: batch.toLedger(), unsyncedIds };
+      this.publish();
+      otherTabs.announce();
+      return refusals;
+    });
+  }
+
   /** For what the user decides under "Not synced". */
   editQueue(plan: (edit: QueueEdit) => void): Promise<void> {
     return this.change(() => this.edit(this.view.ledger, plan, this.waiting));
@@ -109,7 +153,8 @@ export class Replica {
   confirm(snapshot: Snapshot, delivered: readonly Write[]): Promise<void> {
     return this.change(async () => {
       if (snapshot.ledger.tombstones !== this.confirmed.ledger.tombstones) {
-        const unsent = this.waiting.filter((write) => !delivered.includes(write));
+        const sent = new Set(delivered);
+        const unsent = this.waiting.filter((write) => !sent.has(write));
         await this.edit(snapshot.ledger, (edit) =>
           holdNeededRecords(edit, unsent, this.view.ledger, this.options.now()),
         );

@@ -101,10 +101,10 @@ describe('a device in format 1', () => {
   });
 
   test('sends its waiting writes in order, with their own keys, times and bodies', async () => {
-    const { api, account, phone } = await upgradedPhone();
-    const send = jest.spyOn(api, 'send');
+    const { account, phone } = await upgradedPhone();
+    const send = jest.spyOn(account, 'receive');
     await phone.device.sync();
-    const sent = send.mock.calls.map(([, { key, actedAt, command }]) => ({ key, actedAt, command }));
+    const sent = send.mock.calls.map(([{ key, actedAt, command }]) => ({ key, actedAt, command }));
     expect(sent).toHaveLength(5);
     // Exactly: with a field added, the write that the server already has would count as another request.
     expect(sent).toEqual(storedWrites('waiting'));

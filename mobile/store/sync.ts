@@ -1,5 +1,6 @@
 import { ERROR_CODES } from '@tracker/core/api/protocol';
 import type { Write } from '@tracker/core/sync/write';
+import { LIMITS } from '@tracker/core/values/limits';
 import { Refusal, type SignOutReason } from '@tracker/core/values/refusal';
 
 import { Unreachable } from '../services/api';
@@ -7,6 +8,7 @@ import type { DeviceParts } from './account';
 import { StorageFailure } from './account-storage';
 import { emptySnapshot, type Snapshot } from './cache';
 import { Feed } from './feed';
+import { Pace } from './pace';
 import type { Replica } from './replica';
 import type { AccountState, SyncError } from './state';
 
@@ -17,7 +19,7 @@ export interface SyncOptions extends Pick<DeviceParts, 'api' | 'otherTabs' | 'no
   onSignedOut(reason?: SignOutReason): Promise<void>;
 }
 
-// The feed is read after this many writes, so a long queue is seen to shrink.
+// The feed is read after this many writes, or a third of a longer queue, so that it is seen to shrink.
 const WRITES_PER_ROUND = 200;
 const FAILURES_UNTIL_STUCK = 3;
 
@@ -33,6 +35,10 @@ function isFinal(error: unknown): error is Refusal {
   return error instanceof Refusal && error.status < 500 && ![401, 408, 410, 429].includes(error.status);
 }
 
+function isServerFault(error: unknown): boolean {
+  return error instanceof Refusal && error.status === 500;
+}
+
 function syncErrorOf(error: unknown): SyncError {
   if (error instanceof Unreachable) return error.timedOut ? 'timeout' : 'offline';
   return error instanceof StorageFailure ? 'storage' : 'server';
@@ -42,6 +48,7 @@ function syncErrorOf(error: unknown): SyncError {
 export class Sync {
   private readonly options: SyncOptions;
   private readonly feed: Feed;
+  private readonly pace: Pace;
   /** Accepted by the server, but not yet seen in the feed. Forgetting one costs only a harmless resend. */
   private readonly delivered = new Set<string>();
   /** Where the server stood after the last of those. Each call checks that it hasn't gone back since. */
@@ -56,6 +63,7 @@ export class Sync {
   constructor(options: SyncOptions) {
     this.options = options;
     this.feed = new Feed(options);
+    this.pace = new Pace(LIMITS.writesInBatch, options.now);
   }
 
   /** Never fails: what goes wrong is reported. A call during a sync makes it go round once more. */
@@ -119,10 +127,22 @@ export class Sync {
 
   private async push(): Promise<void> {
     const { replica } = this.options;
-    for (let sent = 0; !this.isStopped; sent++) {
-      const write = replica.waiting.find(({ key }) => !this.delivered.has(key));
+    const most = Math.max(WRITES_PER_ROUND, replica.waiting.length / 3);
+    let isNextAlone = false;
+    for (let sent = 0; !this.isStopped;) {
+      const writes = replica.waiting.filter(({ key }) => !this.delivered.has(key)).slice(0, this.pace.size);
+      const [write] = writes;
       if (!write) return;
-      if (sent === WRITES_PER_ROUND) return void (this.isWanted = true);
+      if (sent >= most) return void (this.isWanted = true);
+      if (writes.length > 1 && !isNextAlone) {
+        const accepted = await this.sendBatch(writes);
+        sent += accepted;
+        // Only an answer to the write alone is held against it.
+        isNextAlone = accepted < writes.length;
+        continue;
+      }
+      sent += 1;
+      isNextAlone = false;
       const refusal = await this.send(write);
       if (!refusal) continue;
       await this.pull();
@@ -130,19 +150,35 @@ export class Sync {
     }
   }
 
-  private async send(write: Write): Promise<Refusal | undefined> {
-    const { api, token, replica } = this.options;
-    const { lastSeen, cursor } = replica.confirmed;
+  private get lastSeen(): string | undefined {
+    const { lastSeen, cursor } = this.options.replica.confirmed;
+    return this.deliveredCursor ?? lastSeen ?? cursor ?? undefined;
+  }
+
+  /** Gives how many of them the server is known to have taken. */
+  private async sendBatch(writes: readonly Write[]): Promise<number> {
+    const { api, token } = this.options;
     try {
-      this.deliveredCursor = await api.send(
-        token,
-        write,
-        this.deliveredCursor ?? lastSeen ?? cursor ?? undefined,
-      );
+      const { accepted, cursor } = await this.pace.time(() => api.sendBatch(token, writes, this.lastSeen));
+      this.deliveredCursor = cursor;
+      for (const { key } of writes.slice(0, accepted)) this.delivered.add(key);
+      return accepted;
+    } catch (error) {
+      // Not only after a timeout: a proxy that refuses a large body looks like no connection.
+      this.pace.shrink(writes.length);
+      if (isFinal(error) || isServerFault(error)) return 0;
+      throw error;
+    }
+  }
+
+  private async send(write: Write): Promise<Refusal | undefined> {
+    const { api, token } = this.options;
+    try {
+      this.deliveredCursor = await this.pace.time(() => api.send(token, write, this.lastSeen));
       this.delivered.add(write.key);
       return undefined;
     } catch (error) {
-      if (error instanceof Refusal && error.status === 500) {
+      if (isServerFault(error)) {
         this.failing = { write, times: this.failing?.write === write ? this.failing.times + 1 : 1 };
       }
       if (isFinal(error)) return error;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/api/auth-schemas';
-import { ERROR_CODES, type ChangesPage, type Session } from '@tracker/core/api/protocol';
+import { ERROR_CODES, type BatchReply, type ChangesPage, type Session } from '@tracker/core/api/protocol';
 import { newProfile } from '@tracker/core/records/profile';
 import { validate } from '@tracker/core/rules/validation';
 import type { TimedCommand } from '@tracker/core/testing/ledgers';
@@ -120,6 +120,19 @@ export class StandIn implements Api {
 
   send(token: string, delivery: Delivery, lastSeen?: string): Promise<string> {
     return this.call('send', () => this.accountAt(token, lastSeen).receive(overTheWire(delivery)));
+  }
+
+  sendBatch(token: string, deliveries: readonly Delivery[], lastSeen?: string): Promise<BatchReply> {
+    return this.call('send', () => {
+      const account = this.accountAt(token, lastSeen);
+      const cursors: string[] = [];
+      try {
+        for (const delivery of deliveries) cursors.push(account.receive(overTheWire(delivery)));
+      } catch (error) {
+        if (cursors.length === 0 || !(error instanceof Refusal) || error.status >= 500) throw error;
+      }
+      return { accepted: cursors.length, cursor: cursors.at(-1) ?? '' };
+    });
   }
 
   changes(

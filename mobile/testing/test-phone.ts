@@ -108,6 +108,7 @@ export class TestPhone {
       signIn: (...args) => life.whileAlive(() => api.signIn(...args)),
       account: (...args) => life.whileAlive(() => api.account(...args)),
       send: (...args) => life.whileAlive(() => api.send(...args)),
+      sendBatch: (...args) => life.whileAlive(() => api.sendBatch(...args)),
       changes: (...args) => life.whileAlive(() => api.changes(...args)),
     };
   }

@@ -23,6 +23,12 @@ export interface Session {
   profile: Profile;
 }
 
+export interface BatchReply {
+  /** How many of the writes went through, counting from the first. */
+  accepted: number;
+  cursor: string;
+}
+
 export interface ChangesPage extends Changes {
   /** The cursor for the next call. */
   next: string;

@@ -26,6 +26,7 @@ export const LIMITS = {
   jobTypes: 500,
   jobs: 200_000,
   manualEntries: 200_000,
+  writesInBatch: 100,
   pageSize: 5_000,
   requestBytes: 1024 * 1024,
 } as const;

@@ -1,7 +1,7 @@
 import type { Random } from '@tracker/core/testing/random';
 
 import type { Fetch } from '../../../mobile/services/api';
-import type { Reply, Request, WatchedServer } from './watched-server';
+import { batchIn, type Reply, type Request, type WatchedServer } from './watched-server';
 
 const MISHAPS = [
   'dropped requests',
@@ -82,7 +82,8 @@ export class Network {
 
   private async deliver(request: Request): Promise<Reply | null> {
     const { server, random } = this;
-    if (this.failingKey && request.headers['Idempotency-Key'] === this.failingKey) return SERVER_ERROR;
+    const keys = [request.headers['Idempotency-Key'], ...batchIn(request).map(({ key }) => key)];
+    if (this.failingKey && keys.includes(this.failingKey)) return SERVER_ERROR;
     if (!random.chance(this.mishapRate)) return server.handle(request);
     const mishap = random.pick(MISHAPS);
     this.count(mishap);

@@ -66,8 +66,14 @@ export class Run {
       this.queued.set(write.key, write as Write);
       return api.send(token, write, lastSeen);
     };
+    const sendBatch: Api['sendBatch'] = async (token, writes, lastSeen) => {
+      for (const write of writes) this.queued.set(write.key, write as Write);
+      const reply = await api.sendBatch(token, writes, lastSeen);
+      stage.count(reply.accepted < writes.length ? 'batches cut short' : 'whole batches');
+      return reply;
+    };
     this.users = Array.from({ length: DEVICES }, () => {
-      const phone = new TestPhone({ api: { ...api, send }, newId: () => random.uuid() });
+      const phone = new TestPhone({ api: { ...api, send, sendBatch }, newId: () => random.uuid() });
       const offset = random.pick(['-11:00', '+00:00', '+14:00']);
       phone.clock = `${shiftDay(TEST_DAY, random.pick([0, 0, -3, 2]))}T09:00:00${offset}`;
       return new User(phone, random, this.values, stage.count);

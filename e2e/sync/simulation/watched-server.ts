@@ -1,8 +1,11 @@
+import { API_PREFIX, type BatchReply } from '@tracker/core/api/protocol';
 import type { Ledger } from '@tracker/core/ledger/ledger';
 import type { Changes } from '@tracker/core/records/changes';
 import { recordKey } from '@tracker/core/records/history';
+import type { Command } from '@tracker/core/rules/commands';
 import { blankLedger } from '@tracker/core/testing/ledgers';
 
+import { REFUSED } from '../../../server/src/ledger/receipts';
 import type { TestServer } from '../../../server/testing/test-server';
 
 export interface Request {
@@ -24,6 +27,12 @@ export interface Past {
   effects: string[];
 }
 
+type Batched = Command & { key: string };
+
+export function batchIn({ url, body = '' }: Request): Batched[] {
+  return url.endsWith('/batch') ? (JSON.parse(body) as { writes: Batched[] }).writes : [];
+}
+
 /** Passes requests to the real server, and sees from the database, not from replies, which had an effect. */
 export class WatchedServer {
   past: Past = { start: blankLedger(), effects: [] };
@@ -36,7 +45,51 @@ export class WatchedServer {
     readonly email: string,
   ) {}
 
-  async handle({ url, method, headers, body }: Request): Promise<Reply> {
+  async handle(request: Request): Promise<Reply> {
+    const writes = batchIn(request);
+    if (writes.length === 0) return this.pass(request);
+    const before = await this.applied();
+    const reply = await this.pass(request);
+    const effects = (await this.applied()).count - before.count;
+    // Any effect beyond those of the new writes is a repeated one.
+    const fresh = writes.filter(({ key }) => !before.keys.includes(key));
+    this.past.effects.push(...[...fresh, ...writes].slice(0, effects).map(({ key }) => key));
+    const { accepted = 0 } = JSON.parse(reply.text) as Partial<BatchReply>;
+    for (const write of writes.slice(0, accepted)) await this.noteRemoved(write, request);
+    return reply;
+  }
+
+  private async noteRemoved({ type, id, body }: Command, { headers }: Request): Promise<void> {
+    if (type === 'jobType.delete' || type === 'company.delete') this.removedByRules.add(id);
+    if (type === 'payout.delete') this.removedByRules.add(recordKey('adjustments', id));
+    if (type !== 'job.revertPayout' || !body.payoutId) return;
+    const { status } = await this.pass({
+      method: 'GET',
+      url: `${API_PREFIX}/payouts/${body.payoutId}`,
+      headers,
+    });
+    if (status === 404) this.removedByRules.add(body.payoutId);
+  }
+
+  /** How many writes have changed the account, and the keys that the server remembers for them. */
+  private async applied(): Promise<{ count: number; keys: string[] }> {
+    const { db } = this.server;
+    const id = db.selectFrom('accounts').select('id').where('email', '=', this.email);
+    const stamps = await db
+      .selectFrom('earlier_stamps')
+      .select('stamp')
+      .where('account_id', '=', id)
+      .execute();
+    const keys = await db
+      .selectFrom('idempotency_keys')
+      .select('key')
+      .where('account_id', '=', id)
+      .where('receipt', '!=', REFUSED)
+      .execute();
+    return { count: stamps.length, keys: keys.map(({ key }) => key) };
+  }
+
+  private async pass({ url, method, headers, body }: Request): Promise<Reply> {
     const key = headers['Idempotency-Key'];
     const before = key && (await this.changeCount());
     const reply = await this.server.fastify.inject({ url, method, headers, payload: body });

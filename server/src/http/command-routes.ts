@@ -2,6 +2,7 @@ import { routeOf } from '@tracker/core/api/routes';
 import { idSchema, momentSchema } from '@tracker/core/records/schemas';
 import { COMMAND_TYPES, recordTypeOf, verbOf, type CommandExtras } from '@tracker/core/rules/commands';
 import { BODY_SCHEMAS, EXTRAS_SCHEMAS } from '@tracker/core/rules/validation';
+import { fromKeys } from '@tracker/core/values/objects';
 import { z } from 'zod';
 
 import { write, type WriteReply } from '../ledger/write';
@@ -10,12 +11,18 @@ import { idParams, lastSeenHeader, type Api } from './api';
 import { accountIdOf } from './authentication';
 import { changesSchema, RECORD_SCHEMAS } from './reply-schemas';
 
+export const keySchema = z
+  .string()
+  .regex(/^[ -~]{1,200}$/, 'Use 1 to 200 ASCII characters')
+  .describe('A repeat with the same key has no second effect');
+
+export const REQUEST_SCHEMAS = fromKeys(COMMAND_TYPES, (type): z.ZodObject => {
+  const fields = BODY_SCHEMAS[type].extend(EXTRAS_SCHEMAS[recordTypeOf(type)].shape);
+  return verbOf(type) === 'create' ? fields.extend({ id: idSchema.optional() }) : fields;
+});
+
 const writeHeaders = lastSeenHeader.extend({
-  'idempotency-key': z
-    .string()
-    .regex(/^[ -~]{1,200}$/, 'Use 1 to 200 ASCII characters')
-    .describe('A repeat with the same key has no second effect')
-    .optional(),
+  'idempotency-key': keySchema.optional(),
   'acted-at': momentSchema.describe("When the user acted, with the device's offset").optional(),
 });
 
@@ -24,7 +31,6 @@ export function addCommandRoutes(api: Api, services: Services): void {
     const { method, path } = routeOf(type);
     const recordType = recordTypeOf(type);
     const isCreation = verbOf(type) === 'create';
-    const fields: z.ZodObject = BODY_SCHEMAS[type].extend(EXTRAS_SCHEMAS[recordType].shape);
     const status = isCreation ? 201 : 200;
     api.route({
       method,
@@ -34,7 +40,7 @@ export function addCommandRoutes(api: Api, services: Services): void {
         tags: [recordType],
         headers: writeHeaders,
         ...(path.includes(':id') && { params: idParams }),
-        body: isCreation ? fields.extend({ id: idSchema.optional() }) : fields,
+        body: REQUEST_SCHEMAS[type],
         response: {
           [status]: z.strictObject({
             item: RECORD_SCHEMAS[recordType].nullable(),

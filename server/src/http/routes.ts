@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { API_HEADERS, type Api } from './api';
 import { addAccountRoutes, addVisitorRoutes } from './auth-routes';
 import { accountIdOf, requireSignIn } from './authentication';
+import { addBatchRoute } from './batch-route';
 import { addCommandRoutes } from './command-routes';
 import { readInput } from './input';
 import { addOpenApi } from './openapi';
@@ -48,6 +49,7 @@ export async function addApiRoutes(api: Api, services: Services): Promise<void> 
         finishCommandsBeforeReads(signedIn, services);
         addAccountRoutes(signedIn, services);
         addCommandRoutes(signedIn, services);
+        addBatchRoute(signedIn, services);
         addReadRoutes(signedIn, services);
       });
     },

@@ -13,7 +13,7 @@ import {
 import type { Moment } from '@tracker/core/values/days';
 import { keyReused, Refusal, refusedEarlier } from '@tracker/core/values/refusal';
 
-import { profileOf, withAccountLocked } from '../accounts/accounts';
+import { profileOf, readAccount, withAccountLocked } from '../accounts/accounts';
 import type { AccountRow, Db } from '../database/tables';
 import { digestOf } from '../digest';
 import type { Services } from '../services';
@@ -48,25 +48,46 @@ interface Written extends Applied {
 
 /** Runs one command, at most once for its idempotency key. A reply with many jobs is a stream of its JSON. */
 export async function write(
-  { db, clock, workLimit }: Services,
+  services: Services,
   accountId: string,
   request: WriteRequest,
 ): Promise<WriteReply | Readable> {
+  const { db, workLimit } = services;
   const countWork = await workLimit.admit(accountId);
-  const outcome = await whenFinished(db, accountId, (transaction, account) =>
-    writeOnce(transaction, account, request, clock(), countWork),
-  );
-  if (outcome instanceof Refusal) throw outcome;
-  const { receipt, isRepeat, changes, cursor } = outcome;
+  const { receipt, isRepeat, changes, cursor } = await runToEnd(services, accountId, request, countWork);
   const item = findChanged(changes, recordTypeOf(request.type), receipt.id) ?? null;
   const { jobsSince } = receipt;
   if (jobsSince === undefined) return { item, changes, cursor };
 
-  await finishCommand(db, accountId, countWork);
   const { jobs: _jobs, ...others } = await findRecords(db, accountId, receipt);
   // The first time, its jobs were counted as the rules read them.
   const pieces = longReply(db, accountId, { item, others, jobsSince }, isRepeat ? countWork : undefined);
   return Readable.from(pieces, { objectMode: false });
+}
+
+/** Like `write`, for a caller that reads the records from the feed. */
+export async function writeForCursor(
+  services: Services,
+  accountId: string,
+  request: WriteRequest,
+): Promise<string> {
+  const countWork = await services.workLimit.admit(accountId);
+  const { receipt, cursor } = await runToEnd(services, accountId, request, countWork);
+  return receipt.jobsSince === undefined ? cursor : latestCursor(await readAccount(services.db, accountId));
+}
+
+async function runToEnd(
+  { db, clock }: Services,
+  accountId: string,
+  request: WriteRequest,
+  countWork: CountWork,
+): Promise<Written> {
+  const outcome = await whenFinished(db, accountId, (transaction, account) =>
+    writeOnce(transaction, account, request, clock(), countWork),
+  );
+  if (outcome instanceof Refusal) throw outcome;
+  if (outcome.receipt.jobsSince !== undefined) await finishCommand(db, accountId, countWork);
+  return outcome;
 }
 
 /** Runs `work` under the account's lock, once no earlier command is unfinished. */
