@@ -97,6 +97,25 @@ async function tourSettings(app: App, look: Look): Promise<void> {
   await visit(app, look, ['Change password', 'Save password'], ['Close', 'Delete account']);
 }
 
+async function tourImport(app: App, look: Look): Promise<void> {
+  const rows = [
+    'Date,Customer,Total,Tip,%,Tech',
+    `3/2/2026,${'W'.repeat(80)},10000000,,0.5`,
+    '3/3/2026,Client 1,90',
+    '3/3/2026,Walk-in,200',
+    '3/4/2026,Chen,TBD',
+  ];
+  await app.tab('Payouts');
+  await visit(app, look, ["Compare with the office's list"]);
+  await app.fill({ 'Or paste rows': rows.join('\n') });
+  await visit(app, look, ['Read rows']);
+  await app.tap('Use another file', 'Back');
+  await app.tab('Settings');
+  await app.tap(/^Import,/);
+  await app.fill({ 'Or paste rows': rows.join('\n') });
+  await visit(app, look, ['Read rows', 'Change columns'], ['Import 3 jobs']);
+}
+
 async function tourSync(app: App, look: Look, account: Account): Promise<void> {
   app.faults.allowStatus(409);
   await app.tab('Payouts');
@@ -117,5 +136,6 @@ export const TOURS = {
   tracker: tourTracker,
   payouts: tourPayouts,
   settings: tourSettings,
+  import: tourImport,
   sync: tourSync,
 };

@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { NextFrame } from '@/components/NextFrame';
 import { Screen } from '@/components/Screen';
 import { Segments } from '@/components/Segments';
+import { CompareLink } from '@/features/import/CompareLink';
 import { AddAdjustmentButton, BalanceSheet } from '@/features/payouts/BalanceSheet';
 import { MarkPaidSheet, type Paying } from '@/features/payouts/MarkPaidSheet';
 import { OwedSummary } from '@/features/payouts/OwedSummary';
@@ -94,6 +95,7 @@ export function PayoutsScreen(): ReactNode {
   const underPending = (
     <View>
       <View style={[layout.wrap, styles.actions]}>
+        <CompareLink companyId={companyId} />
         <AddAdjustmentButton companyId={companyId} kind="text" />
         {isSelecting && <StatementTextButton statement={statement} />}
       </View>

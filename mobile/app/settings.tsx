@@ -6,6 +6,7 @@ import { Screen } from '@/components/Screen';
 import { AccountCard } from '@/features/settings/AccountCard';
 import { AppearanceCard } from '@/features/settings/AppearanceCard';
 import { ExportCard } from '@/features/settings/ExportCard';
+import { ImportCard } from '@/features/settings/ImportCard';
 import { JobTypesCard } from '@/features/settings/JobTypesCard';
 import { NavigationCard } from '@/features/settings/NavigationCard';
 import { PayTermsCard } from '@/features/settings/PayTermsCard';
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
           <RemindersCard profile={profile} />
           <NavigationCard profile={profile} />
           <AppearanceCard />
+          <ImportCard />
           <ExportCard />
           <AccountCard email={profile.email} />
         </NextFrame>

@@ -14,9 +14,11 @@ interface EmptyStateProps {
   /** What to do next. */
   hint: string;
   action?: ButtonProps;
+  /** Further ways to go on. */
+  children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, hint, action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, title, hint, action, children }: EmptyStateProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.empty}>
@@ -30,6 +32,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps): Reac
         {hint}
       </AppText>
       {action && <Button {...action} style={styles.action} />}
+      {children}
     </View>
   );
 }

@@ -25,6 +25,8 @@ export type StackRoutes = {
   companyEditor: { id: string; refusedKey?: string };
   payout: { id: string };
   analytics: undefined;
+  import: undefined;
+  compare: { companyId?: string } | undefined;
   notSynced: undefined;
   signIn: undefined;
   register: undefined;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../services/ports';
 
-type Area = 'cache' | 'queue' | 'drafts';
+type Area = 'cache' | 'queue' | 'drafts' | 'imports';
 
 export class StorageFailure extends Error {
   constructor(cause: unknown) {

@@ -31,13 +31,12 @@ interface AccountListeners {
 export class Account {
   readonly session: Session;
   readonly folder: string;
+  readonly storage: AccountStorage;
   readonly replica: Replica;
   readonly sync: Sync;
   readonly drafts: Drafts;
   /** True from opening a long unused copy until its first sync, whatever comes of that. */
   wasLongUnused = false;
-
-  private readonly storage: AccountStorage;
 
   constructor(parts: DeviceParts, session: Session, folder: string, listeners: AccountListeners) {
     const storage = new AccountStorage(parts.storage, folder);

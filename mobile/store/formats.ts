@@ -23,6 +23,7 @@ const STEPS = {
   ],
   draft: [],
   owner: [],
+  import: [],
 } satisfies Record<string, ((older: Stored) => Stored)[]>;
 
 type Kind = keyof typeof STEPS;

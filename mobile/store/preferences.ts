@@ -1,3 +1,4 @@
+import type { Columns } from '@tracker/core/imports/headings';
 import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -10,10 +11,12 @@ export interface Preferences {
   appearance: Appearance;
   /** The accounts that answered the Dashboard's question about pay, by `createdAt`, which names nobody. */
   termsOfferedTo: string[];
+  /** The columns that the user chose, by a digest of the file's headings. */
+  importColumns: Record<string, Columns>;
 }
 
 const preferences = createStore<Preferences>()(
-  persist((): Preferences => ({ appearance: 'system', termsOfferedTo: [] }), {
+  persist((): Preferences => ({ appearance: 'system', termsOfferedTo: [], importColumns: {} }), {
     name: 'preferences',
     skipHydration: true,
     storage: createJSONStorage(() => ({

@@ -122,6 +122,9 @@ export async function routesOf({ visitor }) {
 /** A body that each write accepts, about the given records. */
 export function validBody({ method, path }, records) {
   const bodies = {
+    '/batch': {
+      writes: [{ type: 'job.update', id: records.jobs.id, body: { notes: 'Gate' }, key: randomUUID() }],
+    },
     '/profile': { name: 'Kim' },
     '/job-types': { name: `Type ${randomUUID().slice(0, 8)}` },
     '/jobs': { client: 'Ben', jobTypeId: records['job-types'].id },

@@ -7,6 +7,7 @@ import { shiftDay } from '../values/days';
 import { sumOf } from '../values/lists';
 import { moneyFormat } from '../values/money';
 import { compare, jobOf, listedPayday, readOfficeList } from './comparison';
+import { pairKey } from './matching';
 import { readText } from './sheets';
 
 const SCOPE = { companyId: null, period: { from: '2026-02-01', to: TEST_DAY }, today: TEST_DAY };
@@ -87,7 +88,7 @@ test('a row that fits two jobs equally is asked about, and the answer stands', (
   const sheets = list('2026-03-03,Harbor Deli,,400');
   const question = compared(sheets, ledger).findings.find(({ kind }) => kind === 'doubtful');
   const matched = (answer) =>
-    compared(sheets, ledger, new Map([[question.key, answer]])).findings.find(
+    compared(sheets, ledger, new Map([[pairKey(question.line, question.mine.id), answer]])).findings.find(
       ({ kind }) => kind === 'differs',
     ).mine;
   expect(matched(true)).toBe(question.mine);

@@ -3,6 +3,8 @@ import type { Ledger } from '../ledger/ledger';
 import type { CompanyId } from '../records/company';
 import { withInput } from '../records/fields';
 import { JOB_FIELDS, jobDate, type Job } from '../records/job';
+import type { PaySchedule } from '../records/pay-terms';
+import { lastPaidDay, payPeriodOf } from '../reports/pay-periods';
 import { findNamesake } from '../rules/context';
 import { newJob } from '../rules/jobs';
 import { payOf } from '../rules/pay';
@@ -12,7 +14,7 @@ import { sumOf } from '../values/lists';
 import type { Cents } from '../values/money';
 import { compareText } from '../values/text';
 import { figuresIn, jobIn, withoutTip, withRowPay, type JobEdit } from './job-row';
-import { matchRows, pairKey, type Answers } from './matching';
+import { matchRows, type Answers } from './matching';
 import { readRows, unreadable, wordIn, type LeftOut, type RowValues, type Source } from './rows';
 import type { Row } from './tables';
 import { STATUS_WORDS } from './words';
@@ -36,12 +38,15 @@ const COMPARED = [
 export interface Finding {
   /** `missing` from the office's list, `unlogged` by the technician, or a `doubtful` match. */
   kind: 'doubtful' | 'missing' | 'differs' | 'unlogged' | 'agrees';
-  /** A doubtful match is answered under this. */
   key: string;
   mine?: Job;
   /** The job as the office has it. */
   theirs?: Job;
+  /** For a doubtful match: the row alone, with nothing filled in from the technician's job. */
+  listed?: Job;
   row?: Row;
+  /** The row's place in the list. */
+  line?: number;
   differing: (typeof COMPARED)[number][];
   /** The office's pay less the technician's. */
   amount: Cents;
@@ -79,6 +84,16 @@ export function* readOfficeList(source: Source): Generator<void, OfficeList> {
   const dates = lines.flatMap(({ values }) => dateIn(values) ?? []).sort();
   const [from, to] = [dates[0], dates.at(-1)];
   return { lines, leftOut, period: from && to ? { from, to } : undefined };
+}
+
+/** The pay period that holds all the list's dates, so that a job left out at either end is found. Else those dates. */
+export function suggestPeriod(
+  dates: DayRange | undefined,
+  schedule: PaySchedule | null,
+  today: Day,
+): DayRange {
+  const { from, to } = payPeriodOf(schedule, dates?.from ?? lastPaidDay(schedule, today));
+  return dates && dates.to > to ? dates : { from, to };
 }
 
 /** What the row leaves unsaid is as in `mine`, or as the company's terms have it. */
@@ -134,7 +149,9 @@ export function compare(
     return [
       {
         kind,
-        key: match ? pairKey(match) : String(line),
+        key: String(line),
+        line,
+        listed: kind === 'doubtful' ? asTheyHaveIt(values, undefined, ledger, scope) : undefined,
         mine,
         theirs,
         row,

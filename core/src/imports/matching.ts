@@ -31,7 +31,7 @@ const FARTHEST_DAYS = 7;
 const FILLER =
   /^(the|and|mr|mrs|ms|inc|llc|ltd|co|st|street|ave?|avenue|rd|road|dr|drive|ln|lane|blvd|boulevard|ct|court|pl|place|hwy|highway|apt|unit|suite|ste|[nsew]|north|south|east|west)$/;
 
-export const pairKey = ({ line, job }: Pick<Match, 'line' | 'job'>): string => `${line} ${job.id}`;
+export const pairKey = (line: number, jobId: string): string => `${line} ${jobId}`;
 
 export function ticketKey(ticket: string = ''): string {
   return fold(ticket)
@@ -142,7 +142,7 @@ export function matchRows(
     ]);
     return [...near].flatMap((other) => {
       const verdict = judge(row, other);
-      const answer = verdict && answers.get(pairKey({ line, job: other.job }));
+      const answer = verdict && answers.get(pairKey(line, other.job.id));
       if (!verdict || answer === false) return [];
       const facts = [row, other]
         .map(({ client, address, total, commission }) => [client, address, total, commission])

@@ -8,6 +8,7 @@ export type DecimalMark = '.' | ',';
 
 const SIGN = /(?:US|CA|AU|NZ|MX|HK|[ACRS])?\$|[€£¥₹₩₪₱₦₺₽₴₫฿]|USD|CAD|AUD|EUR|GBP/i;
 const NEGATIVE = /^[-−–]\s*(.*)$|^\((.*)\)$|^(.*)[-−–]$/;
+const SCIENTIFIC = /^-?\d([.,]\d+)?e[-+]\d\d?$/i;
 const LONGEST = 40;
 
 /** The mark that the amounts themselves prove, or else one of them that reads either way, such as 1.250. */
@@ -27,8 +28,10 @@ export function readHundredths(
   decimal: DecimalMark,
   units: readonly string[] = [],
 ): Cents | undefined {
-  if (typeof cell === 'number') return readHundredths(cell.toFixed(8), '.');
+  if (typeof cell === 'number')
+    return Math.abs(cell) < LIMITS.payoutAmount ? readHundredths(cell.toFixed(8), '.') : undefined;
   if (cell.length > LONGEST) return undefined;
+  if (SCIENTIFIC.test(cell)) return readHundredths(Number(cell.replace(',', '.')), '.');
   const marks = { decimal, group: decimal === '.' ? ',' : '.' };
   const bare = units
     .reduce((text, unit) => text.replace(unit, ' '), toLatin(cell, marks).replace(SIGN, ' '))
@@ -44,7 +47,7 @@ export function readHundredths(
 
 /** In percent. Where the column holds fractions, 0.5 is 50%. */
 export function readRate(cell: Cell, areFractions: boolean): number | undefined {
-  const [, digits, sign] = /^(\d{0,9}[.,]?\d{1,20})\s*(%?)$/.exec(String(cell)) ?? [];
+  const [, digits, sign] = /^(\d{0,9}[.,]?\d{1,20}(?:[eE][-+]\d\d?)?)\s*(%?)$/.exec(String(cell)) ?? [];
   if (!digits) return undefined;
   const hundredths = readHundredths(
     Number(digits.replace(',', '.')) * (areFractions && !sign ? 100 : 1),

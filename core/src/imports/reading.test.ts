@@ -72,6 +72,7 @@ const LAYOUTS = {
   French: inRegion('fr-FR', 'EUR'),
   Swiss: inRegion('de-CH', 'EUR'),
   accounting: respelled([2, 3], (amount) => (amount ? ` $ ${amount.toFixed(2)} ` : ' $ -   ')),
+  scientific: respelled([2, 3, 4], (figure) => figure.toExponential(5)),
   'percent signs': respelled([4], (rate) => `${rate}%`),
   fractions: respelled([4], (rate) => rate / 100),
   'other headings': [['JOB DATE', ' customer_name ', 'Total ($)', 'Materials:', 'Commission (%)'], ...ROWS],
@@ -183,6 +184,11 @@ test("a sheet a month is one table, and a failed formula isn't 0", async () => {
   );
   expect(result.records).toMatchObject(JOBS.slice(0, 2));
   expect(causes(result)).toEqual(["Feb, row 3: Job total: “#REF!” isn't an amount"]);
+});
+
+test('a job number loses the format that a spreadsheet gave it', () => {
+  const { records } = plan(readText('Date;Job #\n3/1/26;1,000\n3/1/26;1041.0\n3/1/26;007.1'));
+  expect(records.map(({ ticket }) => ticket)).toEqual(['1000', '1041', '007.1']);
 });
 
 test('pasted rows need no headings, and keep their quotation marks', () => {

@@ -32,6 +32,8 @@ export interface LeftOut {
 
 const NOTHING = /^(\W?\s*[-–—]+|n\/a|null)$/i;
 const SUM = /^((grand|sub|week(ly)?|month(ly)?|period)[ -]?)?(totals?|sum)(\W*\d*\W?| (for|of|due) .*)$/i;
+// A spreadsheet may write job number 1041 as 1,041 or 1041.0.
+const FORMATTED_NUMBER = /^(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?$/;
 const NOUNS = { day: 'a date', amount: 'an amount', rate: 'a rate up to 100%', text: 'text' };
 
 export function unreadable(message: string): Refusal {
@@ -57,6 +59,9 @@ export function wordIn<T extends string>(
 
 function cellReader(name: ColumnName, { layout, today, units }: Source): (cell: Cell) => Cell | undefined {
   const { holds } = ALL_COLUMNS[name];
+  if (name === 'ticket')
+    return (cell) =>
+      String(cell).replace(FORMATTED_NUMBER, (_all, whole: string) => whole.replace(/\D/g, ''));
   if (holds === 'text') return String;
   const read = {
     day: (cell: Cell) => readDay(cell, layout.dateOrder, today),

@@ -37,7 +37,10 @@ export function requireRowCount(rows: number): void {
 
 /** Drops the apostrophe or ="…" with which exports keep a spreadsheet from reinterpreting text. */
 function plainText(text: string): string {
-  return text.trim().replace(/^'(?=[=+\-@\t\r])|^="(.*)"$/, '$1');
+  return text
+    .trim()
+    .replace(/[\u00a0\u202f]/g, ' ')
+    .replace(/^'(?=[=+\-@\t\r])|^="(.*)"$/, '$1');
 }
 
 /** Papa's own guess is misled by a title above the table, and by decimal commas. */

@@ -26,6 +26,6 @@ export const KIND_WORDS = {
 };
 
 export function readWord<T extends string>(cell: Cell, words: Record<T, RegExp>): T | undefined {
-  const text = fold(String(cell)).replace(/[\s_-]+/g, ' ');
+  const text = fold(String(cell).normalize('NFKC')).replace(/[\s_-]+/g, ' ');
   return keysOf(words).find((choice) => words[choice].test(text));
 }

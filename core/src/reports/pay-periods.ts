@@ -39,3 +39,8 @@ export function payPeriodOf(schedule: PaySchedule | null, day: Day): PayPeriod {
   const range = rangeOf(schedule, day);
   return { ...range, payday: shiftDay(range.to, schedule.daysUntilPaid) };
 }
+
+/** The end of the last period whose payday is over. */
+export function lastPaidDay(schedule: PaySchedule | null, today: Day): Day {
+  return shiftDay(payPeriodOf(schedule, shiftDay(today, -(schedule?.daysUntilPaid ?? 0))).from, -1);
+}

@@ -66,6 +66,8 @@ const SIGNED_IN: StackScreen[] = [
   screen('companyEditor', 'Company'),
   screen('payout', 'Payout'),
   screen('analytics', 'Analytics'),
+  screen('import', 'Import'),
+  screen('compare', 'Compare'),
   screen('notSynced', 'Not synced'),
   ...RECOVERY,
 ];

@@ -1,11 +1,15 @@
 import type { ComponentType, ReactNode } from 'react';
 import { z } from 'zod';
 
+import { ImportResumer } from '@/features/import/PastImports';
+
 import { AdjustmentEditorScreen } from '../adjustment-editor';
 import { AnalyticsScreen } from '../analytics';
 import { CompanyEditorScreen } from '../company-editor';
+import { CompareScreen } from '../compare';
 import { EntryEditorScreen } from '../entry-editor';
 import { ForgotPasswordScreen } from '../forgot-password';
+import { ImportScreen } from '../import';
 import { JobEditorScreen } from '../job-editor';
 import { JobsScreen } from '../jobs';
 import { NotSyncedScreen } from '../not-synced';
@@ -22,8 +26,10 @@ const SCREENS = {
   adjustmentEditor: AdjustmentEditorScreen,
   analytics: AnalyticsScreen,
   companyEditor: CompanyEditorScreen,
+  compare: CompareScreen,
   entryEditor: EntryEditorScreen,
   forgotPassword: ForgotPasswordScreen,
+  import: ImportScreen,
   jobEditor: JobEditorScreen,
   jobs: JobsScreen,
   notSynced: NotSyncedScreen,
@@ -41,7 +47,7 @@ export type ScreenName = keyof typeof SCREENS;
 
 /** Any screen but the Dashboard. With no name it draws nothing, which serves to load it ahead of need. */
 export default function OtherScreen({ name, ...props }: { name?: ScreenName }): ReactNode {
-  if (!name) return null;
+  if (!name) return <ImportResumer />;
   const Screen = SCREENS[name] as ComponentType<object>;
   return <Screen {...props} />;
 }

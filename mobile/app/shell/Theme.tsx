@@ -3,11 +3,12 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
+import { useColumnWidth } from '@/components/wide-window';
 import { tellSystem } from '@/services/system-look';
 import { usePreference } from '@/store/preferences';
 import { usePaperTheme } from '@/styles/library-themes';
 import { PaletteContext, themed } from '@/styles/theme';
-import { DAY_PALETTE, NIGHT_PALETTE, SIZE } from '@/styles/tokens';
+import { DAY_PALETTE, NIGHT_PALETTE } from '@/styles/tokens';
 
 export function Theme({ children }: { children: ReactNode }): ReactNode {
   const appearance = usePreference('appearance');
@@ -28,9 +29,10 @@ export function Theme({ children }: { children: ReactNode }): ReactNode {
 /** On a wide window the app is one centred column. */
 function Column({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
+  const maxWidth = useColumnWidth();
   return (
     <View style={styles.window}>
-      <View role="main" style={styles.column}>
+      <View role="main" style={[styles.column, { maxWidth }]}>
         {children}
       </View>
     </View>
@@ -42,7 +44,6 @@ const useStyles = themed((palette) => ({
   column: {
     flex: 1,
     width: '100%',
-    maxWidth: SIZE.column,
     backgroundColor: palette.page,
     boxShadow: `0px 0px 0px 1px ${palette.hairline}`,
   },

@@ -9,6 +9,8 @@ const LISTS: Record<string, keyof TabRoutes> = {
   entryEditor: 'tracker',
   payout: 'payouts',
   adjustmentEditor: 'payouts',
+  compare: 'payouts',
+  import: 'settings',
   payTerms: 'settings',
   companyEditor: 'settings',
 };
@@ -66,6 +68,8 @@ export function linkingFor(home: 'tabs' | 'signIn', takeLaunchLink: TakeLink): L
         payTerms: 'pay-terms',
         companyEditor: 'companies/:id',
         analytics: 'analytics',
+        import: 'import',
+        compare: 'compare',
         notSynced: 'not-synced',
         signIn: 'sign-in',
         register: 'register',

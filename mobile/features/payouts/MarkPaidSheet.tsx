@@ -39,6 +39,8 @@ export interface Paying {
 interface MarkPaidSheetProps extends Paying {
   ledger: Ledger;
   today: Day;
+  /** What the office's own list comes to. */
+  listedAmount?: Cents;
   onPaid(): void;
   onClose(): void;
 }
@@ -73,7 +75,8 @@ export function MarkPaidSheet({
   const asked = dueSum(items) + carried;
 
   const refused = card?.command.type === 'payout.create' ? card.command : undefined;
-  const retyped = refused && typedInRefused(refused.body, money);
+  const listedTexts = props.listedAmount === undefined ? undefined : receivedTexts(props.listedAmount, money);
+  const retyped = refused ? typedInRefused(refused.body, money) : listedTexts;
   const [firstDay] = useState(today);
   // The amount follows what is asked until the user has typed one.
   const [askedWhenTyped, setAskedWhenTyped] = useState(retyped?.received ? asked : undefined);

@@ -9,6 +9,7 @@ import { List, ListHeading } from '@/components/List';
 import { useMoney } from '@/components/money-context';
 import { syncNow } from '@/store/actions';
 
+import { ImportLink } from '../import/ImportLink';
 import { EntryRow } from './EntryRow';
 
 type Row = { key: string } & ({ type: 'day'; logged: LoggedDay } | { type: 'entry'; entry: Entry });
@@ -70,7 +71,9 @@ export function EntryList({
             icon="receipt-outline"
             title="Nothing logged"
             hint="Completed jobs show here by themselves. Add fuel, tips and the rest as entries."
-          />
+          >
+            <ImportLink />
+          </EmptyState>
         )
       }
       onRefresh={syncNow}

@@ -50,6 +50,8 @@ export class Handset {
   launchLink: string | null = null;
   /** Where the app looked for its server. */
   apiAddress = '';
+  /** What the user picks next. Null cancels. */
+  pickedFile: { name: string; content: Uint8Array } | null = null;
   dateDialog: DateDialog | null = null;
 
   constructor(api: StandIn = new StandIn()) {

@@ -51,6 +51,15 @@ function mockDocuments(handset: Handset): void {
       return { uri: file.uri };
     },
   });
+  mockCalls(handset, 'expo-document-picker', {
+    getDocumentAsync() {
+      if (!handset.pickedFile) return { canceled: true, assets: null };
+      const { name, content } = handset.pickedFile;
+      const copy = new (files().File)(files().Paths.cache, name);
+      copy.write(Uint8Array.from(content));
+      return { canceled: false, assets: [{ name, uri: copy.uri }] };
+    },
+  });
   mockCalls(handset, 'expo-sharing', {
     shareAsync(uri: string, options: SharingOptions) {
       const file = new (files().File)(uri);

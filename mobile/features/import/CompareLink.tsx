@@ -1,0 +1,19 @@
+import type { CompanyId } from '@tracker/core/records/company';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+
+import { useStack } from '../routes';
+
+export function CompareLink({ companyId }: { companyId: CompanyId }): ReactNode {
+  const navigation = useStack();
+  return (
+    <Button
+      label="Compare with the office's list"
+      icon="git-compare-outline"
+      kind="text"
+      small
+      onPress={() => navigation.navigate('compare', companyId ? { companyId } : undefined)}
+    />
+  );
+}
