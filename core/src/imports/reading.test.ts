@@ -218,7 +218,7 @@ test('what is too large is refused with its limit', async () => {
   expect(() => withRows(50_001)).toThrow('over 50,000 rows');
 });
 
-test('a workbook of 2,000 rows needs no Worker', async () => {
+test('a workbook of 2,000 rows needs no Worker, and lets the screen have turns', async () => {
   const { outputFiles } = buildSync({
     entryPoints: [`${__dirname}/sheets.ts`],
     bundle: true,
@@ -230,7 +230,7 @@ test('a workbook of 2,000 rows needs no Worker', async () => {
     TextDecoder,
     TextEncoder,
     Blob,
-    setTimeout,
+    setTimeout: jest.fn(setTimeout),
     file: [...workbookOf({ Jobs: sampleRows(1, 2_000, 300) })],
   };
   const [{ rows }] = await runInNewContext(
@@ -238,4 +238,5 @@ test('a workbook of 2,000 rows needs no Worker', async () => {
     engine,
   );
   expect(rows).toHaveLength(2_001);
+  expect(engine.setTimeout).toHaveBeenCalled();
 }, 60_000);

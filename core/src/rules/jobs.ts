@@ -21,6 +21,8 @@ import { isSamePay, payComplaints, payOf } from './pay';
 
 type JobEdit = Command<'job.update'>['body'];
 
+const BLANK_JOB = defaultsOf(JOB_FIELDS);
+
 export function createJob({ id, body }: Command<'job.create'>, records: Records, action: Action): Changes {
   requireRoom(records.jobs, LIMITS.jobs, 'jobs');
   const blank = newJob(records, todayOf(action), body);
@@ -43,7 +45,7 @@ export function deleteJob({ id }: Command<'job.delete'>, records: Records): Chan
 
 /** What a job holds before anything is typed. */
 export function newJob(records: Records, today: Day, choice?: JobEdit): Job {
-  return { ...defaultsOf(JOB_FIELDS), scheduledDate: today, ...usualTerms(records, choice) };
+  return { ...BLANK_JOB, scheduledDate: today, ...usualTerms(records, choice) };
 }
 
 function editJob(before: Job, edit: JobEdit, records: Records, action: Action): Changes {
