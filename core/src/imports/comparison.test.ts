@@ -95,6 +95,13 @@ test('a row that fits two jobs equally is asked about, and the answer stands', (
   expect(matched(false)).not.toBe(question.mine);
 });
 
+test('parts that the office left empty differ from mine', () => {
+  const sheets = readText('Date,Client,Total,Parts\n2026-03-03,Harbor Deli,500,');
+  expect(
+    compared(sheets, ledgerWith(addCompletedJob(1, { ...DELI, materialCost: 4_000 }))).findings,
+  ).toMatchObject([{ differing: ['materialCost'] }]);
+});
+
 test('only that company and period count, and a job that was never closed earns nothing', () => {
   const ledger = ledgerWith(
     addCompany(9, { name: 'Other' }),

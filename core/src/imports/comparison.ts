@@ -12,6 +12,7 @@ import { dueSum } from '../rules/payouts';
 import { isInRange, type Day, type DayRange } from '../values/days';
 import { sumOf } from '../values/lists';
 import type { Cents } from '../values/money';
+import { fromKeys } from '../values/objects';
 import { compareText } from '../values/text';
 import { figuresIn, jobIn, withoutTip, withRowPay, type JobEdit } from './job-row';
 import { matchRows, type Answers } from './matching';
@@ -73,8 +74,13 @@ export const jobOf = ({ mine, theirs }: Finding): Job => (mine ?? theirs) as Job
 
 export function* readOfficeList(source: Source): Generator<void, OfficeList> {
   const { lines, leftOut }: OfficeList = { lines: [], leftOut: [] };
+  // An empty cell under Parts says that there were none.
+  const noParts = fromKeys(
+    (['materialCost', 'companyParts'] as const).filter((name) => name in source.layout.columns),
+    () => 0,
+  );
   yield* readRows(source, leftOut, (given, row) => {
-    const values = withoutTip(given, source.layout.includesTip);
+    const values = withoutTip({ ...noParts, ...given }, source.layout.includesTip);
     if ((figuresIn(values).total ?? values.commission) === undefined)
       throw unreadable('It has no total and no commission');
     const isOpen =

@@ -39,7 +39,7 @@ export function ticketKey(ticket: string = ''): string {
     .replace(/^0+/, '');
 }
 
-function wordsOf(text: string = ''): string[] {
+export function wordsOf(text: string = ''): string[] {
   return text === UNNAMED
     ? []
     : fold(text)
@@ -75,7 +75,7 @@ function isSameWord(a: string, b: string): boolean {
 }
 
 /** The longer may add a city or a first name. Undefined if either says nothing. */
-function isAlike(a: string[], b: string[]): boolean | undefined {
+export function isAlike(a: string[], b: string[]): boolean | undefined {
   const [short, long] = a.length < b.length ? [a, b] : [b, a];
   return short.length === 0
     ? undefined

@@ -14,7 +14,7 @@ import { fold, nameKey } from '../values/text';
 import { jobIn, paidTerms, withoutTip, withRowPay } from './job-row';
 import { KnownRecords } from './known-records';
 import { companyNamed } from './layout';
-import { ticketKey } from './matching';
+import { isAlike, ticketKey, wordsOf } from './matching';
 import { ownColumns } from './own-export';
 import { idFrom, rowIds, tryOut, type Plan } from './plan';
 import { readRows, wordIn, type LeftOut, type RowValues, type Source } from './rows';
@@ -46,8 +46,8 @@ function lookupKeys(job: Job): string[] {
 /** Of two jobs that share a lookup key. */
 function isSameJob(a: Job, b: Job): boolean {
   if (a.companyId !== b.companyId) return false;
-  const isSamePlace =
-    fold(a.client) === fold(b.client) || (a.address !== '' && fold(a.address) === fold(b.address));
+  // A landlord can have two jobs at one price on one day, so the address counts first.
+  const isSamePlace = isAlike(wordsOf(a.address), wordsOf(b.address)) ?? fold(a.client) === fold(b.client);
   if (!a.ticket || !b.ticket) return isSamePlace;
   const days = Math.abs(dayNumber(jobDate(a)) - dayNumber(jobDate(b)));
   const isSameVisit = days <= SAME_VISIT_DAYS || a.status !== b.status;

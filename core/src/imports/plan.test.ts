@@ -136,6 +136,12 @@ test('nothing comes in twice: after an edit, from an overlapping file, or if it 
   ).toMatchObject([{ completedDate: '2026-02-03' }]);
 });
 
+test("one client's job at another address is no repeat", () => {
+  const logged = ledgerWith(addCompletedJob(1, { address: '5 Quay Rd' }));
+  const file = `Date,Client,Address,Total\n${TEST_DAY},Client 1,9 Mill St,500\n${TEST_DAY},,5 Quay Road,500`;
+  expect(imported(file, logged).records).toMatchObject([{ address: '9 Mill St' }]);
+});
+
 test('undoing takes away all that it made, except what later work rests on', () => {
   const before = ledgerWith(addCompletedJob(1));
   const { ledger, commands, records } = imported(HISTORY, before, '2026-02-15');
