@@ -8,6 +8,10 @@ function ticketKey(ticket: string): string {
   return ticket.replace(/[#\s]/g, '').toLowerCase();
 }
 
+export function isSameTicket(a: string, b: string): boolean {
+  return ticketKey(a) === ticketKey(b);
+}
+
 function byTicket(jobs: readonly Job[]): Map<string, Job[]> {
   return groupBy(
     jobs.filter((job) => job.ticket),
@@ -15,17 +19,22 @@ function byTicket(jobs: readonly Job[]): Map<string, Job[]> {
   );
 }
 
-/** The newest job with that number, an open one first. With no company given, it may be any company's. */
+/** Each company's newest job with that number, an open one first. */
+export function jobsWithTicket({ jobs }: Pick<Ledger, 'jobs'>, ticket: string): Job[] {
+  const key = ticketKey(ticket);
+  if (!key) return [];
+  const found = jobs
+    .summaries(byTicket)
+    .flatMap((group) => [...(group.get(key) ?? [])].sort(oldestFirst).reverse());
+  const byCompany = groupBy([...found.filter(isOpen), ...found], (job) => job.companyId);
+  return [...byCompany.values()].flatMap((some) => some.slice(0, 1));
+}
+
+/** With no company given, it may be any company's. */
 export function findByTicket(
-  { jobs }: Pick<Ledger, 'jobs'>,
+  ledger: Pick<Ledger, 'jobs'>,
   ticket: string,
   companyId?: CompanyId,
 ): Job | undefined {
-  const key = ticketKey(ticket);
-  if (!key) return undefined;
-  const found = jobs
-    .summaries(byTicket)
-    .flatMap((group) => [...(group.get(key) ?? [])].sort(oldestFirst).reverse())
-    .filter((job) => companyId === undefined || job.companyId === companyId);
-  return found.find(isOpen) ?? found[0];
+  return jobsWithTicket(ledger, ticket).find((job) => companyId === undefined || job.companyId === companyId);
 }

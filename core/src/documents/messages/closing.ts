@@ -63,6 +63,18 @@ function waysToRead(tokens: readonly Token[]): Phrase[][] {
   return waysFrom.get(0) ?? [];
 }
 
+/** A count or an hour, or the number of a check, a card or a job. */
+function mayBeNoAmount({ kind, text }: Token): boolean {
+  return kind === 'amount' && /^(?:[1-9]|\d{4}|0\d+)$/.test(text);
+}
+
+/** "Check 1042" and "Closed 4412", but not "1200 check" or "cash 1200". */
+function isDoubtful(phrase: Phrase): boolean {
+  return (
+    phrase.slice(-1).some(mayBeNoAmount) && !phrase.some(({ name, method }) => name || method === 'cash')
+  );
+}
+
 /** Nothing if the phrases contradict each other. */
 function closingOf(phrases: readonly Phrase[]): Closing | undefined {
   const closing: Closing = {};
@@ -79,7 +91,7 @@ function closingOf(phrases: readonly Phrase[]): Closing | undefined {
       continue;
     }
     if (method && named === 'tip') closing.tipMethod = method;
-    else if (method) payments.push({ method, amount });
+    else if (method && amount > 0) payments.push({ method, amount });
     // "Total cash: 480" is the sum of the cash, and other ways may follow.
     const isOnlyPayment = method && named !== 'tip' && (!named || phrase[1]?.kind === 'method');
     if (isOnlyPayment) continue;
@@ -87,6 +99,12 @@ function closingOf(phrases: readonly Phrase[]): Closing | undefined {
     if ((closing[name] ?? amount) !== amount) return undefined;
     closing[name] = amount;
   }
+
+  // A way of paying that comes twice may be a correction or a quoted reply.
+  const needsProof =
+    phrases.some(isDoubtful) || new Set(payments.map(({ method }) => method)).size < payments.length;
+  const statesTotal = 'total' in closing && phrases.flat().some(({ kind }) => kind === 'total');
+  if (needsProof && !statesTotal) return undefined;
 
   const [first, ...others] = payments;
   const [paymentMethod] = loneMethods;
@@ -96,7 +114,7 @@ function closingOf(phrases: readonly Phrase[]): Closing | undefined {
   const { total = paid } = closing;
   // Only where every amount is labelled can a part of the total go unexplained.
   const isSpelledOut = phrases.every(
-    (phrase) => phrase[0]?.hasColon || !phrase.some(({ kind }) => kind === 'amount'),
+    (phrase) => (phrase[0]?.hasColon && !isDoubtful(phrase)) || !phrase.some(({ kind }) => kind === 'amount'),
   );
   if (total !== paid)
     return total > paid && isSpelledOut
@@ -116,7 +134,11 @@ export function readClosing(tokens: readonly Token[]): Closing | undefined {
   const [first, ...others] = plausible.length > 0 ? plausible : sound;
   if (!first || others.some((other) => !isEqual(amountsOf(other), amountsOf(first)))) return undefined;
   // With no total, "Tech 140" may be a badge and "Parts 2" a count.
-  const isUnsure =
-    first.total === undefined && tokens.some(({ kind, hasSign }) => kind === 'amount' && !hasSign);
+  const { total } = first;
+  const isUnsure = tokens.some((token) =>
+    total === undefined
+      ? token.kind === 'amount' && !token.hasSign
+      : mayBeNoAmount(token) && (token.cents ?? 0) > total,
+  );
   return isUnsure ? undefined : first;
 }

@@ -11,6 +11,7 @@ import {
   FILLER_WORDS,
   meaningOf,
   METHOD_WORDS,
+  TIME_FILLER_WORDS,
   type AmountName,
 } from './words';
 
@@ -36,7 +37,7 @@ const tokenPattern = memoize((money: MoneyFormat) => {
   const sign = `(?:${escaped(money.symbol)}|[$€£]|usd|dollars)`;
   const number = String.raw`\d+(?:[.,'’]\d+)*`;
   const amount = String.raw`(${sign} ?)?(${number}(?:\+${number})*)(${sign}| ${sign}(?! ?\d))?`;
-  const filler = String.raw`${anyOf(FILLER_WORDS)}\b|[,;()+&]|[.-](?![\d$€£])`;
+  const filler = String.raw`${anyOf(FILLER_WORDS)}\b:?|${anyOf(TIME_FILLER_WORDS)}\b(?! \d):?|[,;()+&!]|[.-](?![\d$€£])`;
   return new RegExp(String.raw`(${MONEY_WORD})(?![a-z])( ?[:=])?|${amount}|(${filler})|\S+`, 'gi');
 });
 

@@ -1,6 +1,15 @@
 /** What phone numbers, addresses and job numbers look like when nothing labels them. */
 import { MONEY_WORD } from './money-tokens';
-import { anyOf, LABELS, STREET_WORDS, UNIT_WORDS } from './words';
+import {
+  anyOf,
+  HEDGE_WORDS,
+  LABELS,
+  METHOD_WORDS,
+  NEEDLESS_LABELS,
+  SHARE_WORDS,
+  STREET_WORDS,
+  UNIT_WORDS,
+} from './words';
 
 const NORTH_AMERICAN = String.raw`(?:\+?1[-. ]?)?(?:\(\d{3}\)|\d{3})[-. ]?\d{3}[-. ]?\d{4}|\d{3}-\d{4}`;
 const ELSEWHERE = String.raw`(?:\+\d{1,3} ?|0)\d{1,4}(?:[- ]?\d{3,4}){2}`;
@@ -21,11 +30,21 @@ export const ADDRESS = new RegExp(
   String.raw`(?<![\w#$€£.,/:-])\d{1,6}[a-z]?(?:[-–]\d{1,4})?(?:${STREET})(?: [ns]?[nsew]\b)?(?:${UNIT})?(?:${TOWN})?`,
   'i',
 );
-/** The second line of an address. */
-export const TOWN_LINE = new RegExp(String.raw`^(?:${NAME_WORD},? ){2,5}(?:${POSTCODE})$`, 'i');
+/** A further line of an address. */
+export const ADDRESS_LINE = new RegExp(
+  String.raw`^(?:${anyOf(UNIT_WORDS)}\.? #?(?:[a-z]?\d[\w-]{0,5}|[a-z])|(?:${NAME_WORD},? ){2,5}(?:${POSTCODE}))$`,
+  'i',
+);
 
 const CODE = String.raw`(?=[a-z-]{0,12}\d)[\w-]+`;
 export const TICKET = new RegExp(String.raw`^(?:${anyOf(LABELS.ticket)}\.? |# ?)(${CODE})(?![:/.,]\d)`, 'i');
+export const TICKET_LINE = new RegExp(String.raw`^(${anyOf(LABELS.ticket)}[ .:#]+)${CODE}(?![:/.,]\d)`, 'i');
+
+export const HEDGE = new RegExp(String.raw`\b${anyOf([...HEDGE_WORDS, ...SHARE_WORDS])}\b|n['’]t\b`, 'i');
+const SUM = String.raw`(?:[$€£]\d|\d{2,3}(?:\.\d\d)?(?![^\s$€£]))`;
+const PAYMENT_WORD = anyOf([...Object.values(METHOD_WORDS).flat(), ...SHARE_WORDS]);
+/** "150 on his wife's Discover", or "Deposit 100". */
+export const LIKE_PAYMENT = new RegExp(String.raw`^${SUM}|^(?=.*\b${PAYMENT_WORD}\b).* ${SUM}`, 'i');
 
 /** "[1/6/27, 9:41 AM] Office:", and "1/6/27, 9:41 AM - Office:". */
 export const CHAT_PREFIX =
@@ -34,7 +53,15 @@ export const LABEL = new RegExp(
   String.raw`(?<![\w'’-])(${anyOf(Object.values(LABELS).flat())})\.? ?(?:# ?:?|:)`,
   'gi',
 );
+export const DASHED_LABEL = new RegExp(String.raw`^(${anyOf(Object.values(LABELS).flat())}) ?[-–—=] `, 'i');
+export const NEEDLESS_LABEL = new RegExp(`^${anyOf(NEEDLESS_LABELS)} ?: ?`, 'i');
+export const NOTES_LABEL = new RegExp(String.raw`^${anyOf(LABELS.notes)} ?: ?`, 'i');
+/** A heading whose number is on the next line. A closing is often typed under an empty "Notes:". */
+export const HANGING_COLON = new RegExp(String.raw`:(?<!${anyOf(LABELS.notes)} ?:) ?\n ?(?=[$€£]?\d)`, 'gi');
+const PICTURE = String.raw`[ \u2190-\u21ff\u2300-\u2bff\ud800-\udfff\ufe0f]`;
+/** Emoji and arrows at either end of a line. */
+export const ORNAMENTS = new RegExp(`^${PICTURE}+|(?<!${PICTURE})${PICTURE}+$`, 'g');
 
 export const NAME = /^[A-ZÀ-Þ][^\s\d:!?,]*(?:,? [^\s\d:!?,]+){0,5}$/;
 export const GREETING =
-  /^(?:hi|hey|hello|good (?:morning|afternoon|evening)|new (?:job|lead|call|work order)|urgent|asap|please|pls|call|go|can|you|next)\b/i;
+  /^(?:hi|hey|hello|good (?:morning|afternoon|evening)|new (?:job|lead|call|work order)|urgent|asap|please|pls|call|go|can|you|next|zelle|venmo)\b/i;

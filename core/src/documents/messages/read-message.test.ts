@@ -140,9 +140,65 @@ test.each([
   'Paid 1.2345',
   'Closed 1/6',
   'check #1042',
+  'Closed / Paid by check 1042',
+  'Closed 4412',
+  'Closed 0930',
+  '350 cc / visa 4242',
+  'Total: 2000 / Check: 1042',
+  'Total 250 / Tech 1042',
+  'Done 2',
+  'Done in 20',
+  'Check on 12',
+  'Estimated total 250',
+  'Sub Total 200',
+  'NOT PAID 200',
+  'Deposit Paid 100 cash',
+  'Service call: / $29',
+  '260 cash / 260 cash',
+  '100 cash / 150 cc auth 88123',
+  '100 cash / 150 zele',
+  'Deposit 100 / 250 card',
 ])('no amount is guessed from “%s”, and its numbers stay in the notes', (message) => {
   const values = read(message);
   expect([amountsIn(values), values.notes.match(/\d+/g)]).toEqual([[], message.match(/\d+/g)]);
+});
+
+test.each([
+  ['1200 check', paid(120_000, 'check')],
+  ['Total 1500 / card 1200 / cash 300', paid(150_000, 'card', [{ method: 'cash', amount: 30_000 }])],
+  ['Status: Closed / Cash: $0 / Credit: $325', paid(32_500, 'card')],
+  ['Total: / $250 / Payment method: cash', { total: 25_000, paymentMethod: 'cash', otherPayments: [] }],
+  ['Close #AB12C 200 cash! 👍', { ticket: 'AB12C', ...paid(20_000, 'cash') }],
+  [
+    '👤 Ana Peña / 📞 555-0142 / 🔧 Rekey / 🐕 in the yard / 🙏',
+    { client: 'Ana Peña', phone: '555-0142', jobTypeId: testId(2), notes: '🐕 in the yard\n🙏' },
+  ],
+  [
+    'Name - Sue Park / Phone - 555-0142 / Alt phone: 555-0199',
+    { client: 'Sue Park', phone: '555-0142', notes: 'Alt phone: 555-0199' },
+  ],
+  [
+    'New job: 5 Quay Rd / Apt 4B / Exampleton, IL 60000',
+    { address: '5 Quay Rd, Apt 4B, Exampleton, IL 60000' },
+  ],
+  ['Lead: Ana Chen', { notes: 'Lead: Ana Chen' }],
+  ['Notes: gate id: 44, ask for name: Bob', { notes: 'gate id: 44, ask for name: Bob' }],
+  [
+    'Appt: Jan 9th 11-1pm',
+    { scheduledDate: '2027-01-09', scheduledTime: '11:00', notes: 'Appt: Jan 9th 11-1pm' },
+  ],
+  ['Date: 12/1/1899', { notes: 'Date: 12/1/1899' }],
+  ['Job #100 / Invoice #7', { ticket: '100', notes: 'Invoice #7' }],
+])('%s', (message, values) => expect(read(message)).toEqual(values));
+
+test('two jobs are never added up, nor is a price in the notes taken', () => {
+  expect(readMessage('Job 100 closed 200 cash\nJob 101 closed 150 cc', context).message).toMatch(
+    /one job at a time/,
+  );
+  expect(amountsIn(read('5 Quay Rd / 200 cash / 7 Sample Rd / 150 cc'))).toEqual([]);
+  expect(readMessage('Notes: quoted 120 / 150 cash', context).value).toEqual({
+    notes: 'quoted 120 / 150 cash',
+  });
 });
 
 test('no phone, ZIP, house or job number becomes an amount', () => {

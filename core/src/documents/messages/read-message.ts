@@ -1,6 +1,5 @@
 /** Reads a dispatch or closing text. Each step takes what it is sure of out of the pieces; the rest are the notes. */
 import type { Ledger } from '../../ledger/ledger';
-import type { EditableOf } from '../../records/collections';
 import { companyName } from '../../records/company';
 import { findByTicket } from '../../reports/tickets';
 import type { Day } from '../../values/days';
@@ -8,10 +7,10 @@ import { LIMITS } from '../../values/limits';
 import type { MoneyFormat } from '../../values/money';
 import { fold, formatCount } from '../../values/text';
 import type { Reading } from '../../values/typed-number';
-import { readClosing } from './closing';
 import { moneyTokensAtEnd, type Token } from './money-tokens';
-import { ADDRESS, GREETING, LOOSE_PHONE, NAME, PHONE, TICKET, TOWN_LINE } from './patterns';
-import { linesOf, piecesOf, trimmed, type Piece } from './pieces';
+import { closingIn, hasAmount, isOpenPart, notesOf, type MessageValues, type Part } from './parts';
+import { ADDRESS, ADDRESS_LINE, GREETING, HEDGE, LOOSE_PHONE, NAME, PHONE, TICKET } from './patterns';
+import { hasSeveralJobs, linesOf, piecesOf, plain, trimmed } from './pieces';
 import { readWhen } from './when';
 import type { Label } from './words';
 
@@ -22,11 +21,8 @@ export interface MessageContext {
   isDayFirst: boolean;
 }
 
-/** Only the fields that the message gives. */
-export type MessageValues = Partial<EditableOf<'jobs'>>;
+export type { MessageValues };
 
-/** `values` is set once it is understood, and `tokens` once it is seen to be about money. */
-type Part = Piece & { values?: MessageValues; tokens?: Token[] };
 type Step = (part: Part, found: MessageValues, context: MessageContext) => Part[] | undefined;
 
 const MOST_IN_DATE = 60;
@@ -55,14 +51,21 @@ const takeLabelled: Step = (part, found, { ledger }) => {
   const { label, text, heading = '' } = part;
   if (!label || label in found) return undefined;
   if (label === 'phone') return take(part, PHONE.exec(text) ?? LOOSE_PHONE.exec(text), label);
-  // "Job: Rekey" names a type.
-  if (label !== 'ticket' || (/job ?:/i.test(heading) && !/^\S*\d\S*$/.test(text))) return undefined;
-  return take(part, (findByTicket(ledger, text) ? /^#?(.+)/ : /^#? ?([^\s,;]+)/).exec(text), label);
+  if (label !== 'ticket') return undefined;
+  if (findByTicket(ledger, text)) return take(part, /^#?(.+)/.exec(text), label);
+  // "Job: Rekey" names a type, "Lead: Ana Chen" a client, and "New job: 5 Quay Rd" a place.
+  const isWord =
+    !/^#? ?\S*\d/.test(text) && (/job ?:/i.test(heading) || (text.includes(' ') && /^\S*[a-z]/.test(text)));
+  const isPlace =
+    !heading.includes('#') &&
+    [ADDRESS, PHONE].some((kind) => kind.exec(text)?.index === 0) &&
+    text.includes(' ');
+  return isWord || isPlace ? undefined : take(part, /^#? ?([^\s,;]+)/.exec(text), label);
 };
 
 function takeUnlabelled(name: 'ticket' | 'phone' | 'address', pattern: RegExp): Step {
   return (part, found) => {
-    if (name in found || (part.label && part.label !== 'client')) return undefined;
+    if (name in found || (part.label && part.label !== 'client' && part.label !== 'ticket')) return undefined;
     const [before, ...rest] = take(part, pattern.exec(part.text), name) ?? [];
     return before && [{ ...part, ...before }, ...rest];
   };
@@ -71,7 +74,7 @@ function takeUnlabelled(name: 'ticket' | 'phone' | 'address', pattern: RegExp): 
 /** A bare number could as well be a house or an amount, unless it is long. */
 const takeKnownTicket: Step = (part, found, { ledger }) => {
   if (found.ticket || part.label) return undefined;
-  const codes = [...part.text.matchAll(/(?<![\w$€£.,-])(?!\d{1,4}\b)[\w-]{3,40}/g)];
+  const codes = [...part.text.matchAll(/(?<![\w$€£.,-])(?:#|(?!\d{1,4}\b))([\w-]{3,40})/g)];
   return take(part, codes.find(([code]) => /\d/.test(code) && findByTicket(ledger, code)) ?? null, 'ticket');
 };
 
@@ -96,7 +99,7 @@ function takeMoney(isOneLine: boolean): Step {
     const [first, tokens] = [all[start], all.slice(start)];
     if (!first) return undefined;
     const head = headOf(first);
-    if (!tokens.some(({ kind }) => kind === 'amount') && !follows(head)) return undefined;
+    if (!follows(head) && (HEDGE.test(head) || !hasAmount(tokens))) return undefined;
     return [
       { ...part, text: head },
       { text: text.slice(addressEnd + first.at), tokens },
@@ -123,10 +126,6 @@ const takeWhole: Step = (part, found, context) => {
   return [{ text, values }, ...(when && (when.hasEnd || !when.isWhole) ? [part] : [])];
 };
 
-function isOpenPart({ values, tokens }: Part): boolean {
-  return !values && !tokens;
-}
-
 function valuesOf(parts: readonly Part[]): MessageValues {
   return Object.assign({}, ...parts.map(({ values }) => values)) as MessageValues;
 }
@@ -136,13 +135,13 @@ function afterStep(parts: readonly Part[], step: Step, context: MessageContext):
   return parts.flatMap((part) => {
     const split = (isOpenPart(part) && step(part, found, context)) || [part];
     Object.assign(found, valuesOf(split));
-    return split.filter(({ text }) => text);
+    return split.filter(({ text }) => text).map((one) => ({ ...one, line: part.line }));
   });
 }
 
 /** What only its place can tell: the name before a phone number or an address, and the town after a street. */
 function withNeighbours(parts: readonly Part[]): Part[] {
-  const { client, address } = valuesOf(parts);
+  const { client } = valuesOf(parts);
   const isBare = (part: Part): boolean => isOpenPart(part) && !part.label;
   const name = parts.find((part, index) => {
     const next = parts[index + 1]?.values;
@@ -150,9 +149,11 @@ function withNeighbours(parts: readonly Part[]): Part[] {
       (next?.phone ?? next?.address) && isBare(part) && NAME.test(part.text) && !GREETING.test(part.text)
     );
   });
-  return parts.map((part, index) => {
-    const isTown = parts[index - 1]?.values?.address && isBare(part) && TOWN_LINE.test(part.text);
-    if (isTown) return { ...part, values: { address: `${address}, ${part.text}` } };
+  let address: string | undefined;
+  return parts.map((part) => {
+    const goesOn = address && isBare(part) && ADDRESS_LINE.test(part.text);
+    address = goesOn ? `${address}, ${part.text}` : part.values?.address;
+    if (goesOn) return { ...part, values: { address } };
     return part === name && !client ? { ...part, values: { client: part.text } } : part;
   });
 }
@@ -165,6 +166,9 @@ export function readMessage(message: string, context: MessageContext): Reading<M
     };
   }
   const lines = linesOf(message);
+  if (hasSeveralJobs(lines))
+    return { ok: false, message: 'Paste one job at a time. This text has several job numbers' };
+  const pieces = lines.flatMap((text, line) => piecesOf(plain(text)).map((piece) => ({ ...piece, line })));
   const steps = [
     takeLabelled,
     takeUnlabelled('ticket', TICKET),
@@ -174,15 +178,9 @@ export function readMessage(message: string, context: MessageContext): Reading<M
     takeMoney(lines.length === 1),
     takeWhole,
   ];
-  const parts = withNeighbours(
-    steps.reduce<Part[]>((some, step) => afterStep(some, step, context), lines.flatMap(piecesOf)),
-  );
-  const closing = readClosing(
-    parts.flatMap(({ tokens }): Token[] => (tokens ? [...tokens, { kind: 'end', text: '', at: 0 }] : [])),
-  );
-  const notes = parts
-    .filter((part) => !part.values && !(part.tokens && closing))
-    .map(({ heading, label, text }) => (heading && label !== 'notes' ? `${heading} ${text}` : text));
+  const parts = withNeighbours(steps.reduce<Part[]>((some, step) => afterStep(some, step, context), pieces));
+  const closing = closingIn(parts);
+  const notes = notesOf(lines, parts, closing !== undefined);
 
   const values: MessageValues = { ...valuesOf(parts), ...closing };
   if (values.address) values.address = values.address.replace(/ ,/g, ',');

@@ -1,5 +1,6 @@
 import { casual, GB } from 'chrono-node/en';
 import { addHours } from 'date-fns/addHours';
+import { differenceInYears } from 'date-fns/differenceInYears';
 
 import type { Job } from '../../records/job';
 import { dayOf, timeOf, toLocalDate, type Day } from '../../values/days';
@@ -13,15 +14,19 @@ export interface When {
 
 // Nobody is booked for "2:30" at night without saying so.
 const FIRST_WORKING_HOUR = 7;
+// Without an "at", the 11 of "Jan 9 11-1pm" is read as a year.
+const BEFORE_WINDOW = /(\d(?:st|nd|rd|th)?),? (?=\d\d? ?(?:[-–]|to) ?\d)/i;
 
-/** A date with no year is the nearest one. */
-export function readWhen(text: string, today: Day, isDayFirst: boolean): When | undefined {
+/** A date with no year is the nearest one. One that is years away was misread. */
+export function readWhen(written: string, today: Day, isDayFirst: boolean): When | undefined {
+  const text = written.replace(BEFORE_WINDOW, '$1 at ');
   const [found] = (isDayFirst ? GB : casual).parse(text, toLocalDate(today));
   // "Now" and "in 30 minutes" count from a time that isn't known.
   if (!found || found.start.isCertain('millisecond') || found.tags().has('result/relativeDateAndTime'))
     return undefined;
   const { start } = found;
   const date = start.date();
+  if (Math.abs(differenceInYears(date, toLocalDate(today))) > 1) return undefined;
   const isAfternoon =
     !start.isCertain('meridiem') && date.getHours() < FIRST_WORKING_HOUR && !/\b0\d:|\dam| am/i.test(text);
   const values = {

@@ -2,7 +2,7 @@
 import type { PaymentMethod } from '../../records/pay-terms';
 import { keysOf } from '../../values/objects';
 
-/** Each counts only before a ":" or a "#". */
+/** Each counts only before a ":" or a "#", or before a dash where it starts a line. */
 export const LABELS = {
   ticket: [
     'job',
@@ -43,6 +43,8 @@ export const LABELS = {
   notes: ['notes', 'note', 'comments', 'comment', 'remarks', 'details'],
 };
 export type Label = keyof typeof LABELS;
+/** What follows one of these speaks for itself. */
+export const NEEDLESS_LABELS = ['status', 'payment', 'payment method', 'payment type', 'method', 'fwd'];
 
 export const METHOD_WORDS = {
   cash: ['cash'],
@@ -100,7 +102,16 @@ export const CLOSING_WORDS = ['closed', 'job closed', 'completed', 'done', 'job 
 export const CLOSING_PROMPT = 'close';
 
 /** They may stand between amounts, and mean nothing. */
-export const FILLER_WORDS = ['in', 'by', 'with', 'via', 'for', 'and', 'on'];
+export const FILLER_WORDS = ['with', 'via', 'for', 'and'];
+/** The same, except before a number: "done in 20" is a time. */
+export const TIME_FILLER_WORDS = ['in', 'by', 'on'];
+/** They name a part of the price. */
+export const SHARE_WORDS = 'deposit balance owes rest remaining'.split(' ');
+/** What follows one of these isn't what the customer paid. */
+export const HEDGE_WORDS = (
+  'not never if will should estimate estimated est quote quoted approx min minimum max expected ' +
+  'previous previously last original sub labor labour fee refund refunded'
+).split(' ');
 
 export const STREET_WORDS = (
   'st street ave av avenue rd road ln lane dr drive blvd boulevard ct court pl place way ter terrace cir circle ' +
