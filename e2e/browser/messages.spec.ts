@@ -1,4 +1,4 @@
-import { addCompletedJob, addJob, addJobType, testId } from '@tracker/core/testing/commands';
+import { addCompany, addCompletedJob, addJob, addJobType, pay, testId } from '@tracker/core/testing/commands';
 
 import { expect, test } from './fixtures';
 
@@ -94,6 +94,92 @@ test("the right message leaves nothing of the wrong one, and keeps the user's ty
     Notes: 'Mine',
     Status: 'scheduled',
   });
+});
+
+async function paste(app, Message, ...then) {
+  await app.tap('Paste a message');
+  await app.fill({ Message });
+  await app.tap(...then);
+}
+
+test("a wrong message doesn't follow the right one into a saved job, even after a restart", async ({
+  app,
+  page,
+  start,
+}) => {
+  const account = await start([SAVED], 'Jobs');
+  await app.tap('Add job');
+  await app.fill({ Notes: 'Mine' });
+  await paste(app, 'Name: Zed\nPh: 555-0199\nAddr: 5 Quay Rd\nDog', 'Fill in');
+  await paste(app, 'Job ab12c\n260 cash\nGate', 'Update that job');
+  await app.expectScreen('Edit job');
+  await app.waitUntilStored('260.00');
+  await page.reload();
+  await app.tap('Save');
+  await account.expectRecords('jobs', [
+    { client: 'Ana', ticket: 'AB12C', address: ADDRESS, total: 26_000, notes: 'Gate 4\nMine\nGate' },
+  ]);
+});
+
+test('a closing adds to its dispatch, however it writes the number or the address', async ({
+  app,
+  start,
+}) => {
+  await start();
+  await app.tap('Add job');
+  for (const message of [DISPATCH, 'job ab12c 260 cash', '18 sample ave parts $18'])
+    await paste(app, message, 'Fill in');
+  await app.expectFields({
+    Phone: '1-773-555-0142 ext. 311',
+    'Job total': '260.00',
+    'Material cost': '18.00',
+  });
+});
+
+test("no message changes a paid job's pay", async ({ app, start }) => {
+  const account = await start([addCompletedJob(1, { ticket: 'P100' }), pay(2, [1], '2026-03-10')], 'Jobs');
+  await app.tap('Add job');
+  await paste(app, 'Job P100\n260 cash\nBack door');
+  await app.expectText(/The job is paid/);
+  await app.tap('Update that job');
+  await app.expectScreen('Edit job');
+  await paste(app, 'Total 270', 'Fill in', 'Save');
+  await account.expectRecords('jobs', [{ total: 50_000, notes: 'Back door' }]);
+});
+
+test("two companies' jobs with one number are both offered, and neither takes another job's message", async ({
+  app,
+  start,
+}) => {
+  await start(
+    [
+      addCompany(3, { name: 'Ace' }),
+      addJob(1, { ticket: '777', companyId: testId(3) }),
+      addJob(2, { ticket: '777' }),
+    ],
+    'Jobs',
+  );
+  await app.tap('Add job');
+  await paste(app, 'Job 777 closed 90 cash');
+  await expect(app.button(/^Update the job for/)).toHaveCount(2);
+  await app.tap('Update the job for Ace');
+  await app.expectFields({ Client: 'Client 1', 'Job total': '90.00' });
+
+  await paste(app, 'Job 777 closed 95 cash');
+  await expect(app.button('Fill in')).toBeEnabled();
+  await expect(app.button(/^Update/)).toHaveCount(0);
+  await app.fill({ Message: DISPATCH });
+  await app.expectText('Paste it into a new job.');
+  await expect(app.button('Fill in')).toBeDisabled();
+});
+
+test('a job is completed for nothing only when 0 is typed', async ({ app, start }) => {
+  const account = await start([SAVED], 'Jobs');
+  await app.tap(/^Actions for/, 'Mark completed', 'Complete and send closing');
+  await app.expectText('Enter the price, or 0 if it was free');
+  await app.fill({ 'Job total': '0' });
+  await app.tap('Mark completed');
+  await account.expectRecords('jobs', [{ total: 0, status: 'completed' }]);
 });
 
 test('a saved job calls, texts, copies its address, and saves before it sends its closing', async ({

@@ -1,4 +1,5 @@
 import type { Job } from '@tracker/core/records/job';
+import { isSameTicket } from '@tracker/core/reports/tickets';
 import { JOB_TERMS } from '@tracker/core/rules/job-terms';
 import { newJob } from '@tracker/core/rules/jobs';
 import { lockedFields } from '@tracker/core/rules/pay-lock';
@@ -25,7 +26,7 @@ import { NEW, useStack, type StackRoutes } from '../routes';
 import { CommissionPanel } from './CommissionPanel';
 import { deletionMessage, sendClosing } from './job-actions';
 import { copyOfJob, isListed, jobSchema, jobValues, type JobValues } from './job-form';
-import { draftUpdate, fillFromMessage, type Filled } from './job-message';
+import { draftUpdate, fillFromMessage, takeBack, type Filled } from './job-message';
 import { followTerms } from './job-terms';
 import { JobContact } from './JobContact';
 import { JobFields } from './JobFields';
@@ -85,7 +86,7 @@ export function JobForm({ job, isDeleted, copyOf, refusedKey }: JobFormProps): R
   const filled = useRef<Filled>(undefined);
 
   function fill(texts: Partial<JobValues>): void {
-    filled.current = fillFromMessage(form, texts, filled.current);
+    filled.current = fillFromMessage(form, omit(texts, locked), filled.current);
     if (!job) followTerms(form, money);
     setPasted(undefined);
   }
@@ -97,9 +98,11 @@ export function JobForm({ job, isDeleted, copyOf, refusedKey }: JobFormProps): R
   }
 
   function update(known: Job, texts: Partial<JobValues> = {}): void {
+    const last = filled.current;
+    if (last && texts.ticket && !isSameTicket(last.after.ticket ?? '', known.ticket)) takeBack(form, last);
     // A new job's terms came from its type and company. The saved job keeps its own.
     const followed = JOB_TERMS.filter((term) => !isListed(form, 'typedTerms', term));
-    draftUpdate(known, { ...(!job && omit(typedFields(form), followed)), ...texts });
+    draftUpdate(known, job ? {} : omit(typedFields(form), followed), texts);
     if (!job) editor.finish();
     setPasted(undefined);
     navigation.replace('jobEditor', { id: known.id });

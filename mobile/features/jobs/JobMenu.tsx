@@ -2,6 +2,7 @@ import { termsOf } from '@tracker/core/records/company';
 import { isOpen, type Job } from '@tracker/core/records/job';
 import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { reportFailure } from '@/components/errors';
@@ -14,7 +15,7 @@ import { FormError, FormNumber } from '../forms/fields';
 import { useSubmit, useTextForm } from '../forms/use-form';
 import { NEW, useStack } from '../routes';
 import { completeJob, deleteJob, sendClosing } from './job-actions';
-import { jobSchema, jobValues } from './job-form';
+import { jobSchema, jobValues, type JobValues } from './job-form';
 import { PaymentFields } from './PaymentFields';
 
 export interface JobMenuProps {
@@ -25,11 +26,16 @@ export interface JobMenuProps {
   onClose(): void;
 }
 
+const withPrice: z.ZodType = z.custom<JobValues>().refine(({ total }) => total.trim() !== '', {
+  path: ['total'],
+  error: 'Enter the price, or 0 if it was free',
+});
+
 export function JobMenu({ job, asksPrice, onComplete, onClose }: JobMenuProps): ReactNode {
   const navigation = useStack();
   const money = useMoney();
   const form = useTextForm(
-    useMemo(() => jobSchema(money), [money]),
+    useMemo(() => withPrice.pipe(jobSchema(money)), [money]),
     jobValues(job, money),
   );
   const submit = useSubmit(form, async (edited, shouldSend: boolean = false) => {

@@ -1,3 +1,4 @@
+import { companyName } from '@tracker/core/records/company';
 import { jobDate, STATUS_LABELS, ticketText, type Job } from '@tracker/core/records/job';
 import { findByTicket } from '@tracker/core/reports/tickets';
 import { formatDay } from '@tracker/core/values/days';
@@ -9,14 +10,25 @@ import { currentLedger } from '@/store/actions';
 
 import type { JobFieldProps } from './job-form';
 
-export function KnownJobNotice({ job, onUpdate }: { job: Job; onUpdate?(): void }): ReactNode {
+interface KnownJobProps {
+  job: Job;
+  isBanner?: boolean;
+  onUpdate?(): void;
+}
+
+export function KnownJobNotice({ job, isBanner, onUpdate }: KnownJobProps): ReactNode {
+  const ledger = currentLedger();
+  const company = ledger.companies.size > 0 && companyName(ledger, job.companyId);
+  const spokenLabel = company ? `Update the job for ${company}` : 'Update that job';
   return (
     <Notice
       signal="waiting"
-      isBanner={onUpdate !== undefined}
+      isBanner={isBanner}
       message={`Job ${ticketText(job.ticket)} is already saved.`}
-      detail={[job.client, formatDay(jobDate(job)), STATUS_LABELS[job.status]].join(' · ')}
-      action={onUpdate && { label: 'Update it', spokenLabel: 'Update that job', onPress: onUpdate }}
+      detail={[job.client, company, formatDay(jobDate(job)), STATUS_LABELS[job.status]]
+        .filter(Boolean)
+        .join(' · ')}
+      action={onUpdate && { label: 'Update it', spokenLabel, onPress: onUpdate }}
     />
   );
 }
@@ -27,6 +39,8 @@ export function KnownTicket({
   newId,
   onUpdate,
 }: JobFieldProps & { newId: string; onUpdate(known: Job): void }): ReactNode {
-  const job = findByTicket(currentLedger(), useWatch({ control: form.control, name: 'ticket' }));
-  return job && job.id !== newId && <KnownJobNotice job={job} onUpdate={() => onUpdate(job)} />;
+  const [ticket, companyId] = useWatch({ control: form.control, name: ['ticket', 'companyId'] });
+  const job =
+    findByTicket(currentLedger(), ticket, companyId || null) ?? findByTicket(currentLedger(), ticket);
+  return job && job.id !== newId && <KnownJobNotice job={job} isBanner onUpdate={() => onUpdate(job)} />;
 }

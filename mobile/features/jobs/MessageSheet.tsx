@@ -1,7 +1,8 @@
 import type { MessageValues } from '@tracker/core/documents/messages/read-message';
-import { JOB_FIELDS, type Job } from '@tracker/core/records/job';
+import { JOB_FIELDS, ticketText, type Job } from '@tracker/core/records/job';
 import { fieldText } from '@tracker/core/reports/field-text';
-import { findByTicket } from '@tracker/core/reports/tickets';
+import { isSameTicket, jobsWithTicket } from '@tracker/core/reports/tickets';
+import { lockedFields } from '@tracker/core/rules/pay-lock';
 import { keysOf, omit } from '@tracker/core/values/objects';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -41,10 +42,17 @@ export function MessageSheet({ pasted, job, onFill, onUpdate, onClose }: Message
 
   const reading = readPasted(text, money);
   const read = reading.ok ? reading.value : {};
-  const found = findByTicket(ledger, read.ticket ?? '', read.companyId);
-  const known = found?.id === job?.id ? undefined : found;
+  const { ticket = '', companyId } = read;
+  const isThisJob = job !== undefined && isSameTicket(job.ticket, ticket);
+  const isAnotherJob = Boolean(job?.ticket && ticket) && !isThisJob;
+  const known = jobsWithTicket(ledger, isThisJob ? '' : ticket).filter(
+    (one) => companyId === undefined || one.companyId === companyId,
+  );
+  const [only] = known.length === 1 ? known : [];
   // A saved job was done when it is closed, or keeps the day that it has.
-  const values: MessageValues = (found ?? job) ? omit(read, ['completedDate']) : read;
+  const values: MessageValues = (job ?? known[0]) ? omit(read, ['completedDate']) : read;
+  const target = only ?? job;
+  const isLocked = target && lockedFields(target).some((name) => name in read);
   const rows = keysOf(values).flatMap((name) => {
     const value = fieldText(JOB_FIELDS[name], values[name], ledger, money);
     return value ? { label: JOB_FIELDS[name].label, value } : [];
@@ -58,14 +66,14 @@ export function MessageSheet({ pasted, job, onFill, onUpdate, onClose }: Message
       onClose={onClose}
       footer={
         <View style={layout.pair}>
-          {known && (
-            <Button label="Update that job" style={layout.grow} onPress={() => onUpdate(known, texts)} />
+          {only && (
+            <Button label="Update that job" style={layout.grow} onPress={() => onUpdate(only, texts)} />
           )}
           <Button
             label="Fill in"
-            kind={known ? 'outline' : 'solid'}
-            disabled={rows.length === 0}
-            style={!known && layout.grow}
+            kind={known.length > 0 ? 'outline' : 'solid'}
+            disabled={rows.length === 0 || isAnotherJob}
+            style={!only && layout.grow}
             onPress={() => onFill(texts)}
           />
         </View>
@@ -84,7 +92,23 @@ export function MessageSheet({ pasted, job, onFill, onUpdate, onClose }: Message
           )
         }
       />
-      {known && <KnownJobNotice job={known} />}
+      {known.map((one) => (
+        <KnownJobNotice key={one.id} job={one} onUpdate={only ? undefined : () => onUpdate(one, texts)} />
+      ))}
+      {isAnotherJob && known.length === 0 && (
+        <Notice
+          signal="waiting"
+          message={`This is job ${ticketText(ticket)}, not the one that is open.`}
+          detail="Paste it into a new job."
+        />
+      )}
+      {isLocked && (
+        <Notice
+          signal="waiting"
+          message="The job is paid, so its pay stays as it is."
+          detail="Revert its payout to change that."
+        />
+      )}
       {rows.length === 1 && values.notes && (
         <Notice signal="brand" message="Nothing recognised. The text goes into the notes." />
       )}

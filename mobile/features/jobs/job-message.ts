@@ -1,10 +1,13 @@
 /** How a pasted message reaches a job's form. */
 import { readMessage, type MessageValues } from '@tracker/core/documents/messages/read-message';
 import type { Job } from '@tracker/core/records/job';
+import { isSameTicket } from '@tracker/core/reports/tickets';
+import { lockedFields } from '@tracker/core/rules/pay-lock';
 import { LIMITS } from '@tracker/core/values/limits';
 import type { MoneyFormat } from '@tracker/core/values/money';
 import { changedFields, keysOf, omit, pick } from '@tracker/core/values/objects';
 import { isDayFirst } from '@tracker/core/values/region';
+import { fold } from '@tracker/core/values/text';
 import type { Reading } from '@tracker/core/values/typed-number';
 
 import { newId } from '@/services/ids';
@@ -45,16 +48,27 @@ export function messageTexts(values: MessageValues, money: MoneyFormat): Partial
 }
 
 function withLines(notes: string, added: string = ''): string {
-  return [notes, ...added.split('\n').filter((line) => !notes.includes(line))].filter(Boolean).join('\n');
+  return [notes, ...added.split('\n').filter((line) => !notes.split('\n').includes(line))]
+    .filter(Boolean)
+    .join('\n');
+}
+
+/** Takes a message out of the form again, except where the user has typed since. */
+export function takeBack(form: Form<JobValues>, { before, after }: Filled): void {
+  setFields<JobValues>(form, omit(before, Object.keys(changedFields(form.getValues(), after))));
+}
+
+function areTwoJobs(a: Partial<JobValues>, b: Partial<JobValues>): boolean {
+  if (a.ticket && b.ticket) return !isSameTicket(a.ticket, b.ticket);
+  // A closing often gives the street without the town.
+  const [one, other] = [fold(a.address ?? ''), fold(b.address ?? '')];
+  return !one.startsWith(other) && !other.startsWith(one);
 }
 
 /** A message about another job takes the place of the last one. One about the same job adds to it. */
 export function fillFromMessage(form: Form<JobValues>, texts: Partial<JobValues>, last?: Filled): Filled {
-  const differs = (name: 'ticket' | 'address'): boolean =>
-    Boolean(texts[name] && last?.after[name] && texts[name] !== last.after[name]);
-  const isAnotherJob = last && (texts.ticket && last.after.ticket ? differs('ticket') : differs('address'));
-  if (isAnotherJob)
-    setFields<JobValues>(form, omit(last.before, Object.keys(changedFields(form.getValues(), last.after))));
+  const isAnotherJob = last && areTwoJobs(texts, last.after);
+  if (isAnotherJob) takeBack(form, last);
   const now = { ...form.getValues() };
   const after = {
     ...texts,
@@ -71,14 +85,15 @@ export function fillFromMessage(form: Form<JobValues>, texts: Partial<JobValues>
 }
 
 /** Leaves the typing as a draft of the saved job, whose editor then opens with it. */
-export function draftUpdate(job: Job, typed: Partial<JobValues>): void {
+export function draftUpdate(job: Job, typed: Partial<JobValues>, pasted: Partial<JobValues>): void {
   const name = draftName('jobs', job.id);
   const draft = readDraft(name);
-  const { client = '', notes, ...others } = typed;
-  const isStandIn = (typed.address ?? '').startsWith(client);
+  const { client = '', ...others } = { ...typed, ...pasted };
+  const isStandIn = [typed, pasted].some(({ address = '' }) => address.startsWith(client));
+  const notes = withLines(typed.notes ?? '', pasted.notes);
   const values = {
     ...draft?.values,
-    ...others,
+    ...omit(others, ['ticket', 'notes', ...lockedFields(job)]),
     ...(!isStandIn && { client }),
     ...(notes && { notes: withLines(draft?.values.notes ?? job.notes, notes) }),
   };
