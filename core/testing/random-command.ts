@@ -120,7 +120,11 @@ export function randomCommand(random: Random, ledger: Ledger, today: Day): Comma
       { type: 'profile.update', id: ledger.profile.uid, body: terms() },
       { type: 'payout.update', id: idIn(payouts), body: { received: 0 - cents() } },
     ]),
-    { type: 'entry.create', id, body: entry },
+    {
+      type: 'entry.create',
+      id,
+      body: { ...entry, isRefund: entry.kind === 'income' && entry.amount % 3 === 0 },
+    },
     random.pick<Command>([
       { type: 'entry.update', id: idIn(entries), body: { amount: cents(), date: day(), note: note() } },
       { type: 'entry.delete', id: idIn(entries), body: {} },

@@ -1,4 +1,12 @@
-import { addCompany, addCompletedJob, editJob, pay, testId } from '@tracker/core/testing/commands';
+import {
+  addAdjustment,
+  addCompany,
+  addCompletedJob,
+  addPayout,
+  editJob,
+  pay,
+  testId,
+} from '@tracker/core/testing/commands';
 
 import { expect, test } from './fixtures';
 
@@ -53,6 +61,24 @@ test.describe('with 692.84 received against 754.21', () => {
     await app.tap('Undo');
     await app.expectText('Payout undone');
     await account.expectRecords('adjustments', []);
+  });
+
+  test('an accepted deposit stays what it was when a job is reverted', async ({ app }) => {
+    await app.pick('Accept it');
+    await app.tap(/^Mark paid/);
+    await app.pick('Paid');
+    await app.tap(/^Payout of/, 'Revert Dev', 'Revert');
+    await account.expectRecords('payouts', [{ expected: 31_217, received: 69_284 }]);
+  });
+
+  test('fixing it after a refusal shows the new difference before anything is stored', async ({ app }) => {
+    app.faults.allowStatus(409);
+    await app.goOffline();
+    await app.tap(/^Mark paid/);
+    await account.send(pay(9, [2]));
+    await app.goOnline();
+    await app.tap('Review', 'Fix', 'Mark paid, with $22.11 still owed');
+    await account.expectRecords('payouts', [{ amount: 3_926 }, { received: 69_284 }]);
   });
 
   test('an amount that is no number is refused at the field', async ({ app }) => {
@@ -183,4 +209,32 @@ test('too many jobs for one payout are said at once', async ({ app, start }) => 
   await app.tap('Select all');
   await app.expectText(/^One payout holds at most 5,000 jobs/);
   await expect(app.button('Mark paid')).toBeDisabled();
+});
+
+const SHORT = [...WEEK, addPayout(9, { jobIds: [1, 2, 3, 4].map(testId), received: 69_284 })];
+
+test("accepting this payday's tax forgives no earlier shortfall", async ({ app, start }) => {
+  await start([...SHORT, job(5, 'Eve', 7_000)], 'Payouts');
+  await app.tap('Select all', 'Mark paid');
+  await app.fill({ 'Amount received': '63' });
+  await app.pick('Accept it');
+  await app.tap('Mark paid, with $7.00 as a deduction');
+  await app.expectLabels('Owed to you: $61.37');
+});
+
+test('a sum that two devices write off is written off once', async ({ app, start, otherDevice }) => {
+  app.faults.allowStatus(409);
+  const account = await start(SHORT, 'Payouts');
+  const other = await otherDevice(account);
+  await other.tab('Payouts');
+  await app.goOffline();
+  for (const device of [app, other]) await device.tap('Owed to you: $61.37', /^Write off/);
+  await account.expectRecords('adjustments', [{ amount: 6_137 }]);
+  await Promise.all([app.page.waitForResponse(/payouts$/), app.goOnline()]);
+  await account.expectRecords('adjustments', [{ amount: 6_137 }]);
+});
+
+test('a chargeback names its job', async ({ app, start }) => {
+  await start([...SHORT, addAdjustment(8, { kind: 'deduction', amount: 900, jobId: testId(2) })], 'Payouts');
+  await expect(app.find('checkbox', /^Deduction, .*Ben/)).toBeVisible();
 });

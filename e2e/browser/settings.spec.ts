@@ -1,14 +1,64 @@
-import { addCompletedJob, addEntry, addJob, addJobType, pay, testId } from '@tracker/core/testing/commands';
+import {
+  addCompletedJob,
+  addEntry,
+  addJob,
+  addJobType,
+  editProfile,
+  pay,
+  testId,
+} from '@tracker/core/testing/commands';
 
 import { expect, test } from './fixtures';
-import { exportCsv } from './steps';
+import { exportCsv, trySignIn } from './steps';
+
+async function change(app, label, value) {
+  await app.tap(new RegExp(`^${label},`));
+  await app.fill({ [label]: value });
+  await app.tap('Save');
+}
+
+test("Settings shows only what is saved, and saves nothing over another device's change", async ({
+  app,
+  start,
+}) => {
+  const account = await start([], 'Settings');
+  await app.tap(/^Default rate,/);
+  await app.fill({ 'Default rate': '30' });
+  await app.tap('Close');
+  await app.expectLabels('Default rate, 10% of total');
+  await change(app, 'Default rate', '12.50');
+  const profile = async () => (await account.api.get('/profile')).body.item;
+  await expect.poll(profile).toMatchObject({ defaultRate: 12.5 });
+  await account.send(editProfile({ defaultRate: 20 }));
+  await change(app, 'Name', 'Kim');
+  await expect.poll(profile).toMatchObject({ name: 'Kim', defaultRate: 20 });
+  await app.expectLabels('Default rate, 20% of total');
+});
+
+test('an export is refused while the account is part-loaded', async ({ app, page, seed }) => {
+  const { email, password } = await seed([addJob(1)]);
+  app.faults.allow(/ERR_FAILED/);
+  await page.route(/changes/, (route) => route.abort());
+  await page.goto('/settings');
+  await trySignIn(app, email, password);
+  await app.tap('Continue offline', 'Export jobs');
+  await app.expectText(/^Your records are still loading/);
+});
 
 test('the profile and defaults apply from now on, and change no saved job', async ({ app, start }) => {
   await start([addCompletedJob(1)], 'Settings');
-  await app.fill({ Name: 'Ana Ito', 'Business name': 'Ito Locks', 'Default rate': '35.5' });
-  await app.choose({ Currency: 'GBP', 'Default basis': 'Profit' });
-  await app.tap('Save profile', 'Save defaults');
-  await app.expectText('Defaults saved', 'Reminders need the installed phone app.');
+  await change(app, 'Name', 'Ana Ito');
+  await change(app, 'Business name', 'Ito Locks');
+  await change(app, 'Default rate', '35.5');
+  for (const [row, choice] of [
+    [/^Currency,/, { Currency: 'GBP' }],
+    [/^Default rate,/, { 'Default basis': 'Profit' }],
+  ] as const) {
+    await app.tap(row);
+    await app.choose(choice);
+    await app.tap('Save');
+  }
+  await app.expectText('Default rate saved', 'Reminders need the installed phone app.');
   await app.tab('Dashboard');
   await app.expectText('Ana Ito', 'Ito Locks');
   await app.expectLabels('Earned commission: £50.00');

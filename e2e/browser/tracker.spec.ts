@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { addCompletedJob, addEntry } from '@tracker/core/testing/commands';
 
 import { expect, test } from './fixtures';
@@ -29,7 +31,7 @@ test('segments, arrows and bars choose the period, and its name returns to today
   await app.expectText('Net is $70.00 more than the day before');
   await app.pick('Week');
   await expect(bars).toHaveCount(8);
-  await app.expectText('Net +$30.00', /^Net .\$40\.00$/, 'Net is $25.00 less than the week before');
+  await app.expectText('Net +$30.00', /^Net .\$40\.00$/, 'Net is $10.00 less than by this day last week');
   await app.pick('Mar 2 – 8: Income $15.00, Expense $0.00');
   await expect(bars.nth(6)).toBeChecked();
   await expect(app.button(/, (income|expense) /)).toHaveText([/Tip/]);
@@ -42,21 +44,29 @@ test('segments, arrows and bars choose the period, and its name returns to today
   await app.expectLabels('Income: $65.00');
 });
 
-test('an entry starts on the day being viewed', async ({ app, start }) => {
+test('an entry starts today, or on the one day in view, which is pointed out', async ({ app, start }) => {
   await start(LOG, 'Tracker');
   await app.tap('Previous day', 'Add entry');
   await app.expectFields({ Date: '2026-03-09' });
+  await app.expectText('Dated Mon, Mar 9, 2026, not today.');
+  await app.tap('Back');
+  await app.pick('Week');
+  await app.tap('Previous week', 'Add entry');
+  await app.expectFields({ Date: '2026-03-10' });
+  await app.fill({ Date: '2027-03-10' });
+  await expect(app.text('Dated Wed, Mar 10, 2027, in the future.')).toBeInViewport();
 });
 
 test('a category, income or expense filters the list', async ({ app, start }) => {
   await start(LOG, 'Tracker');
   await app.pick('Month');
   const rows = app.button(/, (income|expense) /);
+  await app.tap('Categories');
   await app.tick('Tip +$15.00');
   await expect(rows).toHaveText([/Tip/]);
   await app.tick('Expense: $60.00');
   await expect(rows).toHaveCount(2);
-  await app.tap('Previous month', 'Show all entries');
+  await app.tap('Previous month', 'Remove filter: Expense');
   await app.expectText('Nothing logged');
 });
 
@@ -67,7 +77,7 @@ test("the calendar shows each day's net, Monday first, and opens a day", async (
   const sunday = await boxOf(app.button('Sunday, March 1: nothing logged'));
   const monday = await boxOf(app.button('Monday, March 2: nothing logged'));
   expect(monday.x).toBeLessThan(sunday.x);
-  await expect(app.button(/^Monday, March 2:/)).toHaveCSS('border-top-style', 'dashed');
+  await expect(app.button(/^Monday, March 2:/)).toHaveCSS('border-top-color', 'rgba(0, 0, 0, 0)');
   await app.tap('Sunday, March 8: net $15.00');
   await expect(app.find('radio', 'Day')).toBeChecked();
   await app.expectLabels('Tip, income $15.00');
@@ -111,8 +121,65 @@ test('typing what a job already logged is pointed out', async ({ app, start }) =
   await app.tap('Add entry');
   await app.fill({ Amount: '20', Category: 'materials' });
   await app.expectText('The job for Ana already logged $20.00 as Materials on this day.');
+  await app.pick('Income');
+  await expect(app.text(/already logged/)).toBeHidden();
+  await app.pick('Expense');
   await app.fill({ Amount: '21' });
   await expect(app.text(/already logged/)).toBeHidden();
+});
+
+test("a saved entry's category can be respelled, and outlives a change of kind", async ({ app, start }) => {
+  const account = await start([addEntry(1, { category: 'car wASH' })], 'Tracker');
+  await app.tap(/^car wASH,/);
+  await app.pick('Income');
+  await app.expectFields({ Category: 'car wASH' });
+  await app.pick('Expense');
+  await app.fill({ Category: 'Tip' });
+  await app.expectText('“Tip” is usually income.');
+  await app.fill({ Category: 'Car wash' });
+  await app.tap('Save');
+  await account.expectRecords('entries', [{ category: 'Car wash' }]);
+});
+
+test('a refund comes off its expense, and a distance needs no amount', async ({ app, start }) => {
+  const account = await start([addCompletedJob(1, { materialCost: 12_000 })], 'Tracker');
+  await app.tap('Add entry');
+  await app.pick('Refund');
+  await app.tick('Materials');
+  await app.fill({ Amount: '45' });
+  await app.tap('Save');
+  await app.expectLabels('Expense: $75.00', 'Income: $50.00');
+  await app.tap('Add entry');
+  await app.fill({ Category: 'Driving', 'Distance (mi)': '12.5' });
+  await app.tap('Save');
+  await app.expectText('12.5 mi');
+  await account.expectRecords('entries', [
+    {},
+    {},
+    { kind: 'income', isRefund: true },
+    { amount: 0, distance: 20_117 },
+  ]);
+});
+
+test('a year opens its months, and gives a summary', async ({ app, page, start }) => {
+  await start(LOG, 'Tracker');
+  await app.pick('Year');
+  await app.expectLabels('Expense: $67.00');
+  const [download] = await Promise.all([page.waitForEvent('download'), app.tap('Year summary as CSV')]);
+  expect(await readFile(await download.path(), 'utf8')).toContain('2026,Expenses,Fuel,47.00');
+  await app.pick(/^January 2026/);
+  await expect(app.find('radio', 'Month')).toBeChecked();
+});
+
+test('entries are in view on a small phone, and a net is rounded once', async ({ app, page, start }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await start([addEntry(1, { kind: 'income', amount: 123_456 })], 'Tracker');
+  for (const unit of ['Day', 'Week', 'Year', 'Month']) {
+    await app.pick(unit);
+    await expect(app.button(/, income /)).toBeInViewport({ ratio: 1 });
+  }
+  await app.tap('Calendar');
+  await app.expectText('1.23K');
 });
 
 test('an entry is edited, and deleted after asking', async ({ app, start }) => {

@@ -264,3 +264,18 @@ test('a lost edit that only gave a job a lost type is put back with it', async (
   await sync(a);
   expect((await onServer()).jobs.map((job) => job.jobTypeId)).toEqual([null, null, testId(8)]);
 });
+
+test('a version that is put back arrives whole, though the server has lost more meanwhile', async () => {
+  const earlier = `${backupFile()}.earlier`;
+  copyFileSync(backupFile(), earlier);
+  await save(a, editJob(3, { otherCost: 100 }));
+  await backUp();
+  await save(a, editJob(3, { materialCost: 200 }));
+  await copyBack();
+  await sync(a);
+  await a.putBack();
+  copyFileSync(earlier, backupFile());
+  await copyBack();
+  await sync(a);
+  expect((await onServer()).jobs[2]).toMatchObject({ otherCost: 100, materialCost: 200 });
+});

@@ -1,4 +1,7 @@
+import { jobDate, type Job } from '@tracker/core/records/job';
+import { searchJobs, type JobFilter } from '@tracker/core/reports/job-search';
 import { recentJobs } from '@tracker/core/reports/recent-jobs';
+import { describeDay, type Day } from '@tracker/core/values/days';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +11,7 @@ import { NextFrame } from '@/components/NextFrame';
 import { Page } from '@/components/Page';
 import { Screen } from '@/components/Screen';
 import { MonthCards, SummaryCards } from '@/features/dashboard/DashboardFigures';
+import { ThisMonth } from '@/features/dashboard/ThisMonth';
 import { JobCard } from '@/features/jobs/JobCard';
 import { NoJobsYet } from '@/features/jobs/NoJobsYet';
 import { TermsOffer } from '@/features/pay-terms/TermsOffer';
@@ -15,6 +19,27 @@ import { NEW, useStack } from '@/features/routes';
 import { syncNow } from '@/store/actions';
 import { useLedger } from '@/store/hooks';
 import { useToday } from '@/store/today';
+
+const OPEN_TODAY: JobFilter = { status: 'open', dates: 'today' };
+const MOST_OPEN = 20;
+
+/** With `today`, each job shows its date. */
+function JobSection({ title, jobs, today }: { title: string; jobs: readonly Job[]; today?: Day }): ReactNode {
+  return (
+    jobs.length > 0 && (
+      <>
+        <AppText role="heading" aria-level={2} variant="section">
+          {title}
+        </AppText>
+        <View role="group" aria-label={title} style={styles.jobs}>
+          {jobs.map((job) => (
+            <JobCard key={job.id} job={job} day={today && describeDay(jobDate(job), today)} />
+          ))}
+        </View>
+      </>
+    )
+  );
+}
 
 export function DashboardScreen(): ReactNode {
   const navigation = useStack();
@@ -46,20 +71,18 @@ export function DashboardScreen(): ReactNode {
       actions={actions}
     >
       <Page onRefresh={syncNow}>
+        {recent.length > 0 && <ThisMonth ledger={ledger} today={today} />}
         <SummaryCards ledger={ledger} />
         {recent.length === 0 ? (
           <NoJobsYet />
         ) : (
           <NextFrame>
+            <JobSection
+              title="Open today"
+              jobs={searchJobs(ledger, '', OPEN_TODAY, today).newest(MOST_OPEN)}
+            />
             <MonthCards ledger={ledger} today={today} />
-            <AppText role="heading" aria-level={2} variant="section">
-              Recent jobs
-            </AppText>
-            <View style={styles.recent}>
-              {recent.map((job) => (
-                <JobCard key={job.id} job={job} />
-              ))}
-            </View>
+            <JobSection title="Recent jobs" jobs={recent} today={today} />
           </NextFrame>
         )}
         <TermsOffer ledger={ledger} />
@@ -68,4 +91,4 @@ export function DashboardScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ recent: { marginTop: -10 } });
+const styles = StyleSheet.create({ jobs: { marginTop: -10 } });

@@ -1,4 +1,5 @@
 import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
+import { RESET_MAIL_NOTICE } from '@tracker/core/api/protocol';
 import { useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -23,12 +24,7 @@ export function ForgotPasswordScreen(): ReactNode {
     <AuthScreen title="Forgot password" intro="We'll email you a link to set a new one.">
       <EmailField form={form} onSubmit={submit} />
       <FormError form={form} />
-      {isSent && (
-        <Notice
-          signal="good"
-          message="If that email has an account, a link is on its way. It works once, for 30 minutes."
-        />
-      )}
+      {isSent && <Notice signal="good" message={RESET_MAIL_NOTICE} />}
       <Button label="Send reset link" busy={form.formState.isSubmitting} onPress={submit} />
       <Button label="Back" kind="text" onPress={goHome} />
     </AuthScreen>

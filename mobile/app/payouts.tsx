@@ -1,6 +1,7 @@
 import { owedStatement, type Statement } from '@tracker/core/documents/statement';
+import type { Ledger } from '@tracker/core/ledger/ledger';
 import { termsOf, type CompanyId } from '@tracker/core/records/company';
-import { balanceOf, isPending, owingIn, pendingOf } from '@tracker/core/reports/balances';
+import { balanceOf, balancesIn, isPending, owingIn, pendingOf } from '@tracker/core/reports/balances';
 import { findPayables, payoutFigures } from '@tracker/core/reports/payout-figures';
 import type { Month } from '@tracker/core/values/days';
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
@@ -27,10 +28,14 @@ import { SIZE } from '@/styles/tokens';
 
 const LIST_LABELS: Record<PayoutList, string> = { pending: 'Pending', paid: 'Paid' };
 
+function firstOwing(ledger: Ledger): CompanyId | undefined {
+  return balancesIn(ledger).find(({ balance, pendingCommission }) => balance || pendingCommission)?.companyId;
+}
+
 export function PayoutsScreen(): ReactNode {
   const ledger = useLedger();
   const today = useToday();
-  const [chosenCompany, setCompany] = useState<CompanyId>(null);
+  const [chosenCompany, setCompany] = useState(() => firstOwing(ledger) ?? null);
   const companyId = ledger.companies.has(chosenCompany ?? '') ? chosenCompany : null;
   const pending = useMemo(() => pendingOf(ledger, companyId), [ledger, companyId]);
   const figures = useMemo(() => payoutFigures(ledger, companyId, today), [ledger, companyId, today]);
@@ -48,6 +53,7 @@ export function PayoutsScreen(): ReactNode {
   }, []);
   useTabRequest<'payouts'>(({ refusedKey }) => {
     setList('pending');
+    if (pending.length === 0) setCompany(firstOwing(ledger) ?? null);
     const card = findRefused(refusedKey);
     if (card?.command.type !== 'payout.create') return;
     const stillPending = findPayables(ledger, card.command.body).filter(isPending);

@@ -1,7 +1,7 @@
 import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
 import { ERROR_CODES } from '@tracker/core/api/protocol';
 import { Refusal } from '@tracker/core/values/refusal';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { toast } from '@/components/toast-messages';
@@ -11,21 +11,33 @@ import { FormError } from '@/features/forms/fields';
 import { useSubmit, useTextForm } from '@/features/forms/use-form';
 import { useGoHome, type ScreenProps } from '@/features/routes';
 import { syncNow } from '@/store/actions';
-import { resetPassword } from '@/store/auth-actions';
+import { ownerOfResetLink, resetPassword } from '@/store/auth-actions';
 
 const SCHEMA = withConfirmation(AUTH_SCHEMAS['reset-password'].omit({ token: true }), 'password');
+
+function isSpent(error: unknown): boolean {
+  return error instanceof Refusal && error.code === ERROR_CODES.resetLinkInvalid;
+}
 
 export function ResetPasswordScreen({ route, navigation }: ScreenProps<'resetPassword'>): ReactNode {
   const goHome = useGoHome();
   const token = route.params?.token ?? '';
   const form = useTextForm(SCHEMA, { password: '', confirmation: '' });
   const [spentToken, setSpentToken] = useState<string>();
+  const [owner, setOwner] = useState<{ token: string; email?: string }>();
+  useEffect(() => {
+    if (!token) return;
+    // With no answer, Save finds out.
+    ownerOfResetLink(token).then(
+      (email) => setOwner({ token, email }),
+      (error: unknown) => isSpent(error) && setSpentToken(token),
+    );
+  }, [token]);
   const submit = useSubmit(form, async ({ password }) => {
     try {
       await resetPassword({ token, password });
     } catch (error) {
-      if (error instanceof Refusal && error.code === ERROR_CODES.resetLinkInvalid)
-        return setSpentToken(token);
+      if (isSpent(error)) return setSpentToken(token);
       throw error;
     }
     toast('Password changed');
@@ -46,7 +58,10 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'resetPas
     );
   }
   return (
-    <AuthScreen title="Reset password" intro="Every device will have to sign in again.">
+    <AuthScreen
+      title="Reset password"
+      intro={`${owner?.token === token ? `For ${owner.email}. ` : ''}Every device will have to sign in again.`}
+    >
       <NewPasswordFields form={form} name="password" label="New password" onSubmit={submit} />
       <FormError form={form} />
       <Button label="Save password" busy={form.formState.isSubmitting} onPress={submit} />

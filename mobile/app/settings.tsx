@@ -10,7 +10,7 @@ import { ImportCard } from '@/features/settings/ImportCard';
 import { JobTypesCard } from '@/features/settings/JobTypesCard';
 import { NavigationCard } from '@/features/settings/NavigationCard';
 import { PayTermsCard } from '@/features/settings/PayTermsCard';
-import { DefaultsCard, ProfileCard } from '@/features/settings/ProfileCards';
+import { ProfileCard } from '@/features/settings/ProfileCard';
 import { RemindersCard } from '@/features/settings/RemindersCard';
 import { useWhileFocused } from '@/store/hooks';
 
@@ -20,9 +20,8 @@ export function SettingsScreen(): ReactNode {
     <Screen isTab title="Settings">
       <Page>
         <ProfileCard profile={profile} />
-        <DefaultsCard profile={profile} />
-        <NextFrame>
-          <PayTermsCard />
+<PayTermsCard />
+<NextFrame>
           <JobTypesCard />
           <RemindersCard profile={profile} />
           <NavigationCard profile={profile} />

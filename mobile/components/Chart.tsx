@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layout, themed, useContentWidth, usePalette } from '@/styles/theme';
@@ -27,7 +27,9 @@ interface ChartProps {
   emptyText: string;
   isCount?: boolean;
   selectedIndex?: number;
+  /** Without it, the chart prints the figures of the bar that was tapped. */
   onSelect?(index: number): void;
+  height?: number;
 }
 
 const HEIGHT = 160;
@@ -36,18 +38,15 @@ const BLEED = 10;
 const EMPTY_AXIS_TOP = { cents: 10_000, count: 2 };
 
 /** Bars for a Card. Each period is one labelled column, which is what a finger or a screen reader meets. */
-export function Chart({
-  series,
-  columns,
-  isCount,
-  selectedIndex,
-  onSelect,
-  ...props
-}: ChartProps): ReactNode {
+export function Chart({ series, columns, isCount, height = HEIGHT, ...props }: ChartProps): ReactNode {
   const styles = useStyles();
   const { mark } = usePalette();
   const money = useMoney();
   const width = useContentWidth() - CARD_INSET + 2 * BLEED;
+  const [tapped, setTapped] = useState(Infinity);
+  const { onSelect = setTapped } = props;
+  const selectedIndex = props.onSelect ? props.selectedIndex : Math.min(tapped, columns.length - 1);
+  const printed = !props.onSelect && columns[selectedIndex ?? 0];
   const highest = Math.max(0, ...columns.flatMap((column) => column.values));
   const ticks = axisTicks(highest || EMPTY_AXIS_TOP[isCount ? 'count' : 'cents']);
   const tickLabels = ticks.map(isCount ? String : money.compact);
@@ -62,10 +61,15 @@ export function Chart({
         <View style={[styles.columns, { left, right }]}>
           {columns.map((column, index) => {
             const isSelected = index === selectedIndex;
-            const shared = {
-              'aria-label': spoken(column),
-              style: [styles.column, isSelected && styles.selected],
-              children: (
+            return (
+              <Tap
+                key={index}
+                role="radio"
+                aria-checked={isSelected}
+                aria-label={spoken(column)}
+                style={[styles.column, isSelected && styles.selected]}
+                onPress={() => onSelect(index)}
+              >
                 <AppText
                   variant={isSelected ? 'badge' : 'caption'}
                   tone={isSelected ? 'onTint' : 'quiet'}
@@ -74,27 +78,17 @@ export function Chart({
                 >
                   {isCramped ? column.label.replace(/^[A-Z][a-z]+/, (word) => word.charAt(0)) : column.label}
                 </AppText>
-              ),
-            };
-            return onSelect ? (
-              <Tap
-                key={index}
-                role="radio"
-                aria-checked={isSelected}
-                onPress={() => onSelect(index)}
-                {...shared}
-              />
-            ) : (
-              <View key={index} accessible role="img" {...shared} />
+              </Tap>
             );
           })}
         </View>
         <View aria-hidden style={layout.untouchable}>
           <ChartPlot
-            values={columns.map((column) => column.values)}
+            // Refunds can take a period's expense below zero.
+            values={columns.map((column) => column.values.map((value) => Math.max(value, 0)))}
             signals={series.map((one) => one.signal)}
             {...{ ticks, tickLabels, width }}
-            height={HEIGHT}
+            height={height}
           />
         </View>
         {highest === 0 && (
@@ -103,6 +97,11 @@ export function Chart({
           </AppText>
         )}
       </View>
+      {printed && (
+        <AppText aria-hidden variant="label" style={styles.printed}>
+          {spoken(printed)}
+        </AppText>
+      )}
       {series.length > 1 && (
         <View aria-hidden style={styles.legend}>
           {series.map(({ name, signal }) => (
@@ -126,6 +125,7 @@ const useStyles = themed((palette) => ({
   selected: { backgroundColor: palette.tint.brand },
   label: { textAlign: 'center', fontSize: 11, lineHeight: 14, marginHorizontal: -4 },
   empty: { position: 'absolute', top: 36, textAlign: 'center', pointerEvents: 'none' },
+  printed: { textAlign: 'center', marginTop: 10 },
   legend: { flexDirection: 'row', justifyContent: 'center', gap: 16, marginTop: 8, marginBottom: -4 },
   key: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   swatch: { width: 10, height: 10, borderRadius: 3 },

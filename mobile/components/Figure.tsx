@@ -58,6 +58,15 @@ function Cell({ figure, size, isCard }: { figure: FigureData; size: number; isCa
   return <Tap {...toggle} onPress={onPress} {...shared} />;
 }
 
+/** One figure, as large as `width` allows. */
+export function LeadFigure({ figure, width }: { figure: FigureData; width: number }): ReactNode {
+  return (
+    <View accessible role="group" aria-label={`${figure.label}: ${figure.value}`}>
+      <Figure {...figure} size={fittingSize([figure], width, 28)} />
+    </View>
+  );
+}
+
 /** A row of totals across the screen, above a list. */
 export function FigureStrip({ figures }: { figures: readonly FigureData[] }): ReactNode {
   const styles = useStyles();

@@ -63,7 +63,7 @@ export function RowCard({
             </AppText>
           </View>
           <View style={layout.row}>
-            <AppText variant="caption" tone="quiet" numberOfLines={1} style={layout.grow}>
+            <AppText variant="caption" tone="quiet" numberOfLines={2} style={layout.grow}>
               {detail}
             </AppText>
             {aside !== undefined && (

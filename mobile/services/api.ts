@@ -17,7 +17,7 @@ export interface Api {
     action: A,
     body: AuthBody<A>,
     token?: string,
-  ): Promise<void>;
+  ): Promise<{ email?: string }>;
   /** Gives the cursor after the write. `lastSeen` is a cursor that the server must still know, or it answers 410. */
   send(token: string, delivery: Delivery, lastSeen?: string): Promise<string>;
   /** Stops before the first write that the server refuses. */
@@ -91,9 +91,7 @@ export function httpApi(address: string, fetcher: Fetch = (url, request) => fetc
 
   return {
     signIn: (action, body) => call('POST', `/auth/${action}`, { body }),
-    async account(action, body, token) {
-      await call('POST', `/auth/${action}`, { token, body });
-    },
+    account: (action, body, token) => call('POST', `/auth/${action}`, { token, body }),
     async send(token, { key, actedAt, command }, lastSeen) {
       const { method, path } = routeOf(command.type);
       const { cursor } = await call<{ cursor: string }>(method, path.replace(':id', command.id), {

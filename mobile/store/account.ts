@@ -1,4 +1,5 @@
 import type { Session } from '@tracker/core/api/protocol';
+import type { Profile } from '@tracker/core/records/profile';
 import { upgradeRecord } from '@tracker/core/records/upgrade';
 import type { Moment } from '@tracker/core/values/days';
 import type { SignOutReason } from '@tracker/core/values/refusal';
@@ -51,6 +52,11 @@ export class Account {
     });
     this.sync = new Sync({ ...parts, ...listeners, token: session.token, replica: this.replica });
     this.drafts = new Drafts(storage.area('drafts'), () => listeners.publish({ drafts: this.drafts.all() }));
+  }
+
+  /** Its email may have changed since the sign-in. */
+  get profile(): Profile {
+    return { ...this.replica.confirmed.ledger.profile, uid: this.session.profile.uid };
   }
 
   async load(isNew: boolean): Promise<void> {

@@ -21,6 +21,17 @@ export function isInTouch(): boolean {
   return device.state.getState().syncError === null;
 }
 
+/** For what leaves the app: a part of the account would pass for all of it. */
+export function wholeLedger(): Ledger {
+  const { ledger, progress } = device.state.getState();
+  if (progress < 1) throw new Error('Your records are still loading. Try again when they are all here');
+  return ledger;
+}
+
+export function countDrafts(): number {
+  return device.state.getState().drafts.size;
+}
+
 export function readDraft(name: string): Draft | undefined {
   return device.current?.drafts.get(name);
 }

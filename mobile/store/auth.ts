@@ -1,6 +1,8 @@
 import type { AuthBody } from '@tracker/core/api/auth-schemas';
+import { ERROR_CODES } from '@tracker/core/api/protocol';
+import { Refusal } from '@tracker/core/values/refusal';
 
-import type { Api, SignInAction } from '../services/api';
+import { Unreachable, type Api, type SignInAction } from '../services/api';
 import type { Device } from './device';
 import { isSignedOut } from './sync';
 
@@ -8,6 +10,7 @@ import { isSignedOut } from './sync';
 export class Auth {
   private readonly api: Api;
   private readonly device: Device;
+  private wasUnanswered = false;
 
   constructor(api: Api, device: Device) {
     this.api = api;
@@ -26,7 +29,19 @@ export class Auth {
   }
 
   async changePassword(body: AuthBody<'change-password'>): Promise<void> {
-    await this.signedInCall('change-password', body);
+    try {
+      await this.signedInCall('change-password', body);
+    } catch (error) {
+      if (!this.wasUnanswered || !(error instanceof Refusal) || error.code !== ERROR_CODES.wrongPassword)
+        throw error;
+      // If the unanswered try went through, the new password is the current one.
+      await this.signedInCall('change-password', { ...body, currentPassword: body.newPassword });
+    }
+  }
+
+  async changeEmail(body: AuthBody<'change-email'>): Promise<void> {
+    await this.signedInCall('change-email', body);
+    await this.device.sync();
   }
 
   async deleteAccount(body: AuthBody<'delete-account'>): Promise<void> {
@@ -37,14 +52,19 @@ export class Auth {
     this.device.state.setState({ endedSignIn: null });
   }
 
-  private async signedInCall<A extends 'change-password' | 'delete-account'>(
+  private async signedInCall<A extends 'change-password' | 'change-email' | 'delete-account'>(
     action: A,
     body: AuthBody<A>,
   ): Promise<void> {
     const { account } = this.device;
     try {
       await this.api.account(action, body, account.session.token);
+      this.wasUnanswered = false;
     } catch (error) {
+      if (error instanceof Unreachable) {
+        this.wasUnanswered = true;
+        error.message = 'No connection. It may have gone through; try again to find out';
+      }
       if (isSignedOut(error)) await this.device.endedByServer(account, error.reason);
       throw error;
     }

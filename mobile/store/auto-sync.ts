@@ -4,8 +4,8 @@ import { onNetworkChange } from '@/services/network';
 import type { Device } from './device';
 
 export const SYNC_INTERVAL_MS = 30_000;
-const FIRST_RETRY_MS = 2_000;
-const LONGEST_RETRY_MS = 60_000;
+export const FIRST_RETRY_MS = 2_000;
+export const LONGEST_RETRY_MS = 60_000;
 // Lets the confirmation of a save reach the screen before the network work starts.
 const AFTER_SAVE_MS = 150;
 

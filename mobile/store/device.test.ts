@@ -139,11 +139,29 @@ test('a password change that meets a 401 returns to Sign In', async () => {
 test.each([
   ['2026-03-11', true],
   ['2026-07-01', false],
-])('next opened on %s with a token that the server has forgotten, the cache is kept: %p', async (day, isKept) => {
-  const { api, phone } = await signedIn({ history });
-  api.forgetSignIns();
-  phone.clock = `${day}T09:00:00Z`;
-  await phone.restart();
-  await phone.device.sync();
-  expect([phone.state.phase, [...phone.storage.values.values()].join().includes('Client 1')]).toEqual(['signedOut', isKept]);
+])(
+  'next opened on %s with a token that the server has forgotten, the cache is kept: %p',
+  async (day, isKept) => {
+    const { api, phone } = await signedIn({ history });
+    api.forgetSignIns();
+    phone.clock = `${day}T09:00:00Z`;
+    await phone.restart();
+    await phone.device.sync();
+    expect([phone.state.phase, [...phone.storage.values.values()].join().includes('Client 1')]).toEqual([
+      'signedOut',
+      isKept,
+    ]);
+  },
+);
+
+test('a password change whose reply was lost succeeds when it is tried again', async () => {
+  const api = new StandIn();
+  const login = { email: 'sam@example.com', password: 'brass tumbler 42' };
+  api.seed(login);
+  const { auth } = await new TestPhone({ api }).signIn(login);
+  const change = () =>
+    auth.changePassword({ currentPassword: login.password, newPassword: 'nickel wafer 77' });
+  api.failNext('change-password', 'lostReply');
+  await expect(change()).rejects.toThrow(/may have gone through/);
+  await expect(change()).resolves.toBeUndefined();
 });

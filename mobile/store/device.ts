@@ -74,7 +74,7 @@ export class Device {
   async endedByServer(account: Account, reason?: SignOutReason): Promise<void> {
     // Another tab may have signed in again since.
     await this.restore();
-    await this.end(account, erasureFor(account, reason), { email: account.session.profile.email, reason });
+    await this.end(account, erasureFor(account, reason), { email: account.profile.email, reason });
   }
 
   end(account: Account, erasure: Erasure, endedSignIn: DeviceState['endedSignIn'] = null): Promise<void> {
@@ -84,7 +84,7 @@ export class Device {
       this.leave();
       try {
         // The data goes before the session: a kill in between then leaves an account that merely reloads.
-        if (erasure === 'nothing') await this.copies.markUsed(account.folder, account.session.profile);
+        if (erasure === 'nothing') await this.copies.markUsed(account.folder, account.profile);
         else await this.copies.erase(account.folder, erasure);
       } finally {
         await this.forget(account.session).finally(() => this.showSignedOut());

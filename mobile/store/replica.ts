@@ -144,7 +144,7 @@ export class Replica {
       // What has been put back ahead of it meanwhile may be just what it lacked.
       if (first !== write) return;
       await this.edit(this.confirmed.ledger, (edit) => adjustLaterWrites(edit, write, later));
-      await this.edit(this.confirmed.ledger, (edit) => takeRefusal(edit, write, refusal));
+      await this.edit(this.confirmed.ledger, (edit) => takeRefusal(edit, write, refusal, later));
       await this.edit(this.confirmed.ledger, closeFinished);
     });
   }

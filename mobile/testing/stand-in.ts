@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/api/auth-schemas';
 import { ERROR_CODES, type BatchReply, type ChangesPage, type Session } from '@tracker/core/api/protocol';
@@ -33,7 +33,7 @@ interface Grant {
   issuedAt: number;
 }
 
-type Handlers = { [A in AuthAction]: (body: AuthBody<A>, token?: string) => Session | void };
+type Handlers = { [A in AuthAction]: (body: AuthBody<A>, token?: string) => object | void };
 
 const RECENT_SIGN_IN_MS = 5 * 60_000;
 const RESET_LINK_MS = 30 * 60_000;
@@ -114,8 +114,8 @@ export class StandIn implements Api {
     action: A,
     body: AuthBody<A>,
     token?: string,
-  ): Promise<void> {
-    await this.authCall(action, body, token);
+  ): Promise<{ email?: string }> {
+    return (await this.authCall(action, body, token)) ?? {};
   }
 
   send(token: string, delivery: Delivery, lastSeen?: string): Promise<string> {
@@ -164,12 +164,13 @@ export class StandIn implements Api {
       const account = this.accounts.get(email);
       if (account) this.outbox.push({ email, token: this.grant(this.resetLinks, account) });
     },
+    'end-sign-in': ({ tokenDigest }) => {
+      const isMeant = (token: string): boolean => createHash('sha256').update(token).digest('hex') === tokenDigest;
+      for (const token of [...this.signIns.keys()].filter(isMeant)) this.handlers.logout({}, token);
+    },
+    'check-reset-link': ({ token }) => ({ email: this.linkOf(token).account.ledger.profile.email }),
     'reset-password': ({ token, password }) => {
-      const link = this.resetLinks.get(token);
-      if (!link || this.now() - link.issuedAt >= RESET_LINK_MS) {
-        const message = 'This link has expired or was already used. Ask for a new one';
-        throw new Refusal(400, { code: ERROR_CODES.resetLinkInvalid, message });
-      }
+      const link = this.linkOf(token);
       link.account.password = password;
       this.revokeGrants(link.account, 'ended');
     },
@@ -183,6 +184,9 @@ export class StandIn implements Api {
       account.password = newPassword;
       this.revokeGrants(account, 'ended', token);
     },
+    'change-email': () => {
+      throw new Error('Changing the email is tested against the real server');
+    },
     'delete-account': ({ password }, token) => {
       const { account } = this.signInOf(token);
       requirePassword(account, password, 'password');
@@ -195,7 +199,7 @@ export class StandIn implements Api {
     action: A,
     body: AuthBody<A>,
     token?: string,
-  ): Promise<Session | void> {
+  ): Promise<object | void> {
     return this.call(action, () => {
       const cleaned = validate<unknown>(AUTH_SCHEMAS[action], body) as AuthBody<A>;
       return this.handlers[action](cleaned, token);
@@ -235,6 +239,13 @@ export class StandIn implements Api {
 
   private startSession(account: StandInAccount): Session {
     return { token: this.grant(this.signIns, account), profile: account.ledger.profile };
+  }
+
+  private linkOf(token: string): Grant {
+    const link = this.resetLinks.get(token);
+    if (link && this.now() - link.issuedAt < RESET_LINK_MS) return link;
+    const message = 'This link has expired or was already used. Ask for a new one';
+    throw new Refusal(400, { code: ERROR_CODES.resetLinkInvalid, message });
   }
 
   private signInOf(token: string = ''): Grant {

@@ -19,9 +19,12 @@ export const AUTH_SCHEMAS = {
   register: z.strictObject({ name: requiredText(LIMITS.name), email, password: newPassword }),
   login: z.strictObject({ email, password: anyPassword }),
   logout: z.strictObject({}),
+  'end-sign-in': z.strictObject({ tokenDigest: z.hash('sha256') }),
   'forgot-password': z.strictObject({ email }),
+  'check-reset-link': z.strictObject({ token: requiredText(200) }),
   'reset-password': z.strictObject({ token: requiredText(200), password: newPassword }),
   'change-password': z.strictObject({ newPassword, currentPassword: anyPassword.optional() }),
+  'change-email': z.strictObject({ email, password: anyPassword }),
   'delete-account': z.strictObject({ password: anyPassword }),
 };
 

@@ -1,5 +1,6 @@
 import type { Changes } from '../records/changes';
 import type { Profile } from '../records/profile';
+import { LIMITS } from '../values/limits';
 import { Refusal } from '../values/refusal';
 
 export const API_PREFIX = '/api/v1';
@@ -12,6 +13,9 @@ export const ERROR_CODES = {
   resetLinkInvalid: 'reset_link_invalid',
   cursorExpired: 'cursor_expired',
 } as const;
+
+/** The same for any email, and whether or not the limit is reached. */
+export const RESET_MAIL_NOTICE = `If that email has an account, a link is on its way. It works once, for 30 minutes. At most ${LIMITS.resetMails} are sent in ${LIMITS.attemptMinutes} minutes.`;
 
 export function cursorExpired(): Refusal {
   const message = "The server's data was restored from a backup. Load it again from the start";

@@ -9,7 +9,7 @@ const rowsOf = (ledger, table) =>
   Papa.parse(ledgerCsv(ledger, table), { header: true, skipEmptyLines: true }).data;
 
 test.each(CSV_TABLES)('an empty table of %s is the header alone', (table) => {
-  expect(ledgerCsv(blankLedger(), table)).toMatch(/^\ufeff[A-Z][\w ,]+\r\n$/);
+  expect(ledgerCsv(blankLedger(), table)).toMatch(/^\ufeff[A-Z][\w ,()]+\r\n$/);
 });
 
 test('rows come by date, with decimal amounts and the type by name', () => {
@@ -51,6 +51,6 @@ test.each(['=SUM(A1:A9)', '+1 555 0100', '-2+3', '@home'])(
       { type: 'payout.update', id: testId(3), body: { note: words } },
     );
     const cells = CSV_TABLES.flatMap((table) => rowsOf(ledger, table)).flatMap(Object.values);
-    expect(cells.filter((cell) => cell.includes(words))).toEqual(Array(7).fill(`'${words}`));
+    expect(cells.filter((cell) => cell.includes(words))).toEqual(Array(8).fill(`'${words}`));
   },
 );

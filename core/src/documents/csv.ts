@@ -17,16 +17,16 @@ export const CSV_TABLES = ['jobs', 'entries', 'payouts', 'adjustments'] as const
 export type CsvTable = (typeof CSV_TABLES)[number];
 
 /** The records that others are named by. */
-export type Names = Companies & { jobTypes: Pick<Lookup<JobType>, 'get'> };
+export type Names = Companies & { jobTypes: Pick<Lookup<JobType>, 'get'>; jobs: Pick<Lookup<Job>, 'get'> };
 type Cell = string | number | null;
 type Column<T> = (record: T, names: Names) => Cell;
 
 // Without it Excel reads the file in the system's old code page.
-const BYTE_ORDER_MARK = '\ufeff';
+export const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 
 /** A leading apostrophe stops a spreadsheet from running the user's words as a formula. */
-function asText(words: string): string {
+export function asText(words: string): string {
   return /^[=+\-@\t\r]/.test(words) ? `'${words}` : words;
 }
 
@@ -35,6 +35,10 @@ function payColumns(lines: readonly PayLineName[]): Record<string, Column<Job>> 
   const column = (line: PayLineName) => (job: Job) =>
     toDecimal(line === 'due' ? payLines(job).due : Math.abs(payLines(job)[line]));
   return Object.fromEntries(lines.map((line) => [PAY_LINE_LABELS[line], column(line)]));
+}
+
+function clientOf({ jobId }: { jobId: string | null }, { jobs }: Names): Cell {
+  return jobId && asText(jobs.get(jobId)?.client ?? '');
 }
 
 /** Each heading with its field, or with how it is worked out. Spreadsheets rely on these names and places. */
@@ -67,6 +71,7 @@ const FIRST_COLUMNS: { [T in CsvTable]: Record<string, keyof RecordOf[T] | Colum
     Note: 'note',
     Source: 'source',
     'Job ID': 'jobId',
+    Client: clientOf,
   },
   payouts: {
     'Paid date': 'paidDate',
@@ -76,8 +81,8 @@ const FIRST_COLUMNS: { [T in CsvTable]: Record<string, keyof RecordOf[T] | Colum
     'Payout ID': 'id',
     Company: 'companyId',
     Expected: 'expected',
-    Received: (payout) => toDecimal(receivedOf(payout)),
-    Carried: (payout) => toDecimal(shortfallOf(payout)),
+    'Amount received': (payout) => toDecimal(receivedOf(payout)),
+    Shortfall: (payout) => toDecimal(shortfallOf(payout)),
   },
   adjustments: {
     Date: 'date',
@@ -88,6 +93,7 @@ const FIRST_COLUMNS: { [T in CsvTable]: Record<string, keyof RecordOf[T] | Colum
     Company: 'companyId',
     Note: 'note',
     'Job ID': 'jobId',
+    Client: clientOf,
     'Payout ID': 'payoutId',
   },
 };
@@ -117,7 +123,9 @@ function cellOf(field: Field, value: unknown, names: Names): Cell {
 function columnsOf<T extends CsvTable>(table: T): [heading: string, column: Column<RecordOf[T]>][] {
   const { fields } = definitionOf(table);
   const first = Object.entries(FIRST_COLUMNS[table]);
-  const others = editableNames(fields).filter((name) => !first.some(([, source]) => source === name));
+  const others = editableNames(fields).filter(
+    (name) => !first.some(([heading, source]) => source === name || heading === fields[name]?.label),
+  );
   const fieldColumn =
     (name: string): Column<Record<string, unknown>> =>
     (record, names) =>
@@ -129,13 +137,16 @@ function columnsOf<T extends CsvTable>(table: T): [heading: string, column: Colu
 
 /** The start of a file. A file is this, then `csvRows` for each batch of records, by date and then id. */
 export function csvHeader(table: CsvTable): string {
-  return BYTE_ORDER_MARK + Papa.unparse([columnsOf(table).map(([heading]) => heading)]) + LINE_END;
+  return BYTE_ORDER_MARK + csvLines([columnsOf(table).map(([heading]) => heading)]);
 }
 
 export function csvRows<T extends CsvTable>(table: T, records: readonly RecordOf[T][], names: Names): string {
   if (records.length === 0) return '';
   const columns = columnsOf(table);
-  const rows = records.map((record) => columns.map(([, column]) => column(record, names)));
+  return csvLines(records.map((record) => columns.map(([, column]) => column(record, names))));
+}
+
+export function csvLines(rows: Cell[][]): string {
   // Quoted where a spreadsheet set to semicolons or tabs would split the cell and expose a formula.
   const quotes = (value: unknown): boolean => typeof value === 'string' && /[;\t]/.test(value);
   return Papa.unparse(rows, { newline: LINE_END, quotes }) + LINE_END;

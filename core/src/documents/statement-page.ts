@@ -1,4 +1,4 @@
-import { ADJUSTMENT_LABELS, dueOfAdjustment, type Adjustment } from '../records/adjustment';
+import { ADJUSTMENT_LABELS, dueOfAdjustment } from '../records/adjustment';
 import { jobDate, jobPlace, type Job } from '../records/job';
 import { PAY_LINE_LABELS, payLines, type PayLineName } from '../rules/pay-lines';
 import { formatDay } from '../values/days';
@@ -54,14 +54,14 @@ function jobColumns(jobs: readonly Job[], money: MoneyFormat): PageColumn[] {
   return columns.filter(({ cells }) => cells.some(Boolean));
 }
 
-function adjustmentColumns(adjustments: readonly Adjustment[], money: MoneyFormat): PageColumn[] {
+function adjustmentColumns(adjustments: Statement['adjustments'], money: MoneyFormat): PageColumn[] {
   return [
     { heading: 'Date', kind: 'words', cells: adjustments.map(({ date }) => formatDay(date)) },
     { heading: 'Kind', kind: 'words', cells: adjustments.map(({ kind }) => ADJUSTMENT_LABELS[kind]) },
     {
       heading: 'For',
       kind: 'wrapping',
-      cells: adjustments.map(({ label, note }) => `${label}\n${note}`.trim()),
+      cells: adjustments.map((one) => [one.label, one.jobName, one.note].filter(Boolean).join('\n')),
     },
     { heading: 'Due', kind: 'figures', cells: adjustments.map((one) => money.format(dueOfAdjustment(one))) },
   ];
@@ -92,6 +92,7 @@ export function statementPage(statement: Statement, money: MoneyFormat): Printed
       ...(adjustments.length > 0
         ? [sectionHeading('Adjustments'), pageTable(adjustmentColumns(adjustments, money))]
         : []),
+      sectionHeading('Summary'),
       pageSums(summary),
     ],
   });

@@ -1,7 +1,7 @@
 import { adjustmentName } from '../records/adjustment';
-import { jobPlace } from '../records/job';
+import { jobName } from '../records/job';
 import { payableDate } from '../reports/balances';
-import { dueOf, dueSum, isJob, type Payable } from '../rules/payouts';
+import { dueOf, dueSum, isJob } from '../rules/payouts';
 import { formatDay } from '../values/days';
 import type { MoneyFormat } from '../values/money';
 import { formatCount } from '../values/text';
@@ -19,11 +19,11 @@ const MOST_ITEMS = 40;
 /** Short enough for a message. */
 export function statementText(statement: Statement, money: MoneyFormat): string {
   const { profile, company, jobs, adjustments } = statement;
-  const items: Payable[] = [...jobs, ...adjustments];
+  const items = [...jobs, ...adjustments];
   const rest = items.slice(MOST_ITEMS);
   const line = ({ label, amount }: SumLine): string => `${label}: ${money.format(amount)}`;
-  const nameOf = (item: Payable): string =>
-    isJob(item) ? [item.client, jobPlace(item)].filter(Boolean).join(', ') : adjustmentName(item);
+  const nameOf = (item: (typeof items)[number]): string =>
+    isJob(item) ? jobName(item) : [adjustmentName(item), item.jobName].filter(Boolean).join(', ');
   const paragraphs = [
     [
       [statementHeading(statement), profile.name, company].filter(Boolean).join(' · '),

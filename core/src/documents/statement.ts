@@ -6,7 +6,7 @@ import type { Job } from '../records/job';
 import { receivedOf, type Payout } from '../records/payout';
 import type { Profile } from '../records/profile';
 import { balanceOf, carriedBefore, owingIn, pendingOf } from '../reports/balances';
-import { findPayables } from '../reports/payout-figures';
+import { findPayables, linkedJobName } from '../reports/payout-figures';
 import { PAY_LINE_LABELS, payLines } from '../rules/pay-lines';
 import { dueSum, isJob, type Payable } from '../rules/payouts';
 import { formatDay, type Day } from '../values/days';
@@ -24,7 +24,7 @@ export interface Statement {
   profile: Profile;
   company: string;
   jobs: readonly Job[];
-  adjustments: readonly Adjustment[];
+  adjustments: readonly (Adjustment & { jobName: string })[];
   /** From earlier payouts. */
   carried: Cents;
   /** Absent on a statement of what is still owed. */
@@ -43,7 +43,9 @@ function statementOf(ledger: Ledger, companyId: CompanyId, items: readonly Payab
         ? (profile.companyName ?? profile.businessName ?? '')
         : companyName(ledger, companyId),
     jobs: items.filter(isJob),
-    adjustments: items.filter((item): item is Adjustment => !isJob(item)),
+    adjustments: items.flatMap((item) =>
+      isJob(item) ? [] : { ...item, jobName: linkedJobName(ledger, item) },
+    ),
     carried: balanceOf(companyId, owingIn(ledger)).carried,
     leftOut: [],
     today,

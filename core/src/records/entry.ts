@@ -3,8 +3,10 @@ import { keysOf } from '../values/objects';
 import {
   cents,
   choice,
+  count,
   day,
   derived,
+  flag,
   id,
   nullable,
   required,
@@ -25,6 +27,9 @@ export const ENTRY_FIELDS = {
   category: required(text('Category', LIMITS.category)),
   amount: required(cents('Amount')),
   note: text('Note', LIMITS.note),
+  /** Income that gives back an expense of its category. */
+  isRefund: flag('Refund'),
+  distance: count('Distance (m)', LIMITS.distance),
   source: derived(choice('Source', { manual: 'Manual', job: 'From job' })),
   jobId: derived(nullable(id('Job ID', 'jobs'))),
   createdAt: derived(timestamp('Created')),
@@ -32,3 +37,8 @@ export const ENTRY_FIELDS = {
 };
 
 export type Entry = RecordFrom<typeof ENTRY_FIELDS>;
+
+/** A refund comes off its category's expense, and is no income. */
+export function countedAs<T extends Pick<Entry, 'kind' | 'amount'> & { isRefund?: boolean }>(entry: T): T {
+  return entry.isRefund ? { ...entry, kind: 'expense', amount: 0 - entry.amount, isRefund: false } : entry;
+}

@@ -119,3 +119,7 @@ export function ticketText(ticket: string): string {
 export function jobPlace({ ticket, address, client }: Pick<Job, 'ticket' | 'address' | 'client'>): string {
   return [ticketText(ticket), address !== client && address].filter(Boolean).join(' · ');
 }
+
+export function jobName(job: Job): string {
+  return [job.client, jobPlace(job)].filter(Boolean).join(', ');
+}

@@ -2,6 +2,7 @@ import { LIMITS } from '../values/limits';
 import { keysOf } from '../values/objects';
 import {
   asSet,
+  cents,
   checked,
   choice,
   currency,
@@ -57,6 +58,8 @@ export const PROFILE_FIELDS = {
   ),
   notifyPendingPayouts: flag('Pending payouts, on Mondays'),
   notifyDailyLog: flag('Log the day, at 18:00'),
+  /** Commission to earn in a month. */
+  monthlyGoal: nullable(cents('Monthly goal')),
   createdAt: derived(timestamp('Created')),
   history: HISTORY_FIELD,
 };

@@ -23,15 +23,24 @@ export function settledCategory(known: readonly string[], typed: string): string
   return known.find((category) => nameKey(category) === key) ?? typed;
 }
 
+/** Whether the category is known only as the other kind, as "Tip" is when typed as an expense. */
+export function isOfOtherKind(ledger: Pick<Ledger, 'entries'>, kind: EntryKind, category: string): boolean {
+  const isKnownAs = (one: EntryKind): boolean => knownCategories(ledger, one).some((known) => singular(known) === singular(category));
+  return !isKnownAs(kind) && isKnownAs(kind === 'income' ? 'expense' : 'income');
+}
+
+function singular(category: string): string {
+  return nameKey(category).replace(/s$/, '');
+}
+
 /** The job's own entry that a manual one would repeat. */
 export function repeatedJobEntry(
   ledger: Ledger,
-  typed: Pick<Entry, 'date' | 'category' | 'amount'>,
+  typed: Pick<Entry, 'date' | 'kind' | 'category' | 'amount'>,
 ): Entry | undefined {
-  const singular = (category: string): string => nameKey(category).replace(/s$/, '');
   return entriesOn(ledger, typed.date).find(
     (entry) =>
-      entry.source === 'job' &&
+      entry.source === 'job' && entry.kind === typed.kind &&
       entry.amount === typed.amount &&
       singular(entry.category) === singular(typed.category),
   );

@@ -72,10 +72,11 @@ describe('categories', () => {
   });
 
   test("an entry that repeats that day's job is noticed", () => {
-    const typed = { date: TEST_DAY, category: 'material', amount: 700 };
+    const typed = { date: TEST_DAY, kind: 'expense', category: 'material', amount: 700 };
     expect(repeatedJobEntry(ledger, typed)).toMatchObject({ source: 'job', category: 'Materials' });
     for (const other of [
       { amount: 701 },
+      { kind: 'income' },
       { date: '2026-03-09' },
       { category: 'Key blanks', amount: 9_000 },
     ]) {

@@ -1,11 +1,11 @@
 import type { Ledger } from '../ledger/ledger';
 import { adjustmentName, type Adjustment } from '../records/adjustment';
-import { ENTRY_FIELDS, type Entry, type EntryKind } from '../records/entry';
+import { countedAs, ENTRY_FIELDS, type Entry, type EntryKind } from '../records/entry';
 import { defaultsOf } from '../records/fields';
 import type { Job } from '../records/job';
 import { entriesOfJob } from '../rules/job-entries';
 import type { Day, DayRange } from '../values/days';
-import { groupBy } from '../values/lists';
+import { groupBy, sumOf } from '../values/lists';
 import type { Cents } from '../values/money';
 import { compareText, nameKey } from '../values/text';
 
@@ -62,7 +62,7 @@ function linesOfAdjustment(adjustment: Adjustment): LogLine[] {
 
 export function logTotalsOf(items: Iterable<{ kind: EntryKind; amount: Cents }>): LogTotals {
   const sum = { income: 0, expense: 0 };
-  for (const { kind, amount } of items) sum[kind] += amount;
+  for (const { kind, amount } of Array.from(items, countedAs)) sum[kind] += amount;
   return { ...sum, net: sum.income - sum.expense };
 }
 
@@ -70,7 +70,7 @@ export function totalByCategory(items: Iterable<Entry | CategoryTotal>): Categor
   const totals = new Map<string, CategoryTotal>();
   const bySpelling = { income: new Map<string, CategoryTotal>(), expense: new Map<string, CategoryTotal>() };
   for (const item of items) {
-    const { kind, category } = item;
+    const { kind, category, amount } = countedAs(item);
     let total = bySpelling[kind].get(category);
     if (!total) {
       const key = `${kind} ${nameKey(category)}`;
@@ -78,7 +78,7 @@ export function totalByCategory(items: Iterable<Entry | CategoryTotal>): Categor
       totals.set(key, total);
       bySpelling[kind].set(category, total);
     }
-    total.amount += item.amount;
+    total.amount += amount;
     total.count += 'count' in item ? item.count : 1;
   }
   return [...totals.values()];
@@ -112,6 +112,15 @@ function entriesIn({ jobs, entries, adjustments }: Log, range: DayRange): LogLin
   ];
 }
 
+function distanceOf(entries: readonly Entry[]): number {
+  return sumOf(entries, (entry) => entry.distance);
+}
+
+/** In metres. */
+export function distanceIn({ entries }: Log, range: DayRange): number {
+  return sumOf(entries.summaries(distanceOf, range), (metres) => metres);
+}
+
 export function logTotalsIn(log: Log, range: DayRange): LogTotals {
   return logTotalsOf(categoryTotals(log, range));
 }
@@ -120,7 +129,8 @@ export function logTotalsIn(log: Log, range: DayRange): LogTotals {
 export function loggedDays(log: Log, range: DayRange, filter?: EntryFilter): LoggedDay[] {
   const category = filter?.category === undefined ? undefined : nameKey(filter.category);
   const passes = (entry: Entry): boolean =>
-    entry.kind === filter?.kind && (category === undefined || nameKey(entry.category) === category);
+    countedAs(entry).kind === filter?.kind &&
+    (category === undefined || nameKey(entry.category) === category);
   const entries = entriesIn(log, range).filter((entry) => !filter || passes(entry));
   return [...groupBy(entries, (entry) => entry.date)]
     .sort(([a], [b]) => compareText(b, a))

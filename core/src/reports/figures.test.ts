@@ -37,7 +37,7 @@ test('averages are over completed jobs, and the completion rate over all', () =>
   expect(analyticsOf(ledger)).toMatchObject({
     averageTotal: 22_668,
     averageCommission: 2_267,
-    completionRate: 0.75,
+    completionRate: 75,
     revenueByType: [
       { name: 'Rekey', revenue: 50_000 },
       { name: 'Untyped', revenue: 18_005 },
@@ -129,7 +129,7 @@ test('Dashboard, Payouts, the charts, the statements and CSV agree to the cent',
         statement.rows,
         column('jobs', 'Due', (row) => row['Payout status'] === 'pending') +
           column('adjustments', 'Due', (row) => !row['Payout ID']),
-        column('payouts', 'Carried', Boolean),
+        column('payouts', 'Shortfall', Boolean),
         statement['Still owed'] ?? -statement['Owed to the company'],
       ]).toEqual([pendingDue, pendingDue, pendingDue, carried, balance]);
     }

@@ -1,7 +1,7 @@
 import type { Ledger } from '../ledger/ledger';
 import type { CompanyId } from '../records/company';
 import type { Job } from '../records/job';
-import { costOf, revenueOf } from '../rules/pay';
+import { costOf, reimbursementOf, revenueOf } from '../rules/pay';
 import { monthRange, type DayRange, type Month } from '../values/days';
 import { groupBy, sumOf } from '../values/lists';
 import type { Cents } from '../values/money';
@@ -20,6 +20,7 @@ export interface JobFigures {
   earned: Cents;
   unpaid: Cents;
   tips: Cents;
+  reimbursed: Cents;
   cashKept: Cents;
 }
 
@@ -35,6 +36,7 @@ export function figuresOf(jobs: Iterable<Job>): JobFigures {
     earned: 0,
     unpaid: 0,
     tips: 0,
+    reimbursed: 0,
     cashKept: 0,
   };
   for (const job of jobs) {
@@ -48,6 +50,7 @@ export function figuresOf(jobs: Iterable<Job>): JobFigures {
     sum.revenue += revenueOf(job);
     sum.cost += costOf(job);
     sum.tips += job.tip;
+    sum.reimbursed += reimbursementOf(job);
     sum.cashKept += job.cashKept;
     sum.earned += job.commissionAmount;
     if (job.payoutStatus === 'pending') sum.unpaid += job.commissionAmount;

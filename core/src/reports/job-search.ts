@@ -1,21 +1,11 @@
 import type { Ledger } from '../ledger/ledger';
 import type { CompanyId } from '../records/company';
 import { isOpen, jobDate, ticketText, type Job, type JobStatus, type PayoutStatus } from '../records/job';
-import {
-  monthOf,
-  monthRange,
-  shiftDay,
-  shiftMonth,
-  weekRange,
-  type Day,
-  type DayRange,
-} from '../values/days';
+import { rangeOfDates, type DatePreset } from '../values/date-presets';
+import type { Day, DayRange } from '../values/days';
 import { phoneKey } from '../values/phones';
 import { compareText, fold, wordMatcher } from '../values/text';
 import { addFigures, figuresOf, type JobFigures } from './job-figures';
-
-export const DATE_PRESETS = ['today', 'thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'] as const;
-export type DatePreset = (typeof DATE_PRESETS)[number];
 
 /** An absent field lets every job through. */
 export interface JobFilter {
@@ -31,15 +21,6 @@ export interface JobMatches {
   figures: JobFigures;
   /** The newest matches. Only as many as it needs are sorted. */
   newest(count: number): Job[];
-}
-
-export function rangeOfDates(dates: DatePreset | DayRange, today: Day): DayRange {
-  if (dates === 'today') return { from: today, to: today };
-  if (dates === 'thisWeek') return weekRange(today);
-  if (dates === 'lastWeek') return weekRange(shiftDay(today, -7));
-  if (dates === 'thisMonth') return monthRange(monthOf(today));
-  if (dates === 'lastMonth') return monthRange(shiftMonth(monthOf(today), -1));
-  return dates;
 }
 
 export function oldestFirst(a: Job, b: Job): number {

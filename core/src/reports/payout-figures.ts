@@ -1,6 +1,7 @@
 import type { Ledger } from '../ledger/ledger';
+import type { Adjustment } from '../records/adjustment';
 import type { CompanyId } from '../records/company';
-import { jobDate, type Job } from '../records/job';
+import { jobDate, jobName, type Job } from '../records/job';
 import type { PaySchedule } from '../records/pay-terms';
 import { receivedOf, type Payout } from '../records/payout';
 import { findAll } from '../rules/context';
@@ -115,6 +116,12 @@ export function findPayables(
   return [...findAll(ledger.jobs, jobIds), ...findAll(ledger.adjustments, adjustmentIds)].sort(
     oldestPayableFirst,
   );
+}
+
+/** Empty for another company's job, whose customer this one mustn't learn of. */
+export function linkedJobName({ jobs }: Ledger, { jobId, companyId }: Adjustment): string {
+  const job = jobs.get(jobId ?? '');
+  return job && job.companyId === companyId ? jobName(job) : '';
 }
 
 export function completedAfter(items: readonly Payable[], paidDate: Day): Job[] {

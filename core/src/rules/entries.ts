@@ -3,7 +3,7 @@ import { ENTRY_FIELDS, type Entry } from '../records/entry';
 import { defaultsOf } from '../records/fields';
 import { LIMITS } from '../values/limits';
 import { patched } from '../values/objects';
-import { conflict } from '../values/refusal';
+import { conflict, invalid } from '../values/refusal';
 import type { Command } from './commands';
 import { nowOf, requireRecord, requireRoom, todayOf, type Action, type Records } from './context';
 import { entriesOfJob, jobIdOfEntry } from './job-entries';
@@ -15,16 +15,21 @@ export function createEntry(
 ): Changes {
   requireRoom(records.entries, LIMITS.manualEntries, 'manual entries');
   const blank: Entry = { ...defaultsOf(ENTRY_FIELDS), id, date: todayOf(action), createdAt: nowOf(action) };
-  return changesOf({ entries: [patched(blank, body)] });
+  return putEntry(patched(blank, body));
 }
 
 export function updateEntry({ id, body }: Command<'entry.update'>, records: Records): Changes {
-  return changesOf({ entries: [patched(requireManualEntry(records, id), body)] });
+  return putEntry(patched(requireManualEntry(records, id), body));
 }
 
 export function deleteEntry({ id }: Command<'entry.delete'>, records: Records): Changes {
   requireManualEntry(records, id);
   return changesOf({}, { entries: [id] });
+}
+
+function putEntry(entry: Entry): Changes {
+  if (entry.isRefund && entry.kind !== 'income') throw invalid({ isRefund: 'Only income can be a refund' });
+  return changesOf({ entries: [entry] });
 }
 
 function requireManualEntry(records: Records, id: string): Entry {

@@ -1,6 +1,8 @@
 import type { CompanyId } from '../records/company';
+import type { Payout } from '../records/payout';
 import type { Cents } from '../values/money';
 import type { BodyOf } from './commands';
+import type { Records } from './context';
 import { dueOf, dueSum, isJob, type Payable } from './payouts';
 
 export interface Payday {
@@ -33,9 +35,19 @@ export function paydayBody({
     jobIds: items.filter(isJob).map(({ id }) => id),
     adjustmentIds: items.filter((item) => !isJob(item)).map(({ id }) => id),
     shownAmount,
-    ...(received !== shownAmount && { received }),
+    // An amount that was typed stays a fact when a job is reverted.
+    ...((received !== shownAmount || accepted !== 0) && { received }),
     ...(accepted !== 0 && { adjustment }),
   };
+}
+
+/** It follows from the company's last payout, so two devices that write off one sum make one record. */
+export function writeOffId({ payouts, adjustments }: Records, last: Payout): string {
+  let { id } = last;
+  while (payouts.get(id) ?? adjustments.get(id)) {
+    id = ((parseInt(id.slice(0, 8), 16) + 1) % 2 ** 32).toString(16).padStart(8, '0') + id.slice(8);
+  }
+  return id;
 }
 
 /** Someone on a plain percentage never pays the office. */

@@ -31,7 +31,10 @@ function settleCard({ cards, records }: QueueEdit, card: Write): Settlement {
     .awaitedBy(card, records)
     .filter((other) => other.command.restores || !isDone(card, records));
   const mustWait = cards.waitsForLost(card) || awaited.length > 0;
-  return mustWait ? ASK : settle(card, records);
+  const settlement = mustWait ? ASK : settle(card, records);
+  // On one card, the second clash with a namesake would replace the first.
+  const isCrowded = settlement.leftover && cards.get(cardKeyOf(settlement.leftover.command));
+  return isCrowded ? ASK : settlement;
 }
 
 function carryOut(edit: QueueEdit, card: Write, { commands, leftover }: Settlement, inPlaceOf?: Write): void {
@@ -57,15 +60,25 @@ function takeDeletionOfLost(edit: QueueEdit, write: Write): boolean {
 }
 
 /** The server refused a waiting write. `edit` is on the server's records as they are now. */
-export function takeRefusal(edit: QueueEdit, write: Write, refusal: ErrorBody): void {
+export function takeRefusal(
+  edit: QueueEdit,
+  write: Write,
+  refusal: ErrorBody,
+  later: readonly Write[],
+): void {
   if (takeDeletionOfLost(edit, write)) return;
   const key = cardKeyOf(write.command);
   const earlier = edit.cards.get(key);
   const card = mergeByRecord([...(earlier ? [earlier] : []), { ...write, refusal }]).get(key) as Write;
   const isSetAside = earlier?.refusal?.code === HELD.setAside;
   const isUnderstood = RACES.includes(refusal.code) || review(card, edit.records).state === 'blocked';
-  const mayRetry = !isSetAside && isUnderstood && (write.retries ?? 0) < MOST_RETRIES;
-  const settlement = mayRetry || isDone(card, edit.records) ? settleCard(edit, card) : ASK;
+  // What it links to was set aside and is on its way again, so the link mustn't be dropped.
+  const [, ...needed] = recordsBehind(write.command);
+  const isEarly = later.some(
+    ({ command }) => verbOf(command.type) === 'create' && needed.includes(recordKeyOf(command)),
+  );
+  const mayRetry = !isSetAside && !isEarly && isUnderstood && (write.retries ?? 0) < MOST_RETRIES;
+  const settlement = mayRetry || (!isEarly && isDone(card, edit.records)) ? settleCard(edit, card) : ASK;
   if (settlement.needsUser) edit.refuse(write, refusal);
   else {
     edit.close(card);

@@ -88,8 +88,8 @@ test.each(PERIOD_UNITS)('the %s chart has unbroken bars that stay put when one i
   for (let offset = -400; offset < 100; offset += 13) {
     const day = shiftDay(today, offset);
     const bars = chartPeriods(unit, day, today);
-    expect(bars).toHaveLength({ day: 7, week: 8, month: 6 }[unit]);
-    expect(bars).toContainEqual(periodOf(unit, day));
+    expect(bars).toHaveLength({ day: 7, week: 8, month: 6, year: 12 }[unit]);
+    expect(bars).toContainEqual(periodOf(unit === 'year' ? 'month' : unit, day));
     expect(bars.flatMap(daysIn)).toEqual(daysIn({ from: bars[0].from, to: bars.at(-1).to }));
     for (const bar of bars) expect(chartPeriods(unit, bar.from, today)).toEqual(bars);
   }

@@ -80,6 +80,14 @@ export function monthRange(month: Month): DayRange {
   return { from, to: dayOf(endOfMonth(toLocalDate(from))) };
 }
 
+export function yearRange(year: number): DayRange {
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
 /** The `count` months that end with `last`, oldest first. */
 export function monthsThrough(last: Month, count: number): Month[] {
   return Array.from({ length: count }, (_, index) => shiftMonth(last, index - count + 1));

@@ -16,6 +16,10 @@ export const LIMITS = {
   jobsInPayout: 5_000,
   /** What one payout can come to. */
   payoutAmount: 20_000_000_000_000,
+  /** In metres. */
+  distance: 100_000_000,
+  resetMails: 3,
+  attemptMinutes: 15,
   message: 4_000,
   ticket: 40,
   phone: 40,

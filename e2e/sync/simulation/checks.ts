@@ -33,8 +33,11 @@ export function serverFaults(
   { records }: OnServer,
 ): string[] {
   const faults = brokenInvariants(records);
-  for (const { saved, phone } of users) {
-    const places = saved.map(({ key }) => effects.indexOf(key)).filter((place) => place >= 0);
+  for (const { saved, setAsideKeys, phone } of users) {
+    const places = saved
+      .filter(({ key }) => !setAsideKeys.has(key))
+      .map(({ key }) => effects.indexOf(key))
+      .filter((place) => place >= 0);
     if (places.some((place, index) => place < (places[index - 1] ?? 0)))
       faults.push('writes arrived out of order');
     for (const { key, command, refusal } of phone.state.refused) {

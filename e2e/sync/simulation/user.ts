@@ -14,6 +14,8 @@ import type { SavedValues } from './saved-values';
 export class User {
   /** The writes that the app called saved, in order. */
   readonly saved: Write[] = [];
+  /** A delayed request may still deliver one of these, after later writes. */
+  readonly setAsideKeys = new Set<string>();
 
   constructor(
     readonly phone: TestPhone,
@@ -33,7 +35,7 @@ export class User {
     if (!(await this.attempt(() => phone.save(command)))) return;
     const write = phone.state.waiting.at(-1);
     if (write?.command.id !== command.id) throw new Error('A saved write is not last in the queue');
-    this.values.save(write, before.ledger, this.saved);
+    this.values.save(write, before.ledger, [...this.saved, ...before.refused]);
     this.saved.push(write);
   }
 
@@ -44,6 +46,7 @@ export class User {
       this.count(choice);
       await this.attempt(() => phone.editQueue(plan));
     };
+    if (stuck) this.setAsideKeys.add(stuck.key);
     if (stuck) return choose('writes set aside', (edit) => setAside(edit, stuck));
     if (refused.some(isLost)) {
       this.count('put back');

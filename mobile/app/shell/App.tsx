@@ -22,7 +22,7 @@ import { loadStore, startSyncing } from '@/store/start';
 import { layout } from '@/styles/theme';
 
 import { LazyScreen } from './LazyScreen';
-import { launchLinkOnce } from './linking';
+import { WaitingLink } from './linking';
 import { Navigation } from './Navigation';
 import { Theme } from './Theme';
 
@@ -52,13 +52,18 @@ function Screens(): ReactNode {
   const isFirstLoad = useAppState((state) => state.isFirstLoad);
   const money = useMemo(() => moneyFormat(deviceLocale(), currency, deviceMarks()), [currency]);
   const [skippedBy, setSkippedBy] = useState<string | null>(null);
-  const [takeLaunchLink] = useState(launchLinkOnce);
+  const [link] = useState(() => new WaitingLink());
+  // A navigator reads a link as it starts, so each sign-in gets a new one.
+  const [signIn, setSignIn] = useState({ uid, count: 0 });
+  if (uid !== signIn.uid) setSignIn({ uid, count: signIn.count + (uid ? 1 : 0) });
+  const isLoading = uid !== null && isFirstLoad && skippedBy !== uid;
+  useEffect(() => (isLoading ? link.listen() : undefined), [isLoading, link]);
   useEffect(() => (uid ? startSyncing() : forgetDocuments()), [uid]);
 
-  if (uid && isFirstLoad && skippedBy !== uid) return <FirstLoad onSkip={() => setSkippedBy(uid)} />;
+  if (isLoading) return <FirstLoad onSkip={() => setSkippedBy(uid)} />;
   return (
     <MoneyContext value={money}>
-      <Navigation uid={uid} takeLaunchLink={takeLaunchLink} />
+      <Navigation key={signIn.count} uid={uid} link={link} />
     </MoneyContext>
   );
 }

@@ -13,7 +13,7 @@ import { usePalette } from '@/styles/theme';
 
 import { DashboardScreen } from '../dashboard';
 import { LazyScreen } from './LazyScreen';
-import { linkingFor, type TakeLink } from './linking';
+import { linkingFor, type WaitingLink } from './linking';
 import type { ScreenName } from './OtherScreen';
 import { screenLayer, STACK_PRESENTATION } from './ScreenLayer';
 import { shownTabs, TabBar } from './TabBar';
@@ -80,14 +80,14 @@ function dismissOffers(): void {
 
 export function Navigation({
   uid,
-  takeLaunchLink,
+  link,
 }: {
   uid: string | null;
-  takeLaunchLink: TakeLink;
+  link: WaitingLink;
 }): ReactNode {
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
-  const linking = useMemo(() => linkingFor(uid ? 'tabs' : 'signIn', takeLaunchLink), [uid, takeLaunchLink]);
+  const linking = useMemo(() => linkingFor(uid ? 'tabs' : 'signIn', link), [uid, link]);
   return (
     <NavigationContainer
       theme={theme}

@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { createURL, getInitialURL } from 'expo-linking';
+import { addEventListener, createURL, getInitialURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
 import type { StackRoutes, TabRoutes } from '@/features/routes';
@@ -24,31 +24,49 @@ const stateWithList: typeof getStateFromPath = (path, options) => {
   return { ...state, routes: [{ ...home, state: { routes: [{ name: list }] } }, opened] };
 };
 
-export type TakeLink = () => Promise<string | null>;
+const VISITOR_PATH = /^\/*(?:$|sign-in|register|forgot-password|reset-password)/;
 
-/**
- * Gives the link that launched the app, once: the navigator starts again after signing in, and would reopen
- * a spent reset link. React Navigation's own also gives up after 150 ms, which a cold start can exceed.
- */
-export function launchLinkOnce(): TakeLink {
-  let isTaken = false;
-  return async () => {
-    if (isTaken) return null;
-    isTaken = true;
-    return getInitialURL();
-  };
+/** Holds a link until there is a navigator that can open it. */
+export class WaitingLink {
+  private isLaunchTaken = false;
+  private url: string | null = null;
+  /** It was opened while nobody was signed in. */
+  private path?: string;
+
+  /** For while there is no navigator to listen. Gives the function that stops it. */
+  listen(): () => void {
+    const listener = addEventListener('url', ({ url }) => (this.url = url));
+    return () => listener.remove();
+  }
+
+  /**
+   * The launch link is given once, or the navigator would reopen a spent reset link after signing in.
+   * React Navigation's own also gives up after 150 ms, which a cold start can exceed.
+   */
+  async takeUrl(): Promise<string | null> {
+    const { url, path, isLaunchTaken } = this;
+    [this.url, this.isLaunchTaken] = [null, true];
+    return url ?? (path ? createURL('/') : isLaunchTaken ? null : getInitialURL());
+  }
+
+  pathToOpen(asked: string, isSignedIn: boolean): string {
+    const { path = asked } = this;
+    if (isSignedIn) this.path = undefined;
+    else if (!VISITOR_PATH.test(asked)) this.path = asked;
+    return isSignedIn ? path : asked;
+  }
 }
 
 /** `home` stays behind a screen that is opened by its address, so Back always has somewhere to go. */
-export function linkingFor(home: 'tabs' | 'signIn', takeLaunchLink: TakeLink): LinkingOptions<StackRoutes> {
+export function linkingFor(home: 'tabs' | 'signIn', link: WaitingLink): LinkingOptions<StackRoutes> {
   return {
     prefixes: [],
     // In Expo Go the second is the dev server's address.
     ...(Platform.OS !== 'web' && {
       prefixes: ['commissiontracker://', createURL('/')],
-      getInitialURL: takeLaunchLink,
+      getInitialURL: () => link.takeUrl(),
     }),
-    getStateFromPath: stateWithList,
+    getStateFromPath: (path, options) => stateWithList(link.pathToOpen(path, home === 'tabs'), options),
     config: {
       initialRouteName: home,
       screens: {

@@ -49,15 +49,15 @@ export function MonthCards({ ledger, today }: { ledger: Ledger; today: Day }): R
           columns={monthsThrough(thisMonth, MONTHS).map((month) =>
             monthColumn(month, [monthFigures(ledger, month).earned]),
           )}
-          emptyText="No completed jobs in these months"
+          emptyText="No commission in these months"
         />
       </Card>
-      <Card title={formatMonth(thisMonth)}>
+      <Card title={formatMonth(thisMonth)} description="What your jobs brought in, before commission.">
         <ValueRows
           rows={[
             { label: 'Revenue', value: money.format(revenue) },
             { label: 'Cost', value: money.format(cost) },
-            { label: 'Profit', value: money.format(profit), tone: profit < 0 ? 'bad' : 'brand' },
+            { label: 'Profit', value: money.format(profit), tone: profit < 0 ? 'bad' : undefined },
           ]}
         />
       </Card>

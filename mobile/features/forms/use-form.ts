@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { keysOf, pick } from '@tracker/core/values/objects';
+import { changedFields, keysOf, pick } from '@tracker/core/values/objects';
 import { Refusal } from '@tracker/core/values/refusal';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
@@ -43,10 +43,16 @@ export function useTextForm<V extends FormValues, Output>(
 ): Form<V, Output> {
   const form = useForm<V, unknown, Output>({
     resolver: zodResolver(schema as z.ZodType<Output, V>),
-    defaultValues: stored as DefaultValues<V>,
+    // With the typing, or a watcher that subscribes after the effect below would never see it.
+    defaultValues: { ...stored, ...typed } as DefaultValues<V>,
   });
-  const [firstTyped] = useState(typed);
-  useLayoutEffect(() => setFields(form, firstTyped ?? {}), [form, firstTyped]);
+  const [untyped] = useState(typed && stored);
+  useLayoutEffect(() => {
+    if (!untyped) return;
+    const shown = changedFields(untyped, form.getValues());
+    form.reset(untyped, { keepFieldsRef: true });
+    setFields(form, shown);
+  }, [form, untyped]);
   // The `values` option does this too, but also renders every field a second time on opening.
   const followed = useRef(stored);
   useEffect(() => {

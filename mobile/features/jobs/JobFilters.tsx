@@ -2,7 +2,8 @@ import { companyName } from '@tracker/core/records/company';
 import { PAYOUT_LABELS, STATUS_LABELS, type JobStatus, type PayoutStatus } from '@tracker/core/records/job';
 import { jobTypeName, UNTYPED } from '@tracker/core/records/job-type';
 import { daySchema } from '@tracker/core/records/schemas';
-import type { DatePreset, JobFilter } from '@tracker/core/reports/job-search';
+import type { JobFilter } from '@tracker/core/reports/job-search';
+import { PRESET_LABELS, type DatePreset } from '@tracker/core/values/date-presets';
 import { describeRange, monthOf, monthRange } from '@tracker/core/values/days';
 import { omit } from '@tracker/core/values/objects';
 import type { ReactNode } from 'react';
@@ -27,13 +28,6 @@ interface FilterProps {
   onChange(filter: JobFilter): void;
 }
 
-const PRESET_LABELS: Record<DatePreset, string> = {
-  today: 'Today',
-  thisWeek: 'This week',
-  lastWeek: 'Last week',
-  thisMonth: 'This month',
-  lastMonth: 'Last month',
-};
 const ANY = ['', 'Any'] as const;
 const ANY_COMPANY = 'any';
 const CUSTOM = 'custom';

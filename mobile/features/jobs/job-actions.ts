@@ -1,6 +1,6 @@
 import { closingText } from '@tracker/core/documents/messages/closing-text';
 import type { EditableOf } from '@tracker/core/records/collections';
-import { jobDate, jobPlace, STATUS_LABELS, type Job } from '@tracker/core/records/job';
+import { jobDate, jobName, STATUS_LABELS, type Job } from '@tracker/core/records/job';
 import { payOf } from '@tracker/core/rules/pay';
 import { formatDay } from '@tracker/core/values/days';
 import type { MoneyFormat } from '@tracker/core/values/money';
@@ -33,7 +33,7 @@ export async function completeJob(job: Job, money: MoneyFormat, edited?: Editabl
 }
 
 export function deletionMessage(job: Job): string {
-  const which = [job.client, jobPlace(job), formatDay(jobDate(job))].filter(Boolean).join(', ');
+  const which = `${jobName(job)}, ${formatDay(jobDate(job))}`;
   return `The job for ${which} is removed for good${job.status === 'completed' ? ', and its entries leave the Tracker' : ''}.`;
 }
 

@@ -39,6 +39,7 @@ export function copyOfJob(job: Job, ledger: Ledger, today: Day): Job {
     'otherCost',
     'companyParts',
   ]);
+  if (ledger.companies.get(job.companyId ?? '')?.archived) kept.companyId = null;
   return { ...newJob(ledger, today, kept), ...kept };
 }
 

@@ -2,8 +2,10 @@ import { owedLabel } from '@tracker/core/documents/pay-text';
 import { owedStatement, partLines } from '@tracker/core/documents/statement';
 import type { Ledger } from '@tracker/core/ledger/ledger';
 import type { CompanyId } from '@tracker/core/records/company';
+import type { Payout } from '@tracker/core/records/payout';
 import { balanceOf, owingIn } from '@tracker/core/reports/balances';
-import { paydayBody } from '@tracker/core/rules/payday';
+import { newestPayouts } from '@tracker/core/reports/payout-figures';
+import { paydayBody, writeOffId } from '@tracker/core/rules/payday';
 import type { Day } from '@tracker/core/values/days';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,7 +15,6 @@ import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
 import { Sheet } from '@/components/Sheet';
 import { ValueRows } from '@/components/ValueRows';
-import { newId } from '@/services/ids';
 import { layout } from '@/styles/theme';
 
 import { NEW, useStack } from '../routes';
@@ -33,11 +34,13 @@ export function BalanceSheet({ ledger, companyId, today, onPayment, onClose }: B
   const statement = owedStatement(ledger, companyId, today);
   const { balance, carried } = balanceOf(companyId, owingIn(ledger));
 
-  async function writeOff(): Promise<void> {
+  const [newest] = newestPayouts(ledger, companyId);
+
+  async function writeOff(last: Payout): Promise<void> {
     onClose();
     const body = paydayBody({ companyId, items: [], carried, received: 0, acceptAs: 'Written off' });
     await recordPayout(
-      newId(),
+      writeOffId(ledger, last),
       { ...body, paidDate: today, note: 'Written off' },
       `${money.format(Math.abs(carried))} written off`,
     );
@@ -58,12 +61,12 @@ export function BalanceSheet({ ledger, companyId, today, onPayment, onClose }: B
       <View style={layout.tightStack}>
         <AddAdjustmentButton companyId={companyId} kind="outline" />
         <Button label="Record a payment with no jobs" kind="outline" small onPress={onPayment} />
-        {carried !== 0 && (
+        {newest && carried !== 0 && (
           <Button
             label={`Write off the ${money.format(Math.abs(carried))} carried`}
             kind="dangerOutline"
             small
-            onPress={() => reportFailure(writeOff())}
+            onPress={() => reportFailure(writeOff(newest))}
           />
         )}
       </View>

@@ -15,6 +15,7 @@ export type DifferenceChoice = 'carry' | 'jobs' | 'accept';
 
 interface DifferenceFieldsProps<V extends FormValues & { label: string }> {
   form: Form<V>;
+  asked: Cents;
   /** Received less asked. */
   difference: Cents;
   choice: DifferenceChoice;
@@ -32,9 +33,16 @@ export function outcomeLabel(difference: Cents, choice: DifferenceChoice, money:
   return `Mark paid, with ${amount} ${difference < 0 ? 'still owed' : 'off the next pay'}`;
 }
 
+function differenceText(asked: Cents, difference: Cents, money: MoneyFormat): string {
+  const amount = money.format(Math.abs(difference));
+  if (asked < 0) return difference < 0 ? `That is ${amount} more than you owe.` : `You still owe ${amount}.`;
+  return `That leaves you ${amount} ${difference < 0 ? 'short' : 'ahead'}.`;
+}
+
 /** For pay that isn't what was asked. */
 export function DifferenceFields<V extends FormValues & { label: string }>({
   form,
+  asked,
   difference,
   choice,
   hasItems,
@@ -47,10 +55,7 @@ export function DifferenceFields<V extends FormValues & { label: string }>({
   return (
     <>
       <View style={layout.tightStack}>
-        <Notice
-          signal="waiting"
-          message={`That leaves you ${money.format(Math.abs(difference))} ${isShort ? 'short' : 'ahead'}.`}
-        />
+        <Notice signal="waiting" message={differenceText(asked, difference, money)} />
         <Segments
           label="The difference"
           labels={omit(labels, hasItems ? [] : ['jobs']) as typeof labels}

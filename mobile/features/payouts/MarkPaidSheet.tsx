@@ -11,9 +11,11 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useMoney } from '@/components/money-context';
 import { Sheet } from '@/components/Sheet';
+import { SwitchRow } from '@/components/SwitchRow';
 import { newId } from '@/services/ids';
 import { closeRefused } from '@/store/sync-actions';
 
@@ -95,13 +97,20 @@ export function MarkPaidSheet({
   const [choice, setChoice] = useState<DifferenceChoice>(refused?.body.adjustment ? 'accept' : 'carry');
   const [listed, setListed] = useState<readonly Payable[]>();
 
+  // Accepting this payday's difference needn't forgive an earlier one.
+  const ownDifference = difference + carried;
+  const mayKeepCarried =
+    choice === 'accept' && carried !== 0 && items.length > 0 && difference !== 0 && ownDifference !== 0;
+  const [chosenKeep, setKeep] = useState<boolean>();
+  const keepsCarried = mayKeepCarried && (chosenKeep ?? Math.abs(ownDifference) < Math.abs(difference));
+
   const submit = useSubmit(form, async ({ label, received: amount, ...typed }) => {
-    if (items.length === 0 && amount === 0 && choice !== 'accept')
+    if (items.length === 0 && amount === 0 && (choice !== 'accept' || difference === 0))
       throw invalid({ received: 'Enter an amount' });
     const body = paydayBody({
       companyId,
       items,
-      carried,
+      carried: keepsCarried ? 0 : carried,
       received: amount,
       acceptAs: choice === 'accept' ? label : undefined,
     });
@@ -122,7 +131,7 @@ export function MarkPaidSheet({
       footer={
         <PayoutFooter
           {...{ form, items }}
-          label={outcomeLabel(difference, choice, money)}
+          label={outcomeLabel(keepsCarried ? ownDifference : difference, choice, money)}
           onSubmit={submit}
         />
       }
@@ -137,9 +146,24 @@ export function MarkPaidSheet({
         onEdit={() => setAskedWhenTyped(askedWhenTyped ?? asked)}
       />
       {difference !== 0 && (
-        <DifferenceFields {...{ form, difference, choice }} hasItems={opened.length > 0} onChoice={setChoice}>
-          <PossibleCauses {...{ candidates, selection, difference, today }} onChoose={setListed} />
+        <DifferenceFields
+          {...{ form, asked, difference, choice }}
+          hasItems={opened.length > 0}
+          onChoice={setChoice}
+        >
+          {ownDifference === 0 ? (
+            <AppText tone="quiet">That is just what was carried from earlier.</AppText>
+          ) : (
+            <PossibleCauses {...{ candidates, selection, difference, today }} onChoose={setListed} />
+          )}
         </DifferenceFields>
+      )}
+      {mayKeepCarried && (
+        <SwitchRow
+          label={`Keep carrying the ${money.format(Math.abs(carried))} from earlier`}
+          isOn={keepsCarried}
+          onChange={setKeep}
+        />
       )}
       {listed || choice === 'jobs' ? (
         <PayableChecklist

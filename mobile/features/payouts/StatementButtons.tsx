@@ -8,6 +8,8 @@ import { useMoney } from '@/components/money-context';
 import { offerPage } from '@/components/offer-page';
 import { offerText } from '@/components/offer-text';
 
+import { whenLoaded } from '../sync/when-loaded';
+
 interface StatementProps {
   /** Called on a tap. */
   statement(): Statement;
@@ -21,7 +23,7 @@ export function StatementButton({ statement }: StatementProps): ReactNode {
       icon="document-text-outline"
       kind="outline"
       small
-      onPress={() => offerPage(statementPage(statement(), money))}
+      onPress={() => whenLoaded(() => offerPage(statementPage(statement(), money)))}
     />
   );
 }
@@ -34,7 +36,7 @@ export function StatementTextButton({ statement }: StatementProps): ReactNode {
       icon="share-outline"
       kind="text"
       small
-      onPress={() => offerText('Statement', statementText(statement(), money))}
+      onPress={() => whenLoaded(() => offerText('Statement', statementText(statement(), money)))}
     />
   );
 }

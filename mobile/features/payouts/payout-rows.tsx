@@ -1,11 +1,12 @@
 import { cutText } from '@tracker/core/documents/pay-text';
+import type { Ledger } from '@tracker/core/ledger/ledger';
 import { ADJUSTMENT_LABELS, adjustmentName } from '@tracker/core/records/adjustment';
 import { jobPlace } from '@tracker/core/records/job';
 import { BASIS_LABELS } from '@tracker/core/records/pay-terms';
 import { receivedOf, shortfallOf, type Payout } from '@tracker/core/records/payout';
-import { payableDate } from '@tracker/core/reports/balances';
+import { carriedBefore, payableDate } from '@tracker/core/reports/balances';
 import type { PayPeriod } from '@tracker/core/reports/pay-periods';
-import type { PendingPeriod } from '@tracker/core/reports/payout-figures';
+import { linkedJobName, type PendingPeriod } from '@tracker/core/reports/payout-figures';
 import { dueOf, isJob, type Payable } from '@tracker/core/rules/payouts';
 import {
   describeDay,
@@ -28,7 +29,7 @@ import { Icon } from '@/components/Icon';
 import { useMoney } from '@/components/money-context';
 import { RowCard } from '@/components/RowCard';
 import { Tap } from '@/components/Tap';
-import { useIsUnsynced } from '@/store/hooks';
+import { useIsUnsynced, useWhileFocused } from '@/store/hooks';
 import { layout } from '@/styles/theme';
 import { SIZE } from '@/styles/tokens';
 
@@ -125,12 +126,14 @@ export function EarningRow({ item, today, isTicked, ...card }: EarningRowProps):
   const money = useMoney();
   const title = isJob(item) ? item.client : adjustmentName(item);
   const detail = detailOfPayable(item, today);
+  const linked = useWhileFocused(({ ledger }) => (isJob(item) ? '' : linkedJobName(ledger, item)));
   const amount = money.format(dueOf(item));
   return (
     <View style={layout.gutters}>
       <RowCard
         {...card}
         {...{ title, amount, detail }}
+        note={linked}
         {...(isTicked !== undefined && {
           role: 'checkbox',
           'aria-checked': isTicked,
@@ -140,7 +143,7 @@ export function EarningRow({ item, today, isTicked, ...card }: EarningRowProps):
         amountTone={dueOf(item) < 0 ? 'bad' : 'brand'}
         aside={originOf(item, money)}
         isUnsynced={useIsUnsynced(item.id)}
-        spokenLabel={`${title}, ${detail}, ${amount}`}
+        spokenLabel={[title, detail, linked, amount].filter(Boolean).join(', ')}
       />
     </View>
   );
@@ -153,12 +156,20 @@ export const PendingRow = memo(function PendingRow({
   return <EarningRow {...row} onPress={() => onToggle([row.item])} />;
 });
 
+function gapText(ledger: Ledger, payout: Payout, money: MoneyFormat): string {
+  const shortfall = shortfallOf(payout);
+  const amount = money.format(Math.abs(shortfall));
+  if (shortfall === 0) return '';
+  if (Math.abs(carriedBefore(ledger, payout) + shortfall) < Math.abs(carriedBefore(ledger, payout)))
+    return `Settles ${amount} from earlier`;
+  return `${amount} ${shortfall > 0 ? 'short' : payout.expected < 0 ? 'still to pay' : 'over'}`;
+}
+
 export const PayoutRow = memo(function PayoutRow({ payout }: { payout: Payout }): ReactNode {
   const navigation = useStack();
   const money = useMoney();
   const amount = money.format(receivedOf(payout));
-  const shortfall = shortfallOf(payout);
-  const gap = shortfall !== 0 && `${money.format(Math.abs(shortfall))} ${shortfall > 0 ? 'short' : 'over'}`;
+  const gap = useWhileFocused(({ ledger }) => gapText(ledger, payout, money));
   const date = formatDay(payout.paidDate);
   const count = counted(payout.jobIds.length, 'job');
   return (

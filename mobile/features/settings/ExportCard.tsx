@@ -1,28 +1,30 @@
 import { CSV_TABLES } from '@tracker/core/documents/csv';
 import { ledgerCsv } from '@tracker/core/documents/ledger-csv';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { reportFailure } from '@/components/errors';
+import { LinkRow } from '@/components/LinkRow';
 import { offerCsv } from '@/services/documents';
-import { currentLedger } from '@/store/actions';
 import { currentDay } from '@/store/today';
+
+import { whenLoaded } from '../sync/when-loaded';
 
 export function ExportCard(): ReactNode {
   return (
     <Card title="Export" description="CSV files for a spreadsheet. Works offline.">
-      {CSV_TABLES.map((table) => (
-        <Button
-          key={table}
-          label={`Export ${table}`}
-          icon="download-outline"
-          kind="outline"
-          onPress={() =>
-            reportFailure(offerCsv(`${table}-${currentDay()}`, ledgerCsv(currentLedger(), table)))
-          }
-        />
-      ))}
+      <View>
+        {CSV_TABLES.map((table) => (
+          <LinkRow
+            key={table}
+            title={`Export ${table}`}
+            icon="download-outline"
+            onPress={() =>
+              whenLoaded((ledger) => offerCsv(`${table}-${currentDay()}`, ledgerCsv(ledger, table)))
+            }
+          />
+        ))}
+      </View>
     </Card>
   );
 }

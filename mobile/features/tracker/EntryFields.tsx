@@ -1,46 +1,60 @@
 import { ENTRY_FIELDS, KIND_LABELS, type EntryKind } from '@tracker/core/records/entry';
-import { knownCategories, repeatedJobEntry } from '@tracker/core/reports/categories';
+import { knownCategories } from '@tracker/core/reports/categories';
+import { distanceUnitOf } from '@tracker/core/values/distance';
 import { nameKey } from '@tracker/core/values/text';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
-import { useMoney } from '@/components/money-context';
-import { Notice } from '@/components/Notice';
 import { Segments } from '@/components/Segments';
+import { deviceLocale } from '@/services/locale';
 import { currentLedger } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
 import { FormDate, FormNumber, FormText } from '../forms/fields';
-import type { Texts } from '../forms/record-texts';
 import { setFields, type Form } from '../forms/use-form';
-
-export type EntryValues = Texts<'entries'>;
+import type { EntryValues } from './entry-form';
+import { KindHint, RepeatNotice } from './entry-notices';
 
 interface FieldsProps {
   form: Form<EntryValues>;
 }
 
-const KINDS: Record<EntryKind, string> = { expense: KIND_LABELS.expense, income: KIND_LABELS.income };
+const KINDS = {
+  expense: KIND_LABELS.expense,
+  income: KIND_LABELS.income,
+  refund: ENTRY_FIELDS.isRefund.label,
+};
 const MOST_CATEGORIES = 8;
 
 export function EntryFields({ form, isNew }: FieldsProps & { isNew: boolean }): ReactNode {
-  const kind = useWatch({ control: form.control, name: 'kind' }) as EntryKind;
+  const [stored, isRefund] = useWatch({ control: form.control, name: ['kind', 'isRefund'] });
+  const kind = isRefund ? 'expense' : (stored as EntryKind);
   const known = useMemo(() => knownCategories(currentLedger(), kind), [kind]);
+  // Parts are what is most often taken back.
+  const offered = isRefund ? [...new Set(['Materials', ...known])] : known;
 
-  function changeKind(next: EntryKind): void {
-    const category = form.getValues('category');
-    // "Fuel" is no kind of income, but a word of the user's own stays.
-    const belongsToOtherKind =
-      known.includes(category) && !knownCategories(currentLedger(), next).includes(category);
-    setFields(form, { kind: next, category: belongsToOtherKind ? '' : category });
+  function changeKind(next: keyof typeof KINDS): void {
+    setFields(form, next === 'refund' ? { kind: 'income', isRefund: 'true' } : { kind: next, isRefund: '' });
   }
 
   return (
     <>
-      <Segments label={ENTRY_FIELDS.kind.label} labels={KINDS} value={kind} onChange={changeKind} />
-      <FormNumber form={form} of="entries" name="amount" next="category" autoFocus={isNew} />
+      <Segments
+        label={ENTRY_FIELDS.kind.label}
+        labels={KINDS}
+        value={isRefund ? 'refund' : kind}
+        onChange={changeKind}
+      />
+      <FormNumber
+        form={form}
+        of="entries"
+        name="amount"
+        next="category"
+        autoFocus={isNew}
+        hint={isRefund ? "Comes off its category's expense. It isn't income." : undefined}
+      />
       <View style={layout.tightStack}>
         <FormText
           form={form}
@@ -49,10 +63,18 @@ export function EntryFields({ form, isNew }: FieldsProps & { isNew: boolean }): 
           next="note"
           placeholder="Pick one, or type your own"
         />
-        <CategoryChips form={form} categories={known.slice(0, MOST_CATEGORIES)} />
+        <CategoryChips form={form} categories={offered.slice(0, MOST_CATEGORIES)} />
       </View>
+      <KindHint form={form} kind={kind} />
       <RepeatNotice form={form} />
       <FormDate form={form} of="entries" name="date" />
+      <FormText
+        form={form}
+        name="distance"
+        label={`Distance (${distanceUnitOf(deviceLocale())})`}
+        placeholder="Optional"
+        inputMode="decimal"
+      />
       <FormText form={form} of="entries" name="note" multiline />
     </>
   );
@@ -71,23 +93,5 @@ function CategoryChips({ form, categories }: FieldsProps & { categories: string[
         />
       ))}
     </View>
-  );
-}
-
-function RepeatNotice({ form }: FieldsProps): ReactNode {
-  const money = useMoney();
-  const [date, category, typed] = useWatch({ control: form.control, name: ['date', 'category', 'amount'] });
-  const reading = money.readAmount(typed);
-  if (!reading.ok || reading.value === null) return null;
-  const ledger = currentLedger();
-  const repeated = repeatedJobEntry(ledger, { date, category, amount: reading.value });
-  const job = repeated?.jobId && ledger.jobs.get(repeated.jobId);
-  if (!repeated || !job) return null;
-  return (
-    <Notice
-      signal="waiting"
-      message={`The job for ${job.client} already logged ${money.format(repeated.amount)} as ${repeated.category} on this day.`}
-      detail="Saving this would count it twice."
-    />
   );
 }

@@ -1,7 +1,7 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
 import type { Entry } from '@tracker/core/records/entry';
 import { loggedDays, type EntryFilter, type LoggedDay } from '@tracker/core/reports/daily-log';
-import { describeDay, type Day, type DayRange } from '@tracker/core/values/days';
+import { describeDay, monthOf, shiftDay, type Day, type DayRange } from '@tracker/core/values/days';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -34,10 +34,13 @@ export function EntryList({
   const rowsUpTo = useCallback(
     (count: number) => {
       const rows: Row[] = [];
-      for (const logged of loggedDays(ledger, { from, to }, filter)) {
-        if (rows.length >= count) break;
-        rows.push({ type: 'day', key: logged.day, logged });
-        for (const entry of logged.entries) rows.push({ type: 'entry', key: entry.id, entry });
+      // A month at a time, so that a year costs no more to open.
+      for (let last = to; last >= from && rows.length < count; last = shiftDay(`${monthOf(last)}-01`, -1)) {
+        const first = monthOf(last) === monthOf(from) ? from : `${monthOf(last)}-01`;
+        for (const logged of loggedDays(ledger, { from: first, to: last }, filter)) {
+          rows.push({ type: 'day', key: logged.day, logged });
+          for (const entry of logged.entries) rows.push({ type: 'entry', key: entry.id, entry });
+        }
       }
       return rows;
     },

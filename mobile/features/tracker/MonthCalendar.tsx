@@ -47,7 +47,7 @@ export function MonthCalendar({ ledger, month, today, onOpenDay }: MonthCalendar
         </View>
       ))}
       <AppText variant="caption" tone="quiet" style={styles.key}>
-        Each day&apos;s net. A dashed day has nothing logged.
+        Each day&apos;s net.
       </AppText>
     </View>
   );
@@ -67,9 +67,8 @@ function DayCell({
   const styles = useStyles();
   const money = useMoney();
   const cellWidth = useContentWidth() / 7 - 6;
-  const isMissed = net === undefined && day <= today;
   // The symbol is left to the strip above; a cell has room for whole units alone.
-  const rounded = net !== undefined && Math.abs(net) >= 100 ? Math.round(net / 100) * 100 : net;
+  const rounded = net !== undefined && Math.abs(net) >= 100 && Math.abs(net) < 10_000 ? Math.round(net / 100) * 100 : net;
   const figure =
     rounded === undefined ? '' : money.compact(rounded).replace(money.symbol, '').replace(/\s/g, '');
   return (
@@ -79,13 +78,12 @@ function DayCell({
       style={[
         styles.cell,
         net !== undefined && styles.logged,
-        isMissed && styles.missed,
         day === today && styles.today,
       ]}
     >
       <AppText
         variant="badge"
-        tone={day > today ? 'quiet' : 'plain'}
+        tone={net === undefined ? 'quiet' : 'plain'}
         allowFontScaling={false}
         style={layout.centered}
       >
@@ -93,11 +91,11 @@ function DayCell({
       </AppText>
       <AppText
         variant="badge"
-        tone={isMissed ? 'waiting' : (net ?? 0) < 0 ? 'bad' : 'good'}
+        tone={(net ?? 0) < 0 ? 'bad' : 'good'}
         allowFontScaling={false}
         style={[layout.centered, { fontSize: Math.min(12, cellWidth / (0.58 * Math.max(figure.length, 1))) }]}
       >
-        {isMissed ? '–' : figure || ' '}
+        {figure || ' '}
       </AppText>
     </Tap>
   );
@@ -114,7 +112,6 @@ const useStyles = themed((palette) => ({
     borderColor: 'transparent',
   },
   logged: { backgroundColor: palette.tint.quiet, borderColor: palette.hairline },
-  missed: { borderStyle: 'dashed', borderColor: palette.mark.waiting },
   today: { borderWidth: 2, borderColor: palette.mark.brand },
   key: { width: '100%', marginTop: 8, textAlign: 'center' },
 }));

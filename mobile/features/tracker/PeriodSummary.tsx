@@ -1,8 +1,16 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
 import { ENTRY_KINDS, KIND_LABELS } from '@tracker/core/records/entry';
-import { categoryTotals, logTotalsIn, logTotalsOf, type EntryFilter } from '@tracker/core/reports/daily-log';
-import type { Day, DayRange } from '@tracker/core/values/days';
-import { chartPeriods, stepPeriod, type PeriodUnit } from '@tracker/core/values/periods';
+import {
+  categoryTotals,
+  distanceIn,
+  logTotalsIn,
+  logTotalsOf,
+  type EntryFilter,
+} from '@tracker/core/reports/daily-log';
+import { yearOf, type Day, type DayRange } from '@tracker/core/values/days';
+import { distanceUnitOf, formatDistance } from '@tracker/core/values/distance';
+import { keysOf } from '@tracker/core/values/objects';
+import { chartPeriods, type PeriodUnit } from '@tracker/core/values/periods';
 import { nameKey } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,13 +19,15 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chart } from '@/components/Chart';
-import { Chip, ChipRow } from '@/components/Chip';
 import { FigureStrip } from '@/components/Figure';
 import { useMoney } from '@/components/money-context';
+import { deviceLocale } from '@/services/locale';
 import { layout } from '@/styles/theme';
 
+import { CategoryList } from './CategoryList';
 import { MonthCalendar } from './MonthCalendar';
 import { netComparison, periodColumn } from './period-words';
+import { YearDocuments } from './YearDocuments';
 
 interface PeriodSummaryProps {
   ledger: Ledger;
@@ -34,6 +44,14 @@ const SERIES = [
   { name: KIND_LABELS.expense, signal: 'bad' },
 ] as const;
 
+const VIEWS = {
+  Chart: 'bar-chart-outline',
+  Categories: 'list-outline',
+  Calendar: 'calendar-outline',
+} as const;
+// Low enough that entries are in view on a small phone.
+const CHART_HEIGHT = 124;
+
 export function PeriodSummary({
   ledger,
   unit,
@@ -44,15 +62,22 @@ export function PeriodSummary({
   onShow,
 }: PeriodSummaryProps): ReactNode {
   const money = useMoney();
-  const [prefersCalendar, setPrefersCalendar] = useState(false);
-  const isCalendar = prefersCalendar && unit === 'month';
+  const [preferred, setPreferred] = useState<keyof typeof VIEWS>('Chart');
+  const views = keysOf(VIEWS).filter((one) => one !== 'Calendar' || unit === 'month');
+  const view = views.includes(preferred) ? preferred : 'Chart';
   const categories = categoryTotals(ledger, period);
   const totals = logTotalsOf(categories);
-  const change = totals.net - logTotalsIn(ledger, stepPeriod(unit, period.from, -1)).net;
+  const distance = distanceIn(ledger, period);
   const periods = chartPeriods(unit, period.from, today);
   const isInForce = ({ kind, category }: EntryFilter): boolean =>
     filter?.kind === kind && nameKey(filter.category ?? '') === nameKey(category ?? '');
   const toggle = (wanted: EntryFilter): void => onFilter(isInForce(wanted) ? undefined : wanted);
+
+  /** The list makes way for the entries that were asked for. */
+  function pickCategory(category: EntryFilter): void {
+    toggle(category);
+    setPreferred('Chart');
+  }
 
   return (
     <View style={styles.summary}>
@@ -70,29 +95,23 @@ export function PeriodSummary({
       />
       <View style={layout.gutters}>
         <Card>
-          <View style={[layout.row, styles.comparison]}>
-            <AppText variant="secondary" style={layout.grow}>
-              {netComparison(unit, change, money)}
-            </AppText>
-            {unit === 'month' && (
-              <Button
-                label={isCalendar ? 'Chart' : 'Calendar'}
-                icon={isCalendar ? 'bar-chart-outline' : 'calendar-outline'}
-                kind="text"
-                small
-                style={styles.viewButton}
-                onPress={() => setPrefersCalendar(!isCalendar)}
-              />
-            )}
-          </View>
-          {isCalendar ? (
+          <AppText variant="caption" style={styles.comparison}>
+            {netComparison(ledger, unit, period, today, money)}
+            {distance > 0 && `\nDistance: ${formatDistance(distance, distanceUnitOf(deviceLocale()), money)}`}
+          </AppText>
+          {view === 'Categories' && (
+            <CategoryList categories={categories} isSelected={isInForce} onPress={pickCategory} />
+          )}
+          {view === 'Calendar' && (
             <MonthCalendar
               {...{ ledger, today }}
               month={period}
               onOpenDay={(day) => onShow('day', { from: day, to: day })}
             />
-          ) : (
+          )}
+          {view === 'Chart' && (
             <Chart
+              height={CHART_HEIGHT}
               label="Income and expense"
               series={SERIES}
               columns={periods.map((range) => {
@@ -100,30 +119,33 @@ export function PeriodSummary({
                 return periodColumn(unit, range, today, [income, expense]);
               })}
               emptyText="Nothing logged yet"
-              selectedIndex={periods.findIndex(({ from }) => from === period.from)}
-              onSelect={(index) => onShow(unit, periods[index] ?? period)}
+              selectedIndex={periods.findIndex(({ from, to }) => from === period.from && to === period.to)}
+              onSelect={(index) => onShow(unit === 'year' ? 'month' : unit, periods[index] ?? period)}
             />
           )}
+          <View style={styles.views}>
+            {views
+              .filter((other) => other !== view)
+              .map((other) => (
+                <Button
+                  key={other}
+                  label={other}
+                  icon={VIEWS[other]}
+                  kind="text"
+                  small
+                  onPress={() => setPreferred(other)}
+                />
+              ))}
+            {unit === 'year' && <YearDocuments year={yearOf(period.from)} />}
+          </View>
         </Card>
       </View>
-      {categories.length > 0 && (
-        <ChipRow>
-          {categories.map(({ kind, category, amount }, index) => (
-            <Chip
-              key={index}
-              label={`${category} ${money.signed(kind === 'income' ? amount : -amount)}`}
-              isSelected={isInForce({ kind, category })}
-              onPress={() => toggle({ kind, category })}
-            />
-          ))}
-        </ChipRow>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: 10, paddingBottom: 4 },
-  comparison: { marginTop: -4 },
-  viewButton: { marginVertical: -12, marginRight: -12 },
+  comparison: { marginVertical: -6, textAlign: 'center' },
+  views: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', margin: -14, marginTop: -10 },
 });

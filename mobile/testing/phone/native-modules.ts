@@ -1,5 +1,5 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- each launch loads its own copy of every module */
-import { randomFillSync } from 'node:crypto';
+import { createHash, randomFillSync } from 'node:crypto';
 
 import type * as FileSystem from 'expo-file-system';
 import type { FilePrintOptions } from 'expo-print';
@@ -81,7 +81,7 @@ function mockExpo(handset: Handset): void {
       expoGoConfig: isExpoGo ? { developer: { tool: 'expo-cli' } } : null,
     },
   }));
-  jest.doMock('expo-crypto', () => ({ getRandomValues: randomFillSync }));
+  jest.doMock('expo-crypto', () => ({ CryptoDigestAlgorithm: { SHA256: 'sha256' }, digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'), getRandomValues: randomFillSync }));
   jest.doMock('expo-localization', () => ({
     getLocales: () => [handset.locale],
     getCalendars: () => [{ timeZone: handset.timeZone }],

@@ -16,6 +16,10 @@ export function signedOut(reason?: SignOutReason): Refusal {
   return new Refusal(401, { code: 'unauthorized', message: 'Sign in to continue', reason });
 }
 
+export function emailTaken(): Refusal {
+  return conflict('email_taken', 'An account with this email already exists', 'email');
+}
+
 export function profileOf(account: AccountRow): Profile {
   return upgradeRecord('profile', JSON.parse(account.profile) as object);
 }
@@ -43,7 +47,7 @@ export async function insertAccount(
     .onConflict((clash) => clash.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();
-  if (!account) throw conflict('email_taken', 'An account with this email already exists', 'email');
+  if (!account) throw emailTaken();
   return account;
 }
 

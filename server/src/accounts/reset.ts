@@ -5,7 +5,7 @@ import { Refusal } from '@tracker/core/values/refusal';
 import type { Db } from '../database/tables';
 import { digestOf } from '../digest';
 import type { Services } from '../services';
-import { withAccountLocked } from './accounts';
+import { readAccount, withAccountLocked } from './accounts';
 import { replacePassword } from './credentials';
 import { hashPassword, requireUncommon } from './passwords';
 
@@ -21,6 +21,11 @@ export async function resetPassword(
     await ownerOfLink(transaction, token, clock());
     await replacePassword(transaction, account, passwordHash, clock());
   });
+}
+
+export async function checkResetLink({ db, clock }: Services, token: string): Promise<{ email: string }> {
+  const { email } = await readAccount(db, await ownerOfLink(db, token, clock()));
+  return { email };
 }
 
 async function ownerOfLink(db: Db, token: string, now: Date): Promise<string> {

@@ -16,7 +16,7 @@ function wrongLogin(): Refusal {
 }
 
 /** The same words for a closed server and an unlisted email. */
-function requireAdmitted({ registration }: Settings, email: string): void {
+export function requireAdmitted({ registration }: Settings, email: string): void {
   if (registration === 'open' || registration.includes(email)) return;
   const message = 'Registration is closed on this server. Ask whoever runs it to add your email';
   throw new Refusal(403, { code: 'registration_closed', message });

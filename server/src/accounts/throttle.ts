@@ -1,3 +1,4 @@
+import { LIMITS } from '@tracker/core/values/limits';
 import { Refusal } from '@tracker/core/values/refusal';
 import { counted } from '@tracker/core/values/text';
 import { sql } from 'kysely';
@@ -7,7 +8,7 @@ import { digestOf } from '../digest';
 import type { Services } from '../services';
 import { MINUTE } from '../time';
 
-export const THROTTLE_WINDOW = 15 * MINUTE;
+export const THROTTLE_WINDOW = LIMITS.attemptMinutes * MINUTE;
 
 /** Attempts allowed for one email address in a window. */
 export const ACCOUNT_LIMITS = {
@@ -16,7 +17,7 @@ export const ACCOUNT_LIMITS = {
   login: 25,
   passwordCheck: 10,
   register: 10,
-  resetMail: 3,
+  resetMail: LIMITS.resetMails,
 } as const;
 
 export class Throttled extends Refusal {

@@ -73,7 +73,7 @@ export async function endSignIns(
   }
 }
 
-export function revokeToken(db: Db, { digest }: TokenRow): Promise<void> {
+export function revokeToken(db: Db, { digest }: Pick<TokenRow, 'digest'>): Promise<void> {
   return db
     .transaction()
     .execute((transaction) => endSignIns(transaction, 'ended', (row) => row('digest', '=', digest)));

@@ -1,10 +1,11 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import { AUTH_SCHEMAS, type AuthAction, type AuthBody } from '@tracker/core/api/auth-schemas';
+import { RESET_MAIL_NOTICE } from '@tracker/core/api/protocol';
 import type { FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 
-import { changePassword, deleteAccount } from '../accounts/credentials';
-import { resetPassword } from '../accounts/reset';
+import { changeEmail, changePassword, deleteAccount } from '../accounts/credentials';
+import { checkResetLink, resetPassword } from '../accounts/reset';
 import { mailResetLink } from '../accounts/reset-mail';
 import { logIn, register } from '../accounts/sign-in';
 import { THROTTLE_WINDOW } from '../accounts/throttle';
@@ -19,14 +20,18 @@ export const ADDRESS_LIMITS: Partial<Record<AuthAction, number>> = {
   register: 30,
   login: 100,
   'forgot-password': 20,
+  'end-sign-in': 100,
+  'check-reset-link': 100,
   'reset-password': 30,
+  'change-email': 30,
   'change-password': 30,
   'delete-account': 30,
 };
 
-const SESSION_REPLIES: Partial<Record<AuthAction, [status: number, schema: z.ZodType]>> = {
+const REPLIES: Partial<Record<AuthAction, [status: number, schema: z.ZodType]>> = {
   register: [201, sessionSchema],
   login: [200, sessionSchema],
+  'check-reset-link': [200, z.object({ email: z.string() })],
 };
 
 function addRoute<A extends AuthAction>(
@@ -35,7 +40,7 @@ function addRoute<A extends AuthAction>(
   summary: string,
   handle: (body: AuthBody<A>, request: FastifyRequest) => Promise<object | void>,
 ): void {
-  const [status, replySchema] = SESSION_REPLIES[action] ?? [200, acknowledgementSchema];
+  const [status, replySchema] = REPLIES[action] ?? [200, acknowledgementSchema];
   const max = ADDRESS_LIMITS[action];
   const body: z.ZodType = AUTH_SCHEMAS[action];
   api.post(`/auth/${action}`, {
@@ -56,8 +61,14 @@ export function addVisitorRoutes(api: Api, services: Services): void {
   addRoute(api, 'forgot-password', 'Mail a reset link', async ({ email }) => {
     // Nothing is looked up before the reply, so neither its words nor its timing depend on the address.
     void services.background.start('send a reset mail', () => mailResetLink(services, email));
-    return { message: 'If that email has an account, a reset link is on its way' };
+    return { message: RESET_MAIL_NOTICE };
   });
+  addRoute(api, 'end-sign-in', "End a sign-in by its token's SHA-256", ({ tokenDigest }) =>
+    revokeToken(services.db, { digest: Buffer.from(tokenDigest, 'hex').toString('base64url') }),
+  );
+  addRoute(api, 'check-reset-link', 'Say whose a reset link is', ({ token }) =>
+    checkResetLink(services, token),
+  );
   addRoute(api, 'reset-password', 'Set a password with a reset link', (body) =>
     resetPassword(services, body),
   );
@@ -69,6 +80,9 @@ export function addAccountRoutes(api: Api, services: Services): void {
   );
   addRoute(api, 'change-password', 'Change the password and end the other sign-ins', (body, request) =>
     changePassword(services, signInOf(request), body),
+  );
+  addRoute(api, 'change-email', 'Change the email and end the other sign-ins', (body, request) =>
+    changeEmail(services, signInOf(request), body),
   );
   addRoute(api, 'delete-account', 'Delete the account and all its records', (body, request) =>
     deleteAccount(services, signInOf(request), body),

@@ -55,17 +55,30 @@ export async function applyCommand(
   const stamp = newStamp();
   const changes = decide(command, records, { actedAt, revision: account.sequence + 1, stamp });
   const stored = isUnfinished ? changesOf(pick(changes, COLLECTIONS)) : changes;
+  const cursor = await storeChanges(transaction, account, stored, {
+    stamp,
+    counts: JSON.stringify(countsAfter(records, stored)),
+    unfinished: isUnfinished ? JSON.stringify({ command, actedAt } satisfies Unfinished) : null,
+  });
+  return { changes, cursor };
+}
+
+/** Puts the changes in the feed, and gives the cursor after them. */
+export async function storeChanges(
+  transaction: Db,
+  account: AccountRow,
+  stored: Changes,
+  columns: Pick<AccountRow, 'stamp'> & Partial<AccountRow>,
+): Promise<string> {
   const { profile } = stored;
   const sequence = (await putRecords(transaction, account.id, stored, account.sequence)) + (profile ? 1 : 0);
   await transaction
     .updateTable('accounts')
     .set({
+      ...columns,
       sequence,
-      stamp,
       profile: profile ? JSON.stringify(profile) : account.profile,
       profile_sequence: profile ? sequence : account.profile_sequence,
-      counts: JSON.stringify(countsAfter(records, stored)),
-      unfinished: isUnfinished ? JSON.stringify({ command, actedAt } satisfies Unfinished) : null,
     })
     .where('id', '=', account.id)
     .execute();
@@ -73,7 +86,7 @@ export async function applyCommand(
     .insertInto('earlier_stamps')
     .values({ account_id: account.id, sequence: account.sequence, stamp: account.stamp })
     .execute();
-  return { changes, cursor: latestCursor({ stamp, sequence }) };
+  return latestCursor({ stamp: columns.stamp, sequence });
 }
 
 /**

@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 
 import { profileOf, readAccount } from '../accounts/accounts';
 import type { Db } from '../database/tables';
-import { allById, liveRowsOf, recordsIn } from './records';
+import { allById, findRecords, liveRowsOf, recordsIn } from './records';
 
 const BATCH = 250;
 
@@ -19,10 +19,13 @@ export async function* exportCsv(db: Db, accountId: string, table: CsvTable): As
   };
   // A record whose date is edited meanwhile moves in the order. It must still appear, and only once.
   const written = new Set<string>();
-  const linesFor = (rows: { id: string; body: string }[]): string => {
+  const linesFor = async (rows: { id: string; body: string }[]): Promise<string> => {
     const fresh = rows.filter(({ id }) => !written.has(id));
     for (const { id } of fresh) written.add(id);
-    return csvRows(table, recordsIn(table, fresh), names);
+    const records = recordsIn(table, fresh);
+    const jobIds = records.flatMap((record) => ('jobId' in record && record.jobId) || []);
+    const { jobs } = await findRecords(db, accountId, { jobs: jobIds });
+    return csvRows(table, records, { ...names, jobs: new Map(jobs.map((job) => [job.id, job])) });
   };
 
   yield csvHeader(table);
@@ -34,7 +37,7 @@ export async function* exportCsv(db: Db, accountId: string, table: CsvTable): As
       .orderBy('id')
       .limit(BATCH)
       .execute();
-    yield linesFor(rows);
+    yield await linesFor(rows);
     last = rows[BATCH - 1];
     await otherRequestsTurn();
   }
@@ -43,7 +46,7 @@ export async function* exportCsv(db: Db, accountId: string, table: CsvTable): As
     const rows: { id: string; body: string; sequence: number }[] = await edited
       .where('sequence', '>', after)
       .execute();
-    yield linesFor(rows);
+    yield await linesFor(rows);
     after = rows[BATCH - 1]?.sequence;
   }
 }

@@ -81,7 +81,7 @@ async function stageBackup(file: string, staged: string): Promise<void> {
 }
 
 /**
- * A restore takes back records, not passwords or deletions: devices stay signed in, a sign-in that was ended
+ * A restore takes back records, not passwords, emails or deletions: devices stay signed in, an ended sign-in
  * stays ended, and a deleted account stays deleted. Gives the number of accounts that were carried over.
  */
 async function carryOverAccounts(db: Db, replaced: string): Promise<number> {
@@ -103,6 +103,10 @@ async function carryOverAccounts(db: Db, replaced: string): Promise<number> {
   // The replaced database may be the older of the two, as after restoring the wrong backup.
   const { numAffectedRows } = await sql`update main.accounts
     set password_hash = theirs.password_hash, password_changed_at = ${changedAt}
+    from replaced.accounts as theirs
+    where theirs.id = accounts.id and ${changedAt} >= accounts.password_changed_at`.execute(db);
+  await sql`update or ignore main.accounts
+    set email = theirs.email, profile = json_set(accounts.profile, '$.email', theirs.email)
     from replaced.accounts as theirs
     where theirs.id = accounts.id and ${changedAt} >= accounts.password_changed_at`.execute(db);
   // The other accounts' sign-ins go too, since nothing vouches for them.
