@@ -32,8 +32,14 @@ function settleCard({ cards, records }: QueueEdit, card: Write): Settlement {
     .filter((other) => other.command.restores || !isDone(card, records));
   const mustWait = cards.waitsForLost(card) || awaited.length > 0;
   const settlement = mustWait ? ASK : settle(card, records);
-  // On one card, the second clash with a namesake would replace the first.
-  const isCrowded = settlement.leftover && cards.get(cardKeyOf(settlement.leftover.command));
+  // An edit made on the user's behalf would overrule what another card says of the same fields.
+  const isCrowded = [...settlement.commands, settlement.leftover?.command].some(
+    (command) =>
+      command &&
+      verbOf(command.type) === 'update' &&
+      cardKeyOf(command) !== cardKeyOf(card.command) &&
+      cards.get(cardKeyOf(command)),
+  );
   return isCrowded ? ASK : settlement;
 }
 

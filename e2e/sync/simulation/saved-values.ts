@@ -1,11 +1,13 @@
 import type { Ledger } from '@tracker/core/ledger/ledger';
 import { COLLECTIONS, fieldOf, referencesIn, type RecordType } from '@tracker/core/records/collections';
+import { COMPANY_FIELDS } from '@tracker/core/records/company';
+import { defaultsOf } from '@tracker/core/records/fields';
 import { recordKey } from '@tracker/core/records/history';
 import { recordTypeOf, verbOf, type Command } from '@tracker/core/rules/commands';
 import { findRecord } from '@tracker/core/rules/context';
 import { revertJob } from '@tracker/core/rules/payouts';
 import { editableOf, cardKeyOf, type Write } from '@tracker/core/sync/write';
-import { pick, type Values } from '@tracker/core/values/objects';
+import { changedFields, pick, type Values } from '@tracker/core/values/objects';
 import { nameKey } from '@tracker/core/values/text';
 
 import type { OnServer } from './checks';
@@ -32,7 +34,12 @@ function factsOfWrite({ command }: Write): string[] {
     command.type === 'payout.create'
       ? (command.body.jobIds ?? []).map((id) => `${id} paid in ${command.id}`)
       : [];
-  return [...factsOf(type, command.id, command.body), ...paid];
+  // When two companies are joined, a term left at its default yields to the other's.
+  const typed =
+    command.type === 'company.create'
+      ? changedFields<Values>(defaultsOf(COMPANY_FIELDS), command.body)
+      : command.body;
+  return [...factsOf(type, command.id, typed), ...paid];
 }
 
 function factsOfCard(card: Write): string[] {

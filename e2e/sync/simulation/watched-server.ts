@@ -60,7 +60,7 @@ export class WatchedServer {
   }
 
   private async noteRemoved({ type, id, body }: Command, { headers }: Request): Promise<void> {
-    if (type === 'jobType.delete' || type === 'company.delete') this.removedByRules.add(id);
+    if (['jobType.delete', 'company.delete', 'job.delete'].includes(type)) this.removedByRules.add(id);
     if (type === 'payout.delete') this.removedByRules.add(recordKey('adjustments', id));
     if (type !== 'job.revertPayout' || !body.payoutId) return;
     const { status } = await this.pass({
