@@ -40,12 +40,13 @@ export function companyNamed(ledger: Ledger, name: string): CompanyId | undefine
   return findNamesake(ledger.companies, name)?.id ?? (isMain ? null : undefined);
 }
 
-export function suggestKind({ headings }: Table): ImportKind | undefined {
+export function suggestKind({ headings }: Table): ImportKind {
   const keys = headings.map(headingKey);
   const has = (...names: ColumnName[]): boolean =>
     names.some((name) => ALL_COLUMNS[name].keys.some((key) => keys.includes(key)));
-  if (has('client', 'address', 'commission', 'rate', 'materialCost')) return 'jobs';
-  return keys.includes('category') || has('expense') ? 'entries' : undefined;
+  const isLog = keys.includes('category') && (keys.includes('kind') || !has('client'));
+  const isStatement = has('expense') && !has('client');
+  return (isLog || isStatement) && !has('address', 'commission', 'rate', 'materialCost') ? 'entries' : 'jobs';
 }
 
 /** Some headings mean several things, and only the cells tell which. */

@@ -15,6 +15,7 @@ import { companyName } from '../records/company';
 import { jobTypeName } from '../records/job-type';
 import { balancesIn } from '../reports/balances';
 import { omit } from '../values/objects';
+import { suggestKind } from './layout';
 import { planEntries, suggestPlainKind } from './plan-entries';
 import { planJobs } from './plan-jobs';
 import { readText } from './sheets';
@@ -33,6 +34,7 @@ function imported(text, before = blankLedger(), paidThrough = null) {
 
 function importedEntries(text, before = blankLedger()) {
   const source = sourceOf(readText(text), 'entries');
+  expect(suggestKind(source.table)).toBe('entries');
   return resultOf(planEntries(source, before, suggestPlainKind(source))).records;
 }
 
@@ -200,6 +202,7 @@ describe('our own exports', () => {
 
 test.each([
   'Date,Type,Category,Amount\n3/1/26,Expense,Fuel,40\n3/2/26,INCOME,Bonus,25',
+  'Date,Kind,Category,Amount,Client\n3/1/26,expense,Fuel,40,\n3/2/26,income,Bonus,25,Chen',
   'Date,Category,Amount\n3/1/26,Fuel,-40.00\n3/2/26,Bonus,25',
   'Date,Type,Debit,Credit\n3/1/26,Fuel,40,\n3/2/26,Bonus,,25',
 ])('entries tell income from expense in %j', (text) => {

@@ -46,7 +46,7 @@ export function ImportPreview({
   onImport,
 }: FileProps & { onImport(kind: ImportKind, plan: Plan): void }): ReactNode {
   const ledger = useLedger();
-  const [kind, setKind] = useState(suggestKind(file.table) ?? 'jobs');
+  const [kind, setKind] = useState(suggestKind(file.table));
   const reading = useReading(file.table, kind);
   const { source } = reading;
   const {
