@@ -101,7 +101,6 @@ export function PayoutsScreen(): ReactNode {
   const underPending = (
     <View>
       <View style={[layout.wrap, styles.actions]}>
-        <CompareLink companyId={companyId} />
         <AddAdjustmentButton companyId={companyId} kind="text" />
         {isSelecting && <StatementTextButton statement={statement} />}
       </View>
@@ -124,7 +123,12 @@ export function PayoutsScreen(): ReactNode {
     <Screen
       isTab
       title="Payouts"
-      actions={hasStatement && <StatementButton statement={statement} />}
+      actions={
+        <>
+          <CompareLink companyId={companyId} />
+          {hasStatement && <StatementButton statement={statement} />}
+        </>
+      }
       footer={bar}
     >
       <PayoutLists

@@ -1,5 +1,6 @@
 import type { CompanyId } from '@tracker/core/records/company';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
 
@@ -12,8 +13,12 @@ export function CompareLink({ companyId }: { companyId: CompanyId }): ReactNode 
       label="Compare with the office's list"
       icon="git-compare-outline"
       kind="text"
-      small
+      iconOnly
+      style={styles.snug}
       onPress={() => navigation.navigate('compare', companyId ? { companyId } : undefined)}
     />
   );
 }
+
+// Leaves the title its room on a narrow phone.
+const styles = StyleSheet.create({ snug: { marginHorizontal: -8 } });

@@ -1,6 +1,6 @@
 import type { ImportKind } from '@tracker/core/imports/headings';
 import type { Plan } from '@tracker/core/imports/plan';
-import { ENTRY_KINDS, KIND_LABELS, type Entry } from '@tracker/core/records/entry';
+import { countedAs, ENTRY_KINDS, KIND_LABELS, type Entry } from '@tracker/core/records/entry';
 import { STATUS_LABELS, type Job } from '@tracker/core/records/job';
 import { commissionSum, dueSum } from '@tracker/core/rules/payouts';
 import { formatDay } from '@tracker/core/values/days';
@@ -25,7 +25,7 @@ export function countOf(count: number, kind: ImportKind): string {
 }
 
 function sumsOf({ records, commands }: Plan, money: MoneyFormat): FigureData[] {
-  const entries = records.filter((record) => 'category' in record);
+  const entries = records.filter((record) => 'category' in record).map(countedAs);
   if (entries.length > 0) {
     return ENTRY_KINDS.map((kind) => ({
       label: KIND_LABELS[kind],
