@@ -114,7 +114,7 @@ test('a write that the server keeps failing on is named, and can be set aside', 
   app.faults.allowStatus(500);
   const account = await start([], 'Tracker');
   const failure = { status: 500, headers: API_HEADERS, json: { code: 'server_error', message: '' } };
-  await page.route('**/api/v1/entries', (route) =>
+  await page.route('**/api/v1/{entries,batch}', (route) =>
     route.request().postData().includes('Cursed') ? route.fulfill(failure) : route.continue(),
   );
   await logExpense(app, 'Cursed', '1');

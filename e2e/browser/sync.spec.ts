@@ -45,7 +45,7 @@ test('a refused edit can be tried again once its cause is gone, or discarded', a
   await app.expectText('Not synced: 2 changes');
   await account.send(revert(1));
   await app.sync();
-  await expect(app.button(/^Client 1,.*Pending/)).toBeVisible();
+  await expect(app.button(/^Client 1,.*Unpaid/)).toBeVisible();
   await app.tap('Review', 'Try again');
   await expect(app.button('Discard')).toHaveCount(1);
   await app.tap('Discard');

@@ -1,6 +1,7 @@
 import type { Command } from '@tracker/core/rules/commands';
 import { addCompletedJob, addEntry, addJob, addJobType, pay, testId } from '@tracker/core/testing/commands';
 
+import { API_HEADERS } from '../../server/src/http/api';
 import type { App } from './app';
 import type { Account } from './fixtures';
 
@@ -39,6 +40,9 @@ async function visit(app: App, look: Look, ...steps: (string | RegExp)[][]): Pro
 }
 
 export async function tourSignedOut(app: App, look: Look): Promise<void> {
+  await app.page.route('**/check-reset-link', (route) =>
+    route.fulfill({ headers: API_HEADERS, json: { email: 'sam@example.com' } }),
+  );
   await app.page.goto('/reset-password?token=any');
   await visit(app, look, ['Save password'], ['Back', 'Sign in'], ['Register', 'Register']);
   await visit(app, look, ['I have an account', 'Forgot password?']);

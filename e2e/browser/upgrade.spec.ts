@@ -52,8 +52,9 @@ test('offline, a browser from 1.0.0 shows the same figures, unsynced writes and 
   await app.expectLabels(
     /^Zoë Waiting,.*commission €25\.00.*not synced yet/,
     /^Elm School,.*Completed.*not synced yet/,
-    /^Harbor Cafe,.*Paid.*not synced yet/,
   );
+  await app.fill({ Search: 'harbor' });
+  await app.expectLabels(/^Harbor Cafe,.*Paid.*not synced yet/);
   await app.tab('Tracker');
   await app.expectLabels('Income: €105.00', 'Expense: €46.50', 'Tolls, expense €6.50, not synced yet');
   await app.tab('Payouts');
