@@ -50,7 +50,10 @@ test('a workbook is previewed, imported offline, not doubled, and undone after a
   await account.expectRecords('payouts', []);
 });
 
-test('chosen columns are remembered, and a doubtful date is asked about', async ({ app, start }) => {
+test('a doubtful date is asked about, and the answer and chosen columns are remembered', async ({
+  app,
+  start,
+}) => {
   const account = await start([], 'Settings');
   await app.tap(/^Import,/);
   await paste(app, 'When\tCategory\tAmount', '03/02/2026\tFuel\t40');
@@ -60,7 +63,8 @@ test('chosen columns are remembered, and a doubtful date is asked about', async 
   await app.tap('Import 1 entry');
   await account.expectRecords('entries', [{ date: '2026-02-03', kind: 'expense', amount: 4_000 }]);
   await app.page.reload();
-  await paste(app, 'When\tCategory\tAmount', '2026-03-05\tTools\t9');
+  await paste(app, 'When\tCategory\tAmount', '03/02/2026\tFuel\t40', '2026-03-05\tTools\t9');
+  await app.expectText('Row 2 · Already in your log');
   await expect(app.button('Import 1 entry')).toBeEnabled();
 });
 
@@ -111,4 +115,12 @@ test("the office's list is compared, put right and paid, with the difference car
   await app.expectFields({ 'Amount received': '90.00' });
   await app.tap(/^Mark paid/);
   await account.expectRecords('payouts', [{ expected: 9_500, received: 9_000 }]);
+});
+
+test("a chargeback on the office's list counts, and isn't offered as a job", async ({ app, start }) => {
+  await start([addCompletedJob(1)], 'Payouts');
+  await app.tap("Compare with the office's list");
+  await paste(app, 'Date,Customer,Total,Commission', '2026-03-03,Refund,-70,-7');
+  await app.expectText("The office's list is $7.00 short", /^The office takes money back/);
+  await expect(app.button(/^Add job/)).toBeHidden();
 });

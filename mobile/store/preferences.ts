@@ -1,4 +1,5 @@
 import type { Columns } from '@tracker/core/imports/headings';
+import type { Layout } from '@tracker/core/imports/layout';
 import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
@@ -13,22 +14,27 @@ export interface Preferences {
   termsOfferedTo: string[];
   /** The columns that the user chose, by a digest of the file's headings. */
   importColumns: Record<string, Columns>;
+  /** How the user settled such a file's doubts. Read another way, its rows would come in twice. */
+  importChoices: Record<string, Partial<Layout>>;
 }
 
 const preferences = createStore<Preferences>()(
-  persist((): Preferences => ({ appearance: 'system', termsOfferedTo: [], importColumns: {} }), {
-    name: 'preferences',
-    skipHydration: true,
-    storage: createJSONStorage(() => ({
-      async getItem(name) {
-        // Format 1 held the appearance alone, under a key of its own.
-        const [stored, appearance] = await storage.read([name, 'appearance']);
-        return stored ?? (appearance ? JSON.stringify({ state: { appearance } }) : null);
-      },
-      setItem: storage.write,
-      removeItem: (name) => storage.remove([name]),
-    })),
-  }),
+  persist(
+    (): Preferences => ({ appearance: 'system', termsOfferedTo: [], importColumns: {}, importChoices: {} }),
+    {
+      name: 'preferences',
+      skipHydration: true,
+      storage: createJSONStorage(() => ({
+        async getItem(name) {
+          // Format 1 held the appearance alone, under a key of its own.
+          const [stored, appearance] = await storage.read([name, 'appearance']);
+          return stored ?? (appearance ? JSON.stringify({ state: { appearance } }) : null);
+        },
+        setItem: storage.write,
+        removeItem: (name) => storage.remove([name]),
+      })),
+    },
+  ),
 );
 
 export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {

@@ -95,6 +95,14 @@ test('a row that fits two jobs equally is asked about, and the answer stands', (
   expect(matched(false)).not.toBe(question.mine);
 });
 
+test.each(['Total commission', 'Week 9 total', 'March totals:', 'Balance due', 'NET PAY', 'Weekly sum'])(
+  "a row labelled %s isn't one of the office's jobs",
+  (label) => {
+    const sheets = list('2026-03-03,Harbor Deli,,500', '2026-03-04,New Balance,,100', `,${label},,600`);
+    expect(compared(sheets, ledgerWith(addCompletedJob(1, DELI))).theirs).toBe(6_000);
+  },
+);
+
 test('parts that the office left empty differ from mine', () => {
   const sheets = readText('Date,Client,Total,Parts\n2026-03-03,Harbor Deli,500,');
   expect(

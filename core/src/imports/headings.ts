@@ -54,7 +54,7 @@ export const JOB_COLUMNS = {
   rate: column(
     'Commission rate',
     'rate',
-    'commission rate, commission rate %, commission %, comm %, tech %, %, rate %, rate',
+    'commission rate, commission rate %, commission %, comm %, tech %, %, rate %, rate, commission, comm, my cut',
   ),
   commission: column(
     'Commission',
@@ -83,7 +83,7 @@ export const JOB_COLUMNS = {
   check: column('Paid by check', 'amount', 'check, cheque'),
   method: column('Paid by', 'text', 'paid by, payment method, payment type, method'),
   basis: column('Commission basis', 'text', 'commission basis, basis'),
-  paid: column('Payout status', 'text', 'payout status, commission paid, paid out, paid'),
+  paid: column('Payout status', 'text', 'payout status, commission paid, paid out, paid, status'),
   paidDate: column('Payout date', 'day', 'payout date, paid date, date paid, paid on, pay date'),
   company: column('Company', 'text', 'company, employer'),
   notes: column('Notes', 'text', 'notes, note, comments, comment, memo, job description, description, title'),
@@ -113,6 +113,19 @@ const KNOWN = new Set(
 
 export function countHeadings(row: readonly Cell[]): number {
   return new Set(row.map(headingKey).filter((key) => KNOWN.has(key))).size;
+}
+
+const DATE_KEYS = [JOB_COLUMNS.date, JOB_COLUMNS.scheduledDate, ENTRY_COLUMNS.date].flatMap(
+  ({ keys }) => keys,
+);
+
+/** Whether a row among the records starts another table. The labels over a few sums name no date. */
+export function startsTable(row: readonly Cell[]): boolean {
+  return (
+    !/\d/.test(row.join()) &&
+    countHeadings(row) > 1 &&
+    row.some((cell) => DATE_KEYS.includes(headingKey(cell)))
+  );
 }
 
 export function columnsHolding(holds: Holds, columns: Columns): number[] {

@@ -18,7 +18,7 @@ import { findDecimalMark, readRate, type DecimalMark } from './numbers';
 import { isOwnExport } from './own-export';
 import type { Cell } from './sheets';
 import { cellsIn, type Table } from './tables';
-import { KIND_WORDS, PAID_WORDS, readWord } from './words';
+import { isSumLabel, KIND_WORDS, PAID_WORDS, readWord } from './words';
 
 export interface Layout {
   columns: Columns;
@@ -27,10 +27,12 @@ export interface Layout {
   ratesAreFractions: boolean;
   /** The total and the commission both count the tip in. */
   includesTip: boolean;
+  /** A date is written once for several rows, as a merged cell is. */
+  datesCarryDown: boolean;
 }
 
 /** A cell of each kind that could be meant in two ways. */
-export type Doubts = Partial<Record<'date' | 'year' | 'amount' | 'rate', Cell>>;
+export type Doubts = Partial<Record<'date' | 'year' | 'amount' | 'rate' | 'undated', Cell>>;
 
 // A column with more different texts than this describes jobs, and doesn't sort them.
 const MOST_TYPES = 40;
@@ -66,8 +68,20 @@ function suits(name: ColumnName, table: Table, index: number, ledger: Ledger): b
       return !isOwnExport(table);
     case 'date':
       return !['day', 'completed', 'closed'].includes(key) || texts().some((text) => /\d/.test(text));
-    case 'paid':
-      return texts().some((text) => /\D/.test(text) && readWord(text, PAID_WORDS));
+    case 'rate': {
+      const figures = texts().filter((text) => /[1-9]/.test(text));
+      const rates = figures.filter((text) => /%$|^0?[.,]\d+$/.test(text));
+      return !ALL_COLUMNS.commission.keys.includes(key) || rates.length > figures.length / 2;
+    }
+    case 'status':
+      return key !== 'status' || !suits('paid', table, index, ledger);
+    case 'paid': {
+      const words = texts()
+        .filter((text) => /\D/.test(text) && headingKey(text) !== key)
+        .map((text) => readWord(text, PAID_WORDS));
+      // Beside "Paid" and nothing else, "Pending" is done work that waits for its pay.
+      return key === 'status' ? words.includes('yes') && words.every(Boolean) : words.some(Boolean);
+    }
     case 'category':
       return key !== 'type' || !suits('kind', table, index, ledger);
     case 'kind':
@@ -93,27 +107,57 @@ export function suggestColumns(table: Table, kind: ImportKind, ledger: Ledger): 
   return columns;
 }
 
-export function suggestLayout(table: Table, columns: Columns, locale: string): Layout & { doubts: Doubts } {
+/** The name on a row that lacks a date, where the table has only one to give. */
+function findUndated({ rows }: Table, columns: Columns): Cell | undefined {
+  if (columns.scheduledDate !== undefined) return undefined;
+  return rows
+    .filter(({ cells }) => cells[columns.date ?? -1] === '')
+    .map(({ cells }) => cells[columns.client ?? columns.address ?? columns.ticket ?? columns.category ?? -1])
+    .find((name) => name && !isSumLabel(name));
+}
+
+/** What the user chose, now or for an earlier file like this one, settles only what the cells leave in doubt. */
+export function suggestLayout(
+  table: Table,
+  columns: Columns,
+  locale: string,
+  chosen: Partial<Layout> = {},
+): Layout & { doubts: Doubts } {
   const dates = [...new Set(cellsIn(table, columnsHolding('day', columns)))];
   const { order, doubtful: date } = findOrder(dates);
-  const { mark, doubtful: amount } = findDecimalMark(cellsIn(table, columnsHolding('amount', columns)));
+  const { mark, doubtful: amount } = findDecimalMark(
+    cellsIn(table, columnsHolding('amount', columns)),
+    locale,
+  );
   const rates = [...new Set(cellsIn(table, columnsHolding('rate', columns)))].filter(
     (cell) => !String(cell).includes('%') && readRate(cell, false),
   );
-  const fractions = rates.filter((cell) => readRate(cell, true));
+  const fractions = rates.filter((cell) => readRate(cell, true) !== readRate(cell, false));
   const ratesAreFractions =
     !isOwnExport(table) && fractions.length > 0 && fractions.length >= rates.length / 2;
   const keys = table.headings.map(headingKey);
+  const undated = findUndated(table, columns);
   return {
     columns,
     // Nobody writes the month first with points.
-    dateOrder: order ?? (/^\d+\./.test(String(date)) ? 'dayFirst' : regionOrder(locale)),
-    decimalMark: mark,
-    ratesAreFractions,
+    dateOrder:
+      (date ? chosen.dateOrder : undefined) ??
+      order ??
+      (/^\d+\./.test(String(date)) ? 'dayFirst' : regionOrder(locale)),
+    decimalMark: (amount ? chosen.decimalMark : undefined) ?? mark,
+    ratesAreFractions: ratesAreFractions && (chosen.ratesAreFractions ?? true),
     // As in Square's and Workiz's reports.
     includesTip:
-      keys[columns.total ?? -1] === 'totalcollected' ||
-      (keys.includes('tipamount') && keys.includes('techprofit')),
-    doubts: { date, amount, year: dates.find(lacksYear), rate: ratesAreFractions ? fractions[0] : undefined },
+      chosen.includesTip ??
+      (keys[columns.total ?? -1] === 'totalcollected' ||
+        (keys.includes('tipamount') && keys.includes('techprofit'))),
+    datesCarryDown: undated !== undefined && (chosen.datesCarryDown ?? false),
+    doubts: {
+      date,
+      amount,
+      undated,
+      year: dates.find(lacksYear),
+      rate: ratesAreFractions ? fractions[0] : undefined,
+    },
   };
 }

@@ -17,8 +17,9 @@ import { companyNamed } from './layout';
 import { isAlike, ticketKey, wordsOf } from './matching';
 import { ownColumns } from './own-export';
 import { idFrom, rowIds, tryOut, type Plan } from './plan';
-import { readRows, wordIn, type LeftOut, type RowValues, type Source } from './rows';
-import { PAID_WORDS } from './words';
+import { NOTHING, readRows, wordIn, type LeftOut, type RowValues, type Source } from './rows';
+import { cellsIn } from './tables';
+import { PAID_WORDS, readWord } from './words';
 
 export interface JobChoices {
   /** For rows that name none. */
@@ -35,8 +36,11 @@ interface PaidJob {
 // Farther apart, two visits under one job number are two jobs.
 const SAME_VISIT_DAYS = 3;
 
-export function saysWhatIsPaid({ layout: { columns } }: Pick<Source, 'layout'>): boolean {
-  return (columns.paid ?? columns.paidDate) !== undefined;
+/** A column that nobody filled in says nothing. */
+export function saysWhatIsPaid({ table, layout: { columns } }: Source): boolean {
+  return cellsIn(table, [columns.paid ?? [], columns.paidDate ?? []].flat())
+    .map(String)
+    .some((text) => !NOTHING.test(text) && !table.headings.includes(text));
 }
 
 function lookupKeys(job: Job): string[] {
@@ -116,6 +120,7 @@ export function* planJobs(
     const id = nextId(companyId, ticket, completedDate ?? scheduledDate, client, address, total);
     if (known.claimId(id) || known.claimId(own?.text(row, 'jobid') ?? '')) return 'Already in your jobs';
 
+    const isCalledUnpaid = readWord(values.status ?? '', PAID_WORDS) === 'no';
     const paidWord = wordIn(values, 'paid', PAID_WORDS);
     const isPaid =
       !!completedDate &&
@@ -123,7 +128,7 @@ export function* planJobs(
         ? paidWord === 'yes'
         : values.paidDate
           ? values.paidDate <= today
-          : completedDate <= (paidThrough ?? ''));
+          : !isCalledUnpaid && completedDate <= (paidThrough ?? ''));
     const edit = { ...stated, ...(isPaid && paidTerms(values, stated)), ...own?.values(row) };
     const create = (body: typeof edit): ReturnType<typeof tryOut> =>
       tryOut({ type: 'job.create', id, body }, batch.records, today);

@@ -121,6 +121,16 @@ test('a file that says what was paid is believed', () => {
   expect(ledger.payouts.values()).toMatchObject([{ paidDate: '2026-01-16', amount: 1_000 }]);
 });
 
+test.each([
+  ['Paid on', ['', '-'], ['paid', 'paid']],
+  ['Status', ['Paid', 'Pending', 'Unpaid'], ['paid', 'pending', 'pending']],
+  ['Status', ['Done', 'Unpaid', 'Not paid', 'Pending'], ['paid', 'pending', 'pending', 'none']],
+])('old work with %s of %j comes in as %j', (heading, cells, statuses) => {
+  const rows = cells.map((cell) => `2026-01-05,100,${cell}`);
+  const { ledger, records } = imported([`Date,Total,${heading}`, ...rows].join('\n'), undefined, TEST_DAY);
+  expect(records.map(({ id }) => ledger.jobs.get(id).payoutStatus)).toEqual(statuses);
+});
+
 test('nothing comes in twice: after an edit, from an overlapping file, or if it was logged by hand', () => {
   const { ledger, records } = imported(HISTORY);
   const edited = after(

@@ -8,10 +8,11 @@ import { blankLedger, TEST_DAY } from '../../testing/ledgers';
 import { csvOf, resultOf, sampleRows, sourceOf, workbookOf } from '../../testing/spreadsheets';
 import { formatDay } from '../values/days';
 import { readDay } from './dates';
+import { suggestLayout } from './layout';
 import { readHundredths } from './numbers';
 import { planJobs } from './plan-jobs';
 import { FILE_LIMITS, readFile, readText } from './sheets';
-import { findTables, rowName } from './tables';
+import { findTables, rowName, sheetsBeside } from './tables';
 
 const HEADINGS = ['Date', 'Client', 'Total', 'Parts', '%'];
 const ROWS = [
@@ -75,6 +76,17 @@ const LAYOUTS = {
   scientific: respelled([2, 3, 4], (figure) => figure.toExponential(5)),
   'percent signs': respelled([4], (rate) => `${rate}%`),
   fractions: respelled([4], (rate) => rate / 100),
+  'fractions among percents': respelled([4], (rate) => (rate === 35 ? rate : rate / 100)),
+  'fractions under Commission': respelled([4], (rate) => rate / 100).with(0, HEADINGS.with(4, 'Commission')),
+  'percents under Commission': respelled([4], (rate) => `${rate}%`).with(0, HEADINGS.with(4, 'Commission')),
+  'headings again, in capitals': [
+    HEADINGS,
+    ...ROWS.toSpliced(
+      1,
+      0,
+      HEADINGS.map((text) => text.toUpperCase()),
+    ),
+  ],
   'other headings': [['JOB DATE', ' customer_name ', 'Total ($)', 'Materials:', 'Commission (%)'], ...ROWS],
   'other order': [HEADINGS, ...ROWS].map((row) => ['', ...row.toReversed()]),
   'titles, gaps and sums': [
@@ -184,6 +196,60 @@ test("a sheet a month is one table, and a failed formula isn't 0", async () => {
   );
   expect(result.records).toMatchObject(JOBS.slice(0, 2));
   expect(causes(result)).toEqual(["Feb, row 3: Job total: “#REF!” isn't an amount"]);
+});
+
+test('a sheet with other headings is named as not read', () => {
+  const sheet = (name, headings) => ({ name, rows: [headings, ROWS[0]] });
+  const tables = findTables([
+    sheet('Jan', HEADINGS.slice(0, 3)),
+    sheet('Feb', HEADINGS),
+    sheet('Mar', HEADINGS),
+  ]);
+  expect(sheetsBeside(tables[0], tables)).toEqual(['Jan']);
+});
+
+test.each(['Date,Client,Parts,Total', 'Date,Item,Cost', 'Date,Client,Tip,Total,Parts'])(
+  "a second table, headed %s, isn't read by the first one's columns",
+  (headings) => {
+    const result = plan(
+      readText(`Date,Client,Total,Parts\n3/1/26,A,200,20\n3/1/26,C,90,0\n${headings}\n3/2/26,B,10`),
+    );
+    expect(result.records).toMatchObject([{ total: 20_000 }, { total: 9_000 }]);
+    expect(causes(result)[1]).toMatch('Row 5: The headings in row 4 differ');
+  },
+);
+
+test.each([
+  ['10.625', 'en-US', 1_063],
+  ['10,625', 'de-DE', 1_063],
+  ['1,625', 'en-US', 162_500],
+  ['1.625', 'de-DE', 162_500],
+  ['1.250', 'en-US', 125_000],
+])('a lone %s in %s is %i cents, unless the user says otherwise', (cell, locale, cents) => {
+  const sheets = readText(`Date;Total;Commission\n2026-03-01;85;${cell}`);
+  expect(plan(sheets, locale).records).toMatchObject([{ commissionAmount: cents }]);
+  expect(sourceOf(sheets, 'jobs', locale).layout.doubts).toEqual({ amount: cell });
+});
+
+test("an earlier answer settles a doubt, but doesn't overrule the cells", () => {
+  const chosen = { dateOrder: 'dayFirst', decimalMark: ',' };
+  const layoutOf = (row) =>
+    suggestLayout(findTables(readText(`Date;Total\n${row}`))[0], { date: 0, total: 1 }, 'en-US', chosen);
+  expect(layoutOf('3/2/26;1,250')).toMatchObject(chosen);
+  expect(layoutOf('3/25/26;12.50')).toMatchObject({ dateOrder: 'monthFirst', decimalMark: '.' });
+});
+
+test('a date written once for several rows is asked about, and can carry down', () => {
+  const source = sourceOf(readText('Date,Client,Total\n2/23/26,A,5\n,B,6\n,Total,11\n2/24/26,C,TBD\n,D,7'));
+  expect(source.layout).toMatchObject({ datesCarryDown: false, doubts: { undated: 'B' } });
+  const layout = suggestLayout(source.table, source.layout.columns, 'en-US', { datesCarryDown: true });
+  expect(
+    resultOf(planJobs({ ...source, layout }, blankLedger(), { companyId: null, paidThrough: null })).records,
+  ).toMatchObject([
+    { client: 'A' },
+    { client: 'B', completedDate: '2026-02-23' },
+    { client: 'D', completedDate: '2026-02-24' },
+  ]);
 });
 
 test('a job number loses the format that a spreadsheet gave it', () => {

@@ -3,12 +3,12 @@ import type { Day } from '../values/days';
 import { keysOf, type Values } from '../values/objects';
 import { Refusal } from '../values/refusal';
 import { readDay } from './dates';
-import { ALL_COLUMNS, type ColumnName } from './headings';
+import { ALL_COLUMNS, headingKey, startsTable, type ColumnName } from './headings';
 import type { Layout } from './layout';
 import { readHundredths, readRate } from './numbers';
 import type { Cell } from './sheets';
 import { isEmpty, type Row, type Table } from './tables';
-import { readWord } from './words';
+import { isSumLabel, readWord } from './words';
 
 export interface Source {
   table: Table;
@@ -30,8 +30,7 @@ export interface LeftOut {
   isFault: boolean;
 }
 
-const NOTHING = /^(\W?\s*[-–—]+|n\/a|null)$/i;
-const SUM = /^((grand|sub|week(ly)?|month(ly)?|period)[ -]?)?(totals?|sum)(\W*\d*\W?| (for|of|due) .*)$/i;
+export const NOTHING = /^(\W?\s*[-–—]+|n\/a|null)$/i;
 // A spreadsheet may write job number 1041 as 1,041 or 1041.0.
 const FORMATTED_NUMBER = /^(\d+|\d{1,3}(?:,\d{3})+)(?:[.,]00?)?$/;
 const NOUNS = { day: 'a date', amount: 'an amount', rate: 'a rate up to 100%', text: 'text' };
@@ -79,6 +78,7 @@ function fillerOf({ cells }: Row, { table, layout: { columns } }: Source): strin
   const filled = cells.filter((cell) => cell !== '');
   if (filled.length > 1 && filled.every((cell) => table.headings.includes(cell as string)))
     return 'The headings again';
+  if (startsTable(cells)) return 'Headings';
   const naming = [
     columns.date,
     columns.scheduledDate,
@@ -87,7 +87,7 @@ function fillerOf({ cells }: Row, { table, layout: { columns } }: Source): strin
     columns.ticket,
     columns.category,
   ].flatMap((index) => (index === undefined ? [] : [cells[index] ?? '']));
-  if ([filled[0], ...naming].some((cell) => SUM.test(String(cell).slice(0, 60)))) return 'A sum';
+  if ([filled[0] ?? '', ...naming].some(isSumLabel)) return 'A sum';
   return naming.length > 1 && isEmpty(naming) ? 'A sum or a note' : undefined;
 }
 
@@ -99,12 +99,21 @@ export function* readRows(
 ): Generator<void> {
   const { table, layout } = source;
   const readers = keysOf(layout.columns).map((name) => ({ name, read: cellReader(name, source) }));
-  function valuesOf({ cells }: Row): RowValues {
+  const movesColumns = ({ cells }: Row): boolean =>
+    Object.values(layout.columns).some(
+      (at) => headingKey(cells[at] ?? '') !== headingKey(table.headings[at] ?? ''),
+    );
+  let otherHeader: Row | undefined;
+  let lastDate: Cell = '';
+  function valuesOf({ cells, sheet }: Row): RowValues {
+    if (otherHeader && otherHeader.sheet === sheet)
+      throw unreadable(`The headings in row ${otherHeader.number} differ. Give that table its own sheet`);
     if (!isEmpty(cells.slice(table.headings.length)))
       throw unreadable('It has more cells than there are headings');
     const values: Values = {};
     for (const { name, read } of readers) {
-      const cell = cells[layout.columns[name] ?? -1] ?? '';
+      const cell =
+        name === 'date' && layout.datesCarryDown ? lastDate : (cells[layout.columns[name] ?? -1] ?? '');
       if (cell === '' || NOTHING.test(String(cell))) continue;
       values[name] = read(cell);
       if (values[name] === undefined)
@@ -113,6 +122,8 @@ export function* readRows(
     return values;
   }
   for (const row of table.rows) {
+    if (startsTable(row.cells)) otherHeader = movesColumns(row) ? row : undefined;
+    lastDate = row.cells[layout.columns.date ?? -1] || lastDate;
     try {
       const cause = fillerOf(row, source) ?? take(valuesOf(row), row);
       if (cause) leftOut.push({ row, cause, isFault: false });

@@ -1,6 +1,6 @@
 /** Finds the table in each sheet. */
 import { groupBy, sumOf } from '../values/lists';
-import { countHeadings, headingKey, ROWS_ABOVE_HEADER } from './headings';
+import { countHeadings, headingKey, ROWS_ABOVE_HEADER, startsTable } from './headings';
 import { FILE_LIMITS, requireRowCount, type Cell, type Sheet } from './sheets';
 
 export interface Row {
@@ -13,6 +13,8 @@ export interface Row {
 
 export interface Table {
   name: string;
+  /** The names of those that it holds. */
+  sheets: string[];
   /** Empty for a column that has none. */
   headings: string[];
   rows: Row[];
@@ -34,8 +36,14 @@ export function cellsIn({ rows }: Table, columns: readonly number[]): Cell[] {
 function findHeader(rows: readonly Cell[][]): number {
   const top = rows.slice(0, ROWS_ABOVE_HEADER);
   const hasFigure = (row: Cell[] = []): boolean => row.some((cell) => /^\W*\d[\d\W]*$/.test(String(cell)));
+  // Of two tables on a sheet the upper one counts, since what is above the header goes unread.
+  const upper = top.findIndex(
+    (row, at) =>
+      startsTable(row) && countHeadings(row) > 2 && hasFigure(top[at + 1]) && hasFigure(top[at + 2]),
+  );
   const known = top.map((row) => countHeadings(row) - Number(hasFigure(row)));
-  if (Math.max(...known) >= 2) return known.indexOf(Math.max(...known));
+  if (Math.max(...known) >= 2)
+    return known.findIndex((count, at) => at === upper || count === Math.max(...known));
   const widths = top.map((row) => row.filter((cell) => cell !== '').length);
   const widest = widths.indexOf(Math.max(...widths));
   return hasFigure(top[widest]) ? -1 : widest;
@@ -50,6 +58,7 @@ function tableOf({ name, rows }: Sheet): Table {
     throw new Error(`This file has over ${FILE_LIMITS.columns} columns. Delete those that you don't need.`);
   return {
     name,
+    sheets: [name],
     rows: body,
     headings: Array.from({ length: width }, (_, index) => String(rows[header]?.[index] ?? '')),
   };
@@ -60,9 +69,19 @@ function joined(tables: Table[]): Table[] {
   if (!first || tables.length === 1) return tables;
   const rows = tables.flatMap((table) => table.rows.map((row) => ({ ...row, sheet: table.name })));
   return [
-    { name: `${first.name} and ${tables.length - 1} more like it`, headings: first.headings, rows },
+    {
+      name: `${first.name} and ${tables.length - 1} more like it`,
+      sheets: tables.map(({ name }) => name),
+      headings: first.headings,
+      rows,
+    },
     ...tables,
   ];
+}
+
+/** The names of the sheets that have rows, but none in this table. */
+export function sheetsBeside(table: Table, tables: readonly Table[]): string[] {
+  return [...new Set(tables.flatMap(({ sheets }) => sheets))].filter((name) => !table.sheets.includes(name));
 }
 
 /** The likeliest first. Sheets with the same headings, such as one a month, are also offered as one table. */

@@ -59,7 +59,7 @@ function Verdict({
   return (
     <Card
       title={theirs === mine ? 'The sums agree' : gap}
-      description={`Commission, without tips. No difference in ${agreeing} of ${counted(findings.length, 'job')}.`}
+      description={`Commission, without tips. Jobs that agree: ${agreeing} of ${findings.length}.`}
     >
       <ValueRows rows={comparedSums(comparison, money).map(([label, value]) => ({ label, value }))} />
       {agreeing < findings.length && (

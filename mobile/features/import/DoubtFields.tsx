@@ -31,7 +31,11 @@ function Meanings<T extends string>({ cell, ...choice }: MeaningsProps<T>): Reac
 }
 
 /** Shows one of the file's own cells both ways, wherever the file doesn't settle which is meant. */
-export function DoubtFields({ source, doubts: { date, year, amount, rate }, choose }: Reading): ReactNode {
+export function DoubtFields({
+  source,
+  doubts: { date, year, amount, rate, undated },
+  choose,
+}: Reading): ReactNode {
   const money = useMoney();
   const { table, layout, today, units } = source;
   const inWords = (cell: Cell, order: DateOrder): string => {
@@ -52,6 +56,13 @@ export function DoubtFields({ source, doubts: { date, year, amount, rate }, choo
         <Notice
           signal="waiting"
           message={`“${year}” has no year, and is read as ${inWords(year, layout.dateOrder)}.`}
+        />
+      )}
+      {undated !== undefined && (
+        <SwitchRow
+          label="A row with no date takes the one above"
+          isOn={layout.datesCarryDown}
+          onChange={(datesCarryDown) => choose({ datesCarryDown })}
         />
       )}
       {amount !== undefined && (

@@ -1,5 +1,6 @@
 import { ALL_COLUMNS, COLUMNS, type ColumnName } from '@tracker/core/imports/headings';
 import { isOwnExport } from '@tracker/core/imports/own-export';
+import { sheetsBeside } from '@tracker/core/imports/tables';
 import { keysOf, omit } from '@tracker/core/values/objects';
 import { counted } from '@tracker/core/values/text';
 import { useState, type ReactNode } from 'react';
@@ -56,6 +57,7 @@ export function FileCard({ file, onFile, reading, needs, children }: FileCardPro
   const { columns } = reading.source.layout;
   const [lacking] = needs.find((names) => names.every((name) => columns[name] === undefined)) ?? [];
   const [showsColumns, setShowsColumns] = useState(lacking !== undefined);
+  const unread = sheetsBeside(table, tables).join(', ');
   const used = Object.values(columns);
   const unused = table.headings.filter((heading, index) => heading && !used.includes(index));
   return (
@@ -80,6 +82,7 @@ export function FileCard({ file, onFile, reading, needs, children }: FileCardPro
           onChange={(name) => onFile({ ...file, table: tables.find((one) => one.name === name) ?? table })}
         />
       )}
+      <Notice signal="waiting" message={unread ? `Sheets not read: ${unread}. Choose each in turn.` : null} />
       {children}
       <Notice
         signal="waiting"

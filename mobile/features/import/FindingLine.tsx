@@ -38,6 +38,7 @@ export function FindingLine({ finding, onAnswer }: FindingLineProps): ReactNode 
   const [idToAdd] = useState(newId);
   const { kind, mine, theirs, row, amount } = finding;
   const job = jobOf(finding);
+  const takesBack = theirs !== undefined && Math.min(theirs.total, theirs.commissionAmount) < 0;
   const inFull = (one: Job): string => [one.client, jobDetail(one), money.format(one.total)].join('\n');
   const action = (label: string, onPress: () => void): ReactNode => (
     <Button label={label} spokenLabel={`${label}: ${job.client}`} kind="outline" small onPress={onPress} />
@@ -72,12 +73,18 @@ export function FindingLine({ finding, onAnswer }: FindingLineProps): ReactNode 
           You have marked this job paid.
         </AppText>
       )}
+      {takesBack && (
+        <AppText variant="caption" tone="quiet">
+          The office takes money back here. If you agree, add an adjustment in Payouts.
+        </AppText>
+      )}
       <View style={layout.wrap}>
         {kind === 'doubtful' && action('Same job', () => onAnswer(job.id, true))}
         {kind === 'doubtful' && action('Not the same', () => onAnswer(job.id, false))}
-        {kind === 'unlogged' && action('Add job', () => reportFailure(add()))}
+        {kind === 'unlogged' && !takesBack && action('Add job', () => reportFailure(add()))}
         {kind === 'differs' &&
           theirs &&
+          !takesBack &&
           job.payoutStatus !== 'paid' &&
           action('Take their figures', () => reportFailure(takeTheirs(job, theirs)))}
         {mine &&

@@ -3,7 +3,7 @@ import { suggestColumns, suggestLayout, type Doubts, type Layout } from '@tracke
 import { idFrom } from '@tracker/core/imports/plan';
 import type { Source } from '@tracker/core/imports/rows';
 import type { Table } from '@tracker/core/imports/tables';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { reportFailure } from '@/components/errors';
 import { useMoney } from '@/components/money-context';
@@ -28,26 +28,29 @@ export function useReading(table: Table, kind: ImportKind): Reading {
   // Preferences outlive a sign-out, so they hold none of the file's words.
   const key = idFrom([kind, ...table.headings.map(headingKey)].join());
   const columns = remembered[key];
-  const [chosen, setChosen] = useState<Partial<Layout>>({});
-  const suggested = useMemo(
-    () => suggestLayout(table, columns ?? suggestColumns(table, kind, currentLedger()), deviceLocale()),
-    [table, kind, columns],
+  const choices = usePreference('importChoices');
+  const chosen = choices[key];
+  const layout = useMemo(
+    () =>
+      suggestLayout(table, columns ?? suggestColumns(table, kind, currentLedger()), deviceLocale(), chosen),
+    [table, kind, columns, chosen],
   );
   const source = useMemo(
     () => ({
       table,
       today,
-      layout: { ...suggested, ...chosen },
+      layout,
       units: [currentLedger().profile.currency, symbol],
     }),
-    [table, today, suggested, chosen, symbol],
+    [table, today, layout, symbol],
   );
   return {
     kind,
     source,
-    doubts: suggested.doubts,
+    doubts: layout.doubts,
     setColumns: (changed) =>
       reportFailure(setPreferences({ importColumns: { ...remembered, [key]: changed } })),
-    choose: (choice) => setChosen({ ...chosen, ...choice }),
+    choose: (choice) =>
+      reportFailure(setPreferences({ importChoices: { ...choices, [key]: { ...chosen, ...choice } } })),
   };
 }
