@@ -252,6 +252,15 @@ test('a date written once for several rows is asked about, and can carry down', 
   ]);
 });
 
+test('a dated sum with no label is named, unless jobs without a name are usual', () => {
+  const rows = '2/23/26,A,5\n2/24/26,B,6\n2/28/26,,11';
+  expect(causes(plan(readText(`Date,Client,Total\n${rows}\n${rows}`)))).toEqual([
+    expect.stringMatching('Row 4: It adds up'),
+    expect.stringMatching('Row 7: It adds up'),
+  ]);
+  expect(plan(readText(`Date,Client,Total\n2/22/26,,9\n${rows}`)).records).toHaveLength(4);
+});
+
 test('a job number loses the format that a spreadsheet gave it', () => {
   const { records } = plan(readText('Date;Job #\n3/1/26;1,000\n3/1/26;1041.0\n3/1/26;007.1'));
   expect(records.map(({ ticket }) => ticket)).toEqual(['1000', '1041', '007.1']);

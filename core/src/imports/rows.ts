@@ -91,6 +91,27 @@ function fillerOf({ cells }: Row, { table, layout: { columns } }: Source): strin
   return naming.length > 1 && isEmpty(naming) ? 'A sum or a note' : undefined;
 }
 
+/** A week's sum may carry a date and no label. Where every job so far has a name, that gives it away. */
+function sumGuard(): (values: RowValues) => RowValues {
+  const totals: number[] = [];
+  let areAllNamed = true;
+  return (values) => {
+    const { client, address, ticket, total = 0 } = values;
+    if (client ?? address ?? ticket) totals.push(total);
+    else if (areAllNamed) {
+      let [sum, count] = [0, 0];
+      while (sum < total && count < totals.length) {
+        count += 1;
+        sum += totals.at(-count) ?? 0;
+      }
+      if (sum === total && count > 1)
+        throw unreadable('It adds up the rows above. If it is a job, give it a client');
+      areAllNamed = false;
+    }
+    return values;
+  };
+}
+
 /** A step a row. `take` can throw a Refusal for a faulty row, or give the cause for leaving out a sound one. */
 export function* readRows(
   source: Source,
@@ -104,6 +125,7 @@ export function* readRows(
       (at) => headingKey(cells[at] ?? '') !== headingKey(table.headings[at] ?? ''),
     );
   let otherHeader: Row | undefined;
+  const unlessSum = sumGuard();
   let lastDate: Cell = '';
   function valuesOf({ cells, sheet }: Row): RowValues {
     if (otherHeader && otherHeader.sheet === sheet)
@@ -125,7 +147,7 @@ export function* readRows(
     if (startsTable(row.cells)) otherHeader = movesColumns(row) ? row : undefined;
     lastDate = row.cells[layout.columns.date ?? -1] || lastDate;
     try {
-      const cause = fillerOf(row, source) ?? take(valuesOf(row), row);
+      const cause = fillerOf(row, source) ?? take(unlessSum(valuesOf(row)), row);
       if (cause) leftOut.push({ row, cause, isFault: false });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
