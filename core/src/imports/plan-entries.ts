@@ -41,8 +41,9 @@ export function* planEntries(
 ): Generator<void, Plan<'entries'>> {
   const plan: Plan<'entries'> = { commands: [], records: [], leftOut: [] };
   const own = ownColumns(source.table, 'entries');
-  const known = new KnownRecords(ledger.entries.values(), ({ date, kind, amount, category }) => [
-    `${date} ${kind} ${amount} ${fold(category)}`,
+  // Trips with no amount are told apart by their distance.
+  const known = new KnownRecords(ledger.entries.values(), ({ date, kind, amount, category, distance }) => [
+    `${date} ${kind} ${amount || `${distance}m`} ${fold(category)}`,
   ]);
   const nextId = rowIds();
   yield* readRows(source, plan.leftOut, (values, row) => {

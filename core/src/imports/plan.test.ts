@@ -204,6 +204,24 @@ describe('our own exports', () => {
     expect(imported(ledgerCsv(original, 'jobs'), original).commands).toEqual([]);
   });
 
+  test('bring back refunds and distances', () => {
+    const ledger = ledgerWith(
+      addCompletedJob(1),
+      addEntry(2, { kind: 'income', isRefund: true, category: 'Materials' }),
+      addEntry(3, { distance: 20_117 }),
+      addEntry(4, { amount: 0, category: 'Driving', distance: 1_250 }),
+      addEntry(5, { amount: 0, category: 'Driving', distance: 160_934 }),
+    );
+    const csv = ledgerCsv(ledger, 'entries');
+    expect(suggestKind(sourceOf(readText(csv)).table)).toBe('entries');
+    expect(texts(importedEntries(csv))).toEqual(texts(ledger.entries.values()));
+    expect(importedEntries(csv, ledger)).toEqual([]);
+
+    const withOneTrip = ledgerWith(addEntry(6, { amount: 0, category: 'Driving', distance: 160_934 }));
+    const trips = importedEntries(csv, withOneTrip).filter(({ amount }) => amount === 0);
+    expect(trips).toMatchObject([{ distance: 1_250 }]);
+  });
+
   test('bring back the manual entries only', () => {
     expect(texts(importedEntries(ledgerCsv(original, 'entries')))).toEqual(texts(original.entries.values()));
     expect(importedEntries(ledgerCsv(original, 'entries'), original)).toEqual([]);
