@@ -1,7 +1,9 @@
+import { addJob, testId } from '@tracker/core/testing/commands';
+
 import { Handset } from '@/testing/phone/handset';
 import { launch } from '@/testing/phone/launch';
 import { DEV_SERVER } from '@/testing/phone/native-modules';
-import { signIn } from '@/testing/phone/steps';
+import { PASSWORD, sendElsewhere, signIn } from '@/testing/phone/steps';
 
 const NEW_PASSWORD = 'seven pin cylinder';
 
@@ -42,4 +44,40 @@ test('Expo Go passes a link on under its own address', async () => {
   expect(handset.apiAddress).toBe('http://192.168.1.20:3000');
   await app.goBack();
   expect(app.shows('Forgot password?')).toBe(true);
+});
+
+describe('a link that cannot be opened yet', () => {
+  const JOB_LINK = `commissiontracker://jobs/${testId(1)}`;
+
+  async function signInWith({ atLaunch = null, signedOut = null, loading = null }) {
+    const handset = Object.assign(new Handset(), { launchLink: atLaunch });
+    const user = handset.api.seed({ password: PASSWORD });
+    sendElsewhere(user, addJob(1));
+    const app = await launch(handset);
+    if (signedOut) await app.openLink(signedOut);
+    handset.api.delayMs = 1_000;
+    await signIn(app, user.email, PASSWORD);
+    await app.wait();
+    expect(app.shows('Loading your records')).toBe(true);
+    if (loading) await app.openLink(loading);
+    await app.wait(2_000);
+    handset.api.delayMs = 0;
+    return { app, user };
+  }
+
+  test.each([
+    ['that starts the app, signed out', { atLaunch: JOB_LINK }],
+    ['that arrives while signed out', { signedOut: JOB_LINK }],
+    ['that arrives during the first load', { loading: JOB_LINK }],
+    ['that follows another', { signedOut: 'commissiontracker://analytics', loading: JOB_LINK }],
+  ])('one %s opens afterwards, and only once', async (_, links) => {
+    const { app, user } = await signInWith(links);
+    expect(app.shows('Edit job')).toBe(true);
+    await app.goBack();
+    await app.tap(/^Settings/, 'Sign out');
+    await app.wait(2_000);
+    await signIn(app, user.email, PASSWORD);
+    await app.wait(2_000);
+    expect([app.shows('Recent jobs'), app.shows('Edit job')]).toEqual([true, false]);
+  });
 });

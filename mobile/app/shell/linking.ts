@@ -46,14 +46,16 @@ export class WaitingLink {
   async takeUrl(): Promise<string | null> {
     const { url, path, isLaunchTaken } = this;
     [this.url, this.isLaunchTaken] = [null, true];
+    // The later link wins.
+    if (url) this.path = undefined;
     return url ?? (path ? createURL('/') : isLaunchTaken ? null : getInitialURL());
   }
 
   pathToOpen(asked: string, isSignedIn: boolean): string {
+    if (!isSignedIn && VISITOR_PATH.test(asked)) return asked;
     const { path = asked } = this;
-    if (isSignedIn) this.path = undefined;
-    else if (!VISITOR_PATH.test(asked)) this.path = asked;
-    return isSignedIn ? path : asked;
+    this.path = isSignedIn ? undefined : asked;
+    return isSignedIn ? path : 'sign-in';
   }
 }
 
