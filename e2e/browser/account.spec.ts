@@ -134,7 +134,10 @@ test('a mistyped email is changed with the password', async ({ app, start }) => 
   const { password } = await start([], 'Settings');
   const email = `${randomUUID()}@example.com`;
   await app.tap(/^Change email/);
-  await app.fill({ Email: email, Password: password });
+  await app.fill({ Password: password });
+  await app.tap('Save email');
+  await app.expectText('That is already your email');
+  await app.fill({ Email: email });
   await app.tap('Save email');
   await app.expectText(email);
   await app.tap('Sign out');

@@ -69,6 +69,11 @@ test('the Dashboard gives the pace to a goal, what is owed and the next payday',
   await app.expectLabels('This month: $50.00', 'You owe: $450.00', 'Next payday: Fri, Mar 13');
 });
 
+test('a goal shows before the first job', async ({ app, start }) => {
+  await start([editProfile({ monthlyGoal: 31_000 })]);
+  await app.expectText('Goal: $310.00', 'No jobs yet');
+});
+
 test('a job completed for nothing still counts as completed', async ({ app, start }) => {
   await start([addCompletedJob(1, { total: 0 })]);
   await app.expectText('No commission in these months');

@@ -1,5 +1,13 @@
 import type { Command } from '@tracker/core/rules/commands';
-import { addCompletedJob, addEntry, addJob, addJobType, pay, testId } from '@tracker/core/testing/commands';
+import {
+  addCompletedJob,
+  addEntry,
+  addJob,
+  addJobType,
+  editProfile,
+  pay,
+  testId,
+} from '@tracker/core/testing/commands';
 
 import { API_HEADERS } from '../../server/src/http/api';
 import type { App } from './app';
@@ -28,7 +36,8 @@ export const TOUR_HISTORY: readonly Command[] = [
   addJob(5, { status: 'in_progress', client: 'W'.repeat(80), address: '12 Main St' }),
   addJob(6, { status: 'cancelled' }),
   addJob(7),
-  addEntry(22, { category: 'W'.repeat(40), note: LONG_NAME }),
+  addEntry(22, { category: 'W'.repeat(40), note: LONG_NAME, distance: 100_000_000 }),
+  editProfile({ monthlyGoal: LARGEST }),
 ];
 
 /** Each step is the buttons to tap; the place they lead to is named after the last. */
@@ -70,8 +79,16 @@ async function tourJobs(app: App, look: Look): Promise<void> {
 async function tourTracker(app: App, look: Look): Promise<void> {
   await app.tab('Tracker');
   await look('Tracker');
+  await app.pick('Year');
+  await look('Year');
+  await visit(app, look, ['Categories']);
+  await app.tick(/^WW/);
   await app.pick('Month');
-  await visit(app, look, ['Calendar'], ['Add entry', 'Save']);
+  await visit(app, look, ['Calendar']);
+  await app.tap('Add entry');
+  await app.pick('Refund');
+  await app.fill({ Category: 'Tip', Date: '2026-03-09' });
+  await visit(app, look, ['Save']);
 }
 
 async function tourPayouts(app: App, look: Look): Promise<void> {
@@ -98,7 +115,13 @@ async function tourSettings(app: App, look: Look): Promise<void> {
     ['Back', 'Add another company'],
     ['Back'],
   );
-  await visit(app, look, ['Change password', 'Save password'], ['Close', 'Delete account']);
+}
+
+async function tourAccount(app: App, look: Look): Promise<void> {
+  await app.tab('Settings');
+  await visit(app, look, [/^Default rate,/], ['Close', /^Monthly goal,/]);
+  await visit(app, look, ['Close', /^Change email/, 'Save email']);
+  await visit(app, look, ['Close', 'Change password', 'Save password'], ['Close', 'Delete account']);
 }
 
 async function tourImport(app: App, look: Look): Promise<void> {
@@ -140,6 +163,7 @@ export const TOURS = {
   tracker: tourTracker,
   payouts: tourPayouts,
   settings: tourSettings,
+  account: tourAccount,
   import: tourImport,
   sync: tourSync,
 };

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
-import { addCompletedJob, addEntry } from '@tracker/core/testing/commands';
+import { addCompletedJob, addEntry, testId } from '@tracker/core/testing/commands';
 
 import { expect, test } from './fixtures';
 import { barsOf, boxOf, logExpense } from './steps';
@@ -159,6 +159,40 @@ test('a refund comes off its expense, and a distance needs no amount', async ({ 
     { kind: 'income', isRefund: true },
     { amount: 0, distance: 20_117 },
   ]);
+});
+
+test("another device's distance is quoted and taken in the region's unit", async ({ app, start }) => {
+  const account = await start([addEntry(1, { distance: 1_000 })], 'Tracker');
+  await app.tap(/^Fuel,/);
+  await app.fill({ 'Distance (mi)': '3' });
+  await account.send({ type: 'entry.update', id: testId(1), body: { distance: 20_120 } });
+  await app.page.clock.fastForward('00:31');
+  await app.expectText('Distance was saved as “12.5 mi” meanwhile.');
+  await app.tap('Use that');
+  await app.expectFields({ 'Distance (mi)': '12.5' });
+  await app.fill({ Note: 'Depot' });
+  await app.tap('Save');
+  await account.expectRecords('entries', [{ distance: 20_120, note: 'Depot' }]);
+});
+
+test("an entry is today's after a look at another day, or at last week overnight", async ({ app, start }) => {
+  await start([], 'Tracker');
+  await app.tap('Previous day', 'Categories');
+  await app.expectText('No categories in this period');
+  await app.pick('Month');
+  await app.tap('Add entry');
+  await app.expectFields({ Date: '2026-03-10' });
+  await app.tap('Back');
+  await app.pick('Week');
+  await app.tap('Previous week');
+  await app.page.clock.fastForward(86_400_000);
+  await app.tap('Add entry');
+  await app.fill({ Amount: '40', Category: 'Fuel' });
+  // The list is still last week's, so the message leads to the entry.
+  await app.tap('Save');
+  await app.expectScreen('Tracker');
+  await app.tap('View');
+  await app.expectFields({ Date: '2026-03-11', Category: 'Fuel' });
 });
 
 test('a year opens its months, and gives a summary', async ({ app, page, start }) => {

@@ -71,7 +71,7 @@ export function DashboardScreen(): ReactNode {
       actions={actions}
     >
       <Page onRefresh={syncNow}>
-        {recent.length > 0 && <ThisMonth ledger={ledger} today={today} />}
+        {(recent.length > 0 || !!ledger.profile.monthlyGoal) && <ThisMonth ledger={ledger} today={today} />}
         <SummaryCards ledger={ledger} />
         {recent.length === 0 ? (
           <NoJobsYet />

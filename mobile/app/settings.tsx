@@ -20,8 +20,8 @@ export function SettingsScreen(): ReactNode {
     <Screen isTab title="Settings">
       <Page>
         <ProfileCard profile={profile} />
-<PayTermsCard />
-<NextFrame>
+        <PayTermsCard />
+        <NextFrame>
           <JobTypesCard />
           <RemindersCard profile={profile} />
           <NavigationCard profile={profile} />

@@ -165,7 +165,8 @@ export class StandIn implements Api {
       if (account) this.outbox.push({ email, token: this.grant(this.resetLinks, account) });
     },
     'end-sign-in': ({ tokenDigest }) => {
-      const isMeant = (token: string): boolean => createHash('sha256').update(token).digest('hex') === tokenDigest;
+      const isMeant = (token: string): boolean =>
+        createHash('sha256').update(token).digest('hex') === tokenDigest;
       for (const token of [...this.signIns.keys()].filter(isMeant)) this.handlers.logout({}, token);
     },
     'check-reset-link': ({ token }) => ({ email: this.linkOf(token).account.ledger.profile.email }),

@@ -72,6 +72,7 @@ const FIRST_COLUMNS: { [T in CsvTable]: Record<string, keyof RecordOf[T] | Colum
     Source: 'source',
     'Job ID': 'jobId',
     Client: clientOf,
+    'Distance (m)': 'distance',
   },
   payouts: {
     'Paid date': 'paidDate',

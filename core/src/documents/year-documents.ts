@@ -1,7 +1,7 @@
 import type { Profile } from '../records/profile';
 import type { CategoryTotal } from '../reports/daily-log';
 import { YEAR_LABELS, type CompanyYear, type YearSummary } from '../reports/year-summary';
-import { formatDistance, fromMetres, type DistanceUnit } from '../values/distance';
+import { fromMetres, type DistanceUnit } from '../values/distance';
 import { sumOf } from '../values/lists';
 import { toDecimal, type Cents, type MoneyFormat } from '../values/money';
 import { keysOf } from '../values/objects';
@@ -34,18 +34,13 @@ function sectionsOf({ companies, otherIncome, expenses }: YearSummary): Section[
   ].filter(({ lines }) => lines.length > 0);
 }
 
-export function yearPage(
-  summary: YearSummary,
-  profile: Profile,
-  money: MoneyFormat,
-  unit: DistanceUnit,
-): PrintedPage {
+export function yearPage(summary: YearSummary, profile: Profile, money: MoneyFormat): PrintedPage {
   const { year, companies, expenses, distance } = summary;
   const tiles = pageTiles([
     [YEAR_LABELS.commission, money.format(sumOf(companies, (company) => company.commission))],
     [YEAR_LABELS.received, money.format(sumOf(companies, (company) => company.received))],
     ['Expenses', money.format(sumOf(expenses, ({ amount }) => amount))],
-    ...(distance > 0 ? [['Distance', formatDistance(distance, unit, money)] as const] : []),
+    ...(distance > 0 ? [['Distance', money.distance(distance)] as const] : []),
   ]);
   const tables = sectionsOf(summary).map(
     ({ heading, lines, hasSum }) =>

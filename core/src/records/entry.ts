@@ -3,11 +3,11 @@ import { keysOf } from '../values/objects';
 import {
   cents,
   choice,
-  count,
   day,
   derived,
   flag,
   id,
+  metres,
   nullable,
   required,
   text,
@@ -29,7 +29,7 @@ export const ENTRY_FIELDS = {
   note: text('Note', LIMITS.note),
   /** Income that gives back an expense of its category. */
   isRefund: flag('Refund'),
-  distance: count('Distance (m)', LIMITS.distance),
+  distance: metres('Distance', LIMITS.distance),
   source: derived(choice('Source', { manual: 'Manual', job: 'From job' })),
   jobId: derived(nullable(id('Job ID', 'jobs'))),
   createdAt: derived(timestamp('Created')),

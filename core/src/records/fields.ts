@@ -12,7 +12,8 @@ export type FieldKind =
   | { kind: 'cents'; isSigned?: boolean }
   /** An empty text is 0, unless the rate `isNeeded`. */
   | { kind: 'percent'; decimals: 2 | 3; isNeeded?: boolean }
-  | { kind: 'count'; max: number }
+  /** A distance is stored in metres, and shown and typed in the region's unit. */
+  | { kind: 'count'; max: number; isDistance?: boolean }
   | { kind: 'list'; item: Field; max: number; tooLong: string }
   | { kind: 'flag' | 'day' | 'time' | 'timestamp' | 'currency' };
 
@@ -61,6 +62,8 @@ export const rate = (label: string): Optional<number> =>
   field(label, { kind: 'percent', decimals: 2, isNeeded: true }, 0);
 export const count = (label: string, max: number = Number.MAX_SAFE_INTEGER): Optional<number> =>
   field(label, { kind: 'count', max }, 0);
+export const metres = (label: string, max: number): Optional<number> =>
+  field(label, { kind: 'count', max, isDistance: true }, 0);
 export const time = (label: string): Optional<string> => field(label, { kind: 'time' }, '');
 export const flag = (label: string): Optional<boolean> => field(label, { kind: 'flag' }, false);
 export const day = (label: string): Optional<Day> => field(label, { kind: 'day' }, '');

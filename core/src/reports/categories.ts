@@ -25,7 +25,8 @@ export function settledCategory(known: readonly string[], typed: string): string
 
 /** Whether the category is known only as the other kind, as "Tip" is when typed as an expense. */
 export function isOfOtherKind(ledger: Pick<Ledger, 'entries'>, kind: EntryKind, category: string): boolean {
-  const isKnownAs = (one: EntryKind): boolean => knownCategories(ledger, one).some((known) => singular(known) === singular(category));
+  const isKnownAs = (one: EntryKind): boolean =>
+    knownCategories(ledger, one).some((known) => singular(known) === singular(category));
   return !isKnownAs(kind) && isKnownAs(kind === 'income' ? 'expense' : 'income');
 }
 
@@ -40,7 +41,8 @@ export function repeatedJobEntry(
 ): Entry | undefined {
   return entriesOn(ledger, typed.date).find(
     (entry) =>
-      entry.source === 'job' && entry.kind === typed.kind &&
+      entry.source === 'job' &&
+      entry.kind === typed.kind &&
       entry.amount === typed.amount &&
       singular(entry.category) === singular(typed.category),
   );

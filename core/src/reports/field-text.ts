@@ -16,6 +16,8 @@ export function fieldText(field: Field, value: unknown, records: Records, money:
       return money.format(Number(value));
     case 'percent':
       return `${money.rateText(Number(value))}%`;
+    case 'count':
+      return field.isDistance ? money.distance(Number(value)) : String(value);
     case 'day':
       return formatDay(String(value));
     case 'time':

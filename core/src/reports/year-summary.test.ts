@@ -42,7 +42,7 @@ test("users' words stay text in the summary, and an exported entry names its cli
   );
   const summary = yearSummary(ledger, 2026);
   expect(yearCsv(summary, 'km')).toContain("2026,Expenses,'=<b>x,40.00\r\n2026,Distance,km,5");
-  expect(yearPage(summary, ledger.profile, moneyFormat('en-US', 'USD'), 'km').html).toContain('=&lt;b&gt;x');
+  expect(yearPage(summary, ledger.profile, moneyFormat('en-US', 'USD')).html).toContain('=&lt;b&gt;x');
   expect(ledgerCsv(ledger, 'entries')).toMatch(/Commission.*,Ana,/);
 });
 

@@ -1,5 +1,3 @@
-import type { MoneyFormat } from './money';
-
 export type DistanceUnit = 'mi' | 'km';
 
 const METRES: Record<DistanceUnit, number> = { mi: 1_609.344, km: 1_000 };
@@ -16,9 +14,4 @@ export function toMetres(distance: number, unit: DistanceUnit): number {
 /** To two decimals, so what was typed comes back as it was. */
 export function fromMetres(metres: number, unit: DistanceUnit): number {
   return Math.round((metres / METRES[unit]) * 100) / 100;
-}
-
-/** "12.5 mi" */
-export function formatDistance(metres: number, unit: DistanceUnit, money: MoneyFormat): string {
-  return `${money.rateText(fromMetres(metres, unit))} ${unit}`;
 }

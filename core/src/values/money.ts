@@ -1,3 +1,4 @@
+import { distanceUnitOf, fromMetres, type DistanceUnit } from './distance';
 import { LIMITS } from './limits';
 import { readScaled, toLatin, withoutUnit, type NumberMarks, type Reading } from './typed-number';
 
@@ -8,6 +9,7 @@ export type Cents = number;
 export interface MoneyFormat {
   /** "$" */
   symbol: string;
+  distanceUnit: DistanceUnit;
   /** "$1,250.00", "−$15.00" */
   format(cents: Cents): string;
   /** "+$40.00", "−$15.00", "$0.00" */
@@ -18,6 +20,8 @@ export interface MoneyFormat {
   amountText(cents: Cents): string;
   /** For a text field, or before a "%": "12.5" */
   rateText(rate: number): string;
+  /** "12.5 mi" */
+  distance(metres: number): string;
   /** Empty text reads as null. Amounts joined by "+" are added up. */
   readAmount(text: string, most?: Cents): Reading<Cents | null>;
   readRate(text: string, decimals?: 2 | 3): Reading<number | null>;
@@ -79,6 +83,7 @@ export function moneyFormat(locale: string, currency: string, deviceMarks?: Numb
   const marks: NumberMarks = { decimal, group };
   const symbol = toLatin(before + after, marks) || shownDecimal;
   const units = [symbol, currency, ...COMMON_SIGNS];
+  const distanceUnit = distanceUnitOf(locale);
 
   const minus = (cents: Cents): string => (cents < 0 ? '−' : '');
   const format = (cents: Cents): string => minus(cents) + currencyFormat.format(Math.abs(cents) / 100);
@@ -118,6 +123,8 @@ export function moneyFormat(locale: string, currency: string, deviceMarks?: Numb
 
   return {
     symbol,
+    distanceUnit,
+    distance: (metres) => `${localized(fromMetres(metres, distanceUnit))} ${distanceUnit}`,
     format,
     signed: (cents) => (cents > 0 ? '+' : '') + format(cents),
     compact(cents) {

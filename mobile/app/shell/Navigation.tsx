@@ -78,13 +78,7 @@ function dismissOffers(): void {
   withdrawUndo();
 }
 
-export function Navigation({
-  uid,
-  link,
-}: {
-  uid: string | null;
-  link: WaitingLink;
-}): ReactNode {
+export function Navigation({ uid, link }: { uid: string | null; link: WaitingLink }): ReactNode {
   const palette = usePalette();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
   const linking = useMemo(() => linkingFor(uid ? 'tabs' : 'signIn', link), [uid, link]);

@@ -1,4 +1,5 @@
 import { AUTH_SCHEMAS } from '@tracker/core/api/auth-schemas';
+import { invalid } from '@tracker/core/values/refusal';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/AppText';
@@ -14,6 +15,7 @@ import { EmailField } from './account-fields';
 export function ChangeEmailSheet({ email, onClose }: { email: string; onClose(): void }): ReactNode {
   const form = useTextForm(AUTH_SCHEMAS['change-email'], { email, password: '' });
   const submit = useSubmit(form, async (body) => {
+    if (body.email === email) throw invalid({ email: 'That is already your email' });
     await changeEmail(body);
     onClose();
     toast('Email changed');

@@ -8,9 +8,11 @@ import {
 } from '@tracker/core/records/collections';
 import { editableNames, type Field, type Fields } from '@tracker/core/records/fields';
 import { inputSchema } from '@tracker/core/records/schemas';
+import { fromMetres, toMetres } from '@tracker/core/values/distance';
 import type { MoneyFormat } from '@tracker/core/values/money';
 import { fromKeys, type Values } from '@tracker/core/values/objects';
-import type { Reading } from '@tracker/core/values/typed-number';
+import { formatCount } from '@tracker/core/values/text';
+import { withoutUnit, type Reading } from '@tracker/core/values/typed-number';
 import { z } from 'zod';
 
 import type { FormValues } from './use-form';
@@ -27,6 +29,8 @@ export function textOf(field: Field, value: unknown, money: MoneyFormat): string
       return money.rateText(Number(value));
     case 'cents':
       return money.amountText(Number(value));
+    case 'count':
+      return field.isDistance ? money.rateText(fromMetres(Number(value), money.distanceUnit)) : String(value);
     case 'group':
       return JSON.stringify(
         fromKeys(Object.keys(field.fields), (name) =>
@@ -55,7 +59,18 @@ export function textsOf<T extends RecordType, Name extends FieldName<T> = FieldN
   );
 }
 
+/** It has two decimals and takes sums, as an amount does. */
+function readDistance(text: string, mostMetres: number, money: MoneyFormat): Reading<number> {
+  const unit = money.distanceUnit;
+  const most = Math.floor(fromMetres(mostMetres, unit));
+  const reading = money.readAmount(withoutUnit(text.trim(), [unit]), most * 100);
+  return reading.ok
+    ? { ok: true, value: toMetres((reading.value ?? 0) / 100, unit) }
+    : { ok: false, message: `Enter a number of up to ${formatCount(most)}, such as ${money.rateText(12.5)}` };
+}
+
 function readNumber(field: Field, text: string, money: MoneyFormat): Reading<number | null> {
+  if (field.kind === 'count' && field.isDistance) return readDistance(text, field.max, money);
   if (field.kind === 'count')
     return /^\d*$/.test(text.trim())
       ? { ok: true, value: Number(text) }

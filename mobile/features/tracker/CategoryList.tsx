@@ -22,6 +22,11 @@ export function CategoryList({ categories, isSelected, onPress }: CategoryListPr
   const largest = Math.max(1, ...categories.map(({ amount }) => amount));
   return (
     <View>
+      {categories.length === 0 && (
+        <AppText variant="secondary" tone="quiet" style={layout.centered}>
+          No categories in this period
+        </AppText>
+      )}
       {categories.map(({ kind, category, amount }) => {
         const signal = kind === 'income' ? 'good' : 'bad';
         const figure = money.signed(kind === 'income' ? amount : -amount);

@@ -1,14 +1,13 @@
 import { ENTRY_FIELDS, KIND_LABELS, type EntryKind } from '@tracker/core/records/entry';
 import { knownCategories } from '@tracker/core/reports/categories';
-import { distanceUnitOf } from '@tracker/core/values/distance';
 import { nameKey } from '@tracker/core/values/text';
 import { useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { useMoney } from '@/components/money-context';
 import { Segments } from '@/components/Segments';
-import { deviceLocale } from '@/services/locale';
 import { currentLedger } from '@/store/actions';
 import { layout } from '@/styles/theme';
 
@@ -29,6 +28,7 @@ const KINDS = {
 const MOST_CATEGORIES = 8;
 
 export function EntryFields({ form, isNew }: FieldsProps & { isNew: boolean }): ReactNode {
+  const money = useMoney();
   const [stored, isRefund] = useWatch({ control: form.control, name: ['kind', 'isRefund'] });
   const kind = isRefund ? 'expense' : (stored as EntryKind);
   const known = useMemo(() => knownCategories(currentLedger(), kind), [kind]);
@@ -71,7 +71,7 @@ export function EntryFields({ form, isNew }: FieldsProps & { isNew: boolean }): 
       <FormText
         form={form}
         name="distance"
-        label={`Distance (${distanceUnitOf(deviceLocale())})`}
+        label={`Distance (${money.distanceUnit})`}
         placeholder="Optional"
         inputMode="decimal"
       />

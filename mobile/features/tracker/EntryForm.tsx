@@ -7,9 +7,10 @@ import { currentDay } from '@/store/today';
 
 import { DeleteButton } from '../forms/DeleteButton';
 import { EditorScreen } from '../forms/EditorScreen';
+import { textsOf } from '../forms/record-texts';
 import { useEditor } from '../forms/use-editor';
-import type { StackRoutes } from '../routes';
-import { entrySchema, entryValues, type EntryValues } from './entry-form';
+import { useStack, type StackRoutes } from '../routes';
+import { entrySchema, type EntryValues } from './entry-form';
 import { OtherDayNotice } from './entry-notices';
 import { EntryFields } from './EntryFields';
 
@@ -20,12 +21,25 @@ interface EntryFormProps extends Omit<StackRoutes['entryEditor'], 'id'> {
 }
 
 export function EntryForm({ entry, isDeleted, date, refusedKey }: EntryFormProps): ReactNode {
+  const navigation = useStack();
   const money = useMoney();
   const schema = useMemo(() => entrySchema(money, entry), [money, entry]);
   // On the web the date comes from the address, where anything can be typed.
   const textsFor = (source?: Entry): EntryValues =>
-    entryValues(source ?? { kind: 'expense', date: daySchema.safeParse(date).data ?? currentDay() }, money);
-  const editor = useEditor({ type: 'entries', record: entry, isDeleted, textsFor, schema, refusedKey });
+    textsOf(
+      'entries',
+      source ?? { kind: 'expense', date: daySchema.safeParse(date).data ?? currentDay() },
+      money,
+    );
+  const editor = useEditor({
+    type: 'entries',
+    record: entry,
+    isDeleted,
+    textsFor,
+    schema,
+    refusedKey,
+    open: (id) => navigation.navigate('entryEditor', { id }),
+  });
 
   return (
     <EditorScreen editor={editor} footer={<OtherDayNotice form={editor.form} isNew={!entry} />}>

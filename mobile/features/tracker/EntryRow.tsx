@@ -1,12 +1,10 @@
 import { KIND_LABELS } from '@tracker/core/records/entry';
 import type { LogLine } from '@tracker/core/reports/daily-log';
-import { distanceUnitOf, formatDistance } from '@tracker/core/values/distance';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useMoney } from '@/components/money-context';
 import { RowCard } from '@/components/RowCard';
-import { deviceLocale } from '@/services/locale';
 import { useIsUnsynced, useWhileFocused } from '@/store/hooks';
 import { layout } from '@/styles/theme';
 
@@ -22,7 +20,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: LogLine }): R
   const client = useWhileFocused((state) => (jobId ? state.ledger.jobs.get(jobId)?.client : undefined));
   const signal = kind === 'income' ? 'good' : 'bad';
   const origin = jobId ? FROM_JOB : isRefund ? 'Refund' : adjustmentId && 'Adjustment';
-  const driven = distance > 0 && formatDistance(distance, distanceUnitOf(deviceLocale()), money);
+  const driven = distance > 0 && money.distance(distance);
   const detail = client ?? [driven, note].filter(Boolean).join(' · ');
   return (
     <View style={layout.gutters}>

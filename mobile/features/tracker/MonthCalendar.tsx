@@ -68,18 +68,15 @@ function DayCell({
   const money = useMoney();
   const cellWidth = useContentWidth() / 7 - 6;
   // The symbol is left to the strip above; a cell has room for whole units alone.
-  const rounded = net !== undefined && Math.abs(net) >= 100 && Math.abs(net) < 10_000 ? Math.round(net / 100) * 100 : net;
+  const rounded =
+    net !== undefined && Math.abs(net) >= 100 && Math.abs(net) < 10_000 ? Math.round(net / 100) * 100 : net;
   const figure =
     rounded === undefined ? '' : money.compact(rounded).replace(money.symbol, '').replace(/\s/g, '');
   return (
     <Tap
       aria-label={`${formatDay(day, 'EEEE, MMMM d')}: ${net === undefined ? 'nothing logged' : `net ${money.format(net)}`}`}
       onPress={onPress}
-      style={[
-        styles.cell,
-        net !== undefined && styles.logged,
-        day === today && styles.today,
-      ]}
+      style={[styles.cell, net !== undefined && styles.logged, day === today && styles.today]}
     >
       <AppText
         variant="badge"

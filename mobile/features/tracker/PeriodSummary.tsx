@@ -8,7 +8,6 @@ import {
   type EntryFilter,
 } from '@tracker/core/reports/daily-log';
 import { yearOf, type Day, type DayRange } from '@tracker/core/values/days';
-import { distanceUnitOf, formatDistance } from '@tracker/core/values/distance';
 import { keysOf } from '@tracker/core/values/objects';
 import { chartPeriods, type PeriodUnit } from '@tracker/core/values/periods';
 import { nameKey } from '@tracker/core/values/text';
@@ -21,7 +20,6 @@ import { Card } from '@/components/Card';
 import { Chart } from '@/components/Chart';
 import { FigureStrip } from '@/components/Figure';
 import { useMoney } from '@/components/money-context';
-import { deviceLocale } from '@/services/locale';
 import { layout } from '@/styles/theme';
 
 import { CategoryList } from './CategoryList';
@@ -97,7 +95,7 @@ export function PeriodSummary({
         <Card>
           <AppText variant="caption" style={styles.comparison}>
             {netComparison(ledger, unit, period, today, money)}
-            {distance > 0 && `\nDistance: ${formatDistance(distance, distanceUnitOf(deviceLocale()), money)}`}
+            {distance > 0 && `\nDistance: ${money.distance(distance)}`}
           </AppText>
           {view === 'Categories' && (
             <CategoryList categories={categories} isSelected={isInForce} onPress={pickCategory} />

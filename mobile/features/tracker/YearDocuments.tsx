@@ -1,19 +1,16 @@
 import { yearCsv, yearPage } from '@tracker/core/documents/year-documents';
 import { yearSummary } from '@tracker/core/reports/year-summary';
-import { distanceUnitOf } from '@tracker/core/values/distance';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
 import { useMoney } from '@/components/money-context';
 import { offerPage } from '@/components/offer-page';
 import { offerCsv } from '@/services/documents';
-import { deviceLocale } from '@/services/locale';
 
 import { whenLoaded } from '../sync/when-loaded';
 
 export function YearDocuments({ year }: { year: number }): ReactNode {
   const money = useMoney();
-  const unit = distanceUnitOf(deviceLocale());
   return (
     <>
       <Button
@@ -23,7 +20,7 @@ export function YearDocuments({ year }: { year: number }): ReactNode {
         small
         icon="document-text-outline"
         onPress={() =>
-          whenLoaded((ledger) => offerPage(yearPage(yearSummary(ledger, year), ledger.profile, money, unit)))
+          whenLoaded((ledger) => offerPage(yearPage(yearSummary(ledger, year), ledger.profile, money)))
         }
       />
       <Button
@@ -33,7 +30,9 @@ export function YearDocuments({ year }: { year: number }): ReactNode {
         kind="text"
         small
         onPress={() =>
-          whenLoaded((ledger) => offerCsv(`summary-${year}`, yearCsv(yearSummary(ledger, year), unit)))
+          whenLoaded((ledger) =>
+            offerCsv(`summary-${year}`, yearCsv(yearSummary(ledger, year), money.distanceUnit)),
+          )
         }
       />
     </>

@@ -81,7 +81,12 @@ function mockExpo(handset: Handset): void {
       expoGoConfig: isExpoGo ? { developer: { tool: 'expo-cli' } } : null,
     },
   }));
-  jest.doMock('expo-crypto', () => ({ CryptoDigestAlgorithm: { SHA256: 'sha256' }, digestStringAsync: async (algorithm: string, text: string) => createHash(algorithm).update(text).digest('hex'), getRandomValues: randomFillSync }));
+  jest.doMock('expo-crypto', () => ({
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (algorithm: string, text: string) =>
+      createHash(algorithm).update(text).digest('hex'),
+    getRandomValues: randomFillSync,
+  }));
   jest.doMock('expo-localization', () => ({
     getLocales: () => [handset.locale],
     getCalendars: () => [{ timeZone: handset.timeZone }],

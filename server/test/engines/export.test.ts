@@ -20,7 +20,12 @@ async function busyAccount() {
 test('each file holds every record, by date and then id', async () => {
   const { user, profile, records } = await busyAccount();
   const byId = (list) => new Map(list.map((record) => [record.id, record]));
-  const names = { profile, jobs: byId(records.jobs), jobTypes: byId(records.jobTypes), companies: byId(records.companies) };
+  const names = {
+    profile,
+    jobs: byId(records.jobs),
+    jobTypes: byId(records.jobTypes),
+    companies: byId(records.companies),
+  };
   const dates = {
     jobs: jobDate,
     entries: (entry) => entry.date,

@@ -12,7 +12,15 @@ import {
   validBody,
 } from '../fixtures';
 
-const OPEN = ['/auth/check-reset-link', '/auth/end-sign-in', '/auth/forgot-password', '/auth/login', '/auth/register', '/auth/reset-password', '/health'];
+const OPEN = [
+  '/auth/check-reset-link',
+  '/auth/end-sign-in',
+  '/auth/forgot-password',
+  '/auth/login',
+  '/auth/register',
+  '/auth/reset-password',
+  '/health',
+];
 
 async function twoAccounts() {
   const server = await serverFor();

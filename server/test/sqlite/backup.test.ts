@@ -121,6 +121,19 @@ test('after the wrong backup, the right one brings its later password and ends t
   expect((await logIn(restored, user.email, 'nickel wafer 77')).status).toBe(200);
 });
 
+test('a restore keeps a changed email, for signing in and in the profile', async () => {
+  const { env, server, user, file } = await backedUpWhileRunning();
+  const email = `corrected-${user.email}`;
+  await user.post('/auth/change-email', { email, password: PASSWORD });
+  await server.stop('SIGKILL');
+  expect((await runCli(['restore', file], { env })).code).toBe(0);
+
+  const restored = await serverFor(env);
+  expect((await new Client(restored.url, user.token).get('/profile')).body.item.email).toBe(email);
+  expect((await logIn(restored, user.email)).status).toBe(401);
+  expect((await logIn(restored, email)).status).toBe(200);
+});
+
 test('a restore over an older copy revives no sign-in that the backup knows to be ended', async () => {
   const { env: lost, user, file: older } = await backedUpWhileRunning();
   await user.post('/auth/logout');
