@@ -49,8 +49,13 @@ async function visit(app: App, look: Look, ...steps: (string | RegExp)[][]): Pro
 }
 
 export async function tourSignedOut(app: App, look: Look): Promise<void> {
-  await app.page.route('**/check-reset-link', (route) =>
-    route.fulfill({ headers: API_HEADERS, json: { email: 'sam@example.com' } }),
+  app.faults.allowStatus(400);
+  await app.page.goto('/reset-password?token=any');
+  await app.expectText('This link no longer works');
+  await look('A spent link');
+  const email = `${'w'.repeat(60)}@example.com`;
+  await app.page.route(/check-reset-link/, (route) =>
+    route.fulfill({ headers: API_HEADERS, json: { email } }),
   );
   await app.page.goto('/reset-password?token=any');
   await visit(app, look, ['Save password'], ['Back', 'Sign in'], ['Register', 'Register']);

@@ -55,7 +55,7 @@ export class WaitingLink {
     if (!isSignedIn && VISITOR_PATH.test(asked)) return asked;
     const { path = asked } = this;
     this.path = isSignedIn ? undefined : asked;
-    return isSignedIn ? path : 'sign-in';
+    return isSignedIn ? path : '/sign-in';
   }
 }
 
