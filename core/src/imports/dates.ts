@@ -1,5 +1,6 @@
-import { dayNumber, type Day } from '../values/days';
+import { dayNumber, yearOf, type Day } from '../values/days';
 import { LIMITS } from '../values/limits';
+import { isDayFirst } from '../values/region';
 import { fold } from '../values/text';
 import type { Cell } from './sheets';
 
@@ -22,7 +23,7 @@ const datePart = (cell: Cell): string =>
 const dayAt = (days: number): Day => new Date(days * 86_400_000).toISOString().slice(0, 10);
 
 export function regionOrder(locale: string): DateOrder {
-  return /^en$|-(US|PH)\b/.test(locale) ? 'monthFirst' : 'dayFirst';
+  return isDayFirst(locale) ? 'dayFirst' : 'monthFirst';
 }
 
 /** The order that a column's own dates prove, or else one of them that reads either way. */
@@ -56,17 +57,17 @@ export function lacksYear(cell: Cell): boolean {
   return typeof cell === 'string' && !year && !!month && !!date;
 }
 
-/** The day as it is written, whatever time or zone follows. Without a year it is the latest such day. */
-export function readDay(cell: Cell, order: DateOrder, today: Day): Day | undefined {
+/** The day as written, whatever time or zone follows. Without a year it is the latest such day, less `yearsBack`. */
+export function readDay(cell: Cell, order: DateOrder, today: Day, yearsBack: number = 0): Day | undefined {
   const serial = Math.floor(Number(cell));
   if (serial >= SERIAL.least && serial <= SERIAL.most) return dayAt(serial - SERIAL.epoch);
   const [year, month, date] = partsOf(datePart(cell), order);
   if (!month || !date || (typeof cell === 'number' && !year)) return undefined;
   const inYear = (full: string | number): Day => `${full}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
-  const thisYear = Number(today.slice(0, 4));
+  const thisYear = yearOf(today);
   const day = year
     ? inYear(year.length === 2 ? (year < '70' ? '20' : '19') + year : year)
-    : inYear(thisYear - Number(dayNumber(inYear(thisYear)) > dayNumber(today) + DAYS_AHEAD));
+    : inYear(thisYear - yearsBack - Number(dayNumber(inYear(thisYear)) > dayNumber(today) + DAYS_AHEAD));
   const isPossible = /^\d{4}-\d\d-\d\d$/.test(day) && day >= LIMITS.firstDay && day <= LIMITS.lastDay;
   return isPossible && dayAt(dayNumber(day)) === day ? day : undefined;
 }

@@ -4,7 +4,7 @@ import { JOB_FIELDS, type Job } from '../records/job';
 import { FEE_FIELDS } from '../records/pay-terms';
 import type { BodyOf } from '../rules/commands';
 import { payOf, type Payment } from '../rules/pay';
-import type { Day } from '../values/days';
+import { formatDay, yearOf, type Day } from '../values/days';
 import { LIMITS } from '../values/limits';
 import { sumOf } from '../values/lists';
 import type { Cents } from '../values/money';
@@ -55,6 +55,8 @@ export function jobIn(values: RowValues, today: Day): BodyOf<'job.create'> {
   const { client, address, ticket, phone, notes } = values;
   const date = values.date ?? values.scheduledDate;
   if (!date) throw unreadable('It has no date');
+  if (!values.status && yearOf(date) > yearOf(today) + 1)
+    throw unreadable(`${formatDay(date)} is years ahead. Check the year`);
   const status = wordIn(values, 'status', STATUS_WORDS) ?? (date > today ? 'scheduled' : 'completed');
   return patched<BodyOf<'job.create'>>(
     { client: client ?? address?.slice(0, LIMITS.client) ?? ticket ?? UNNAMED, ...figuresIn(values) },

@@ -23,6 +23,8 @@ import { isSumLabel, KIND_WORDS, PAID_WORDS, readWord } from './words';
 export interface Layout {
   columns: Columns;
   dateOrder: DateOrder;
+  /** For dates with no year. */
+  yearsBack: number;
   decimalMark: DecimalMark;
   ratesAreFractions: boolean;
   /** The total and the commission both count the tip in. */
@@ -144,6 +146,7 @@ export function suggestLayout(
       (date ? chosen.dateOrder : undefined) ??
       order ??
       (/^\d+\./.test(String(date)) ? 'dayFirst' : regionOrder(locale)),
+    yearsBack: chosen.yearsBack ?? 0,
     decimalMark: (amount ? chosen.decimalMark : undefined) ?? mark,
     ratesAreFractions: ratesAreFractions && (chosen.ratesAreFractions ?? true),
     // As in Square's and Workiz's reports.

@@ -239,3 +239,11 @@ test.each([
     { kind: 'income', category: 'Bonus', amount: 2_500 },
   ]);
 });
+
+test('dates with no year can be put in an earlier one, and a mistyped year is named', () => {
+  const source = sourceOf(readText('Date,Client,Total\nMar 5,Ana,100\n3/25/2062,Ben,200'));
+  const earlier = { ...source, layout: { ...source.layout, yearsBack: 1 } };
+  const plan = resultOf(planJobs(earlier, blankLedger(), { companyId: null, paidThrough: null }));
+  expect(plan.records).toMatchObject([{ completedDate: '2025-03-05' }]);
+  expect(JSON.stringify(plan.leftOut)).toContain('Mar 25, 2062 is years ahead');
+});

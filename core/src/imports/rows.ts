@@ -63,7 +63,7 @@ function cellReader(name: ColumnName, { layout, today, units }: Source): (cell: 
       String(cell).replace(FORMATTED_NUMBER, (_all, whole: string) => whole.replace(/\D/g, ''));
   if (holds === 'text') return String;
   const read = {
-    day: (cell: Cell) => readDay(cell, layout.dateOrder, today),
+    day: (cell: Cell) => readDay(cell, layout.dateOrder, today, layout.yearsBack),
     amount: (cell: Cell) => readHundredths(cell, layout.decimalMark, units),
     rate: (cell: Cell) => readRate(cell, layout.ratesAreFractions),
   }[holds];

@@ -76,7 +76,9 @@ export class SavedValues {
       ...earlier.flatMap((write) => [write.command.body, write.record ?? {}]),
     ];
     for (const version of versions) {
-      const names = Object.keys(isDeletion ? version : command.body).filter((name) => name in version);
+      const names = Object.keys(
+        isDeletion ? version : { ...command.body, ...('status' in command.body && { completedDate: null }) },
+      ).filter((name) => name in version);
       this.excuse(factsOf(type, command.id, pick(version, names)));
     }
     if (verbOf(command.type) === 'create') this.excuse([`${recordKey(type, command.id)} ${DELETED}`]);

@@ -8,7 +8,6 @@ import type { ReactNode } from 'react';
 
 import { Field } from '@/components/Field';
 import { useMoney } from '@/components/money-context';
-import { Notice } from '@/components/Notice';
 import { Segments } from '@/components/Segments';
 import { SwitchRow } from '@/components/SwitchRow';
 
@@ -38,8 +37,8 @@ export function DoubtFields({
 }: Reading): ReactNode {
   const money = useMoney();
   const { table, layout, today, units } = source;
-  const inWords = (cell: Cell, order: DateOrder): string => {
-    const day = readDay(cell, order, today);
+  const inWords = (cell: Cell, order: DateOrder, yearsBack: number = layout.yearsBack): string => {
+    const day = readDay(cell, order, today, yearsBack);
     return day ? formatDay(day, 'MMMM d, yyyy') : 'no date';
   };
   return (
@@ -53,9 +52,11 @@ export function DoubtFields({
         />
       )}
       {year !== undefined && (
-        <Notice
-          signal="waiting"
-          message={`“${year}” has no year, and is read as ${inWords(year, layout.dateOrder)}.`}
+        <Meanings
+          cell={year}
+          labels={fromKeys(['0', '1', '2'], (back) => inWords(year, layout.dateOrder, Number(back)))}
+          value={String(layout.yearsBack)}
+          onChange={(back) => choose({ yearsBack: Number(back) })}
         />
       )}
       {undated !== undefined && (
