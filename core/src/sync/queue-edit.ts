@@ -1,8 +1,10 @@
 import { LedgerBatch } from '../ledger/batch';
 import type { Ledger } from '../ledger/ledger';
-import type { Command } from '../rules/commands';
+import { descendsFrom, withStamp } from '../records/history';
+import { recordTypeOf, verbOf, type Command } from '../rules/commands';
 import type { Records } from '../rules/context';
 import { decide } from '../rules/decide';
+import { historyOf } from '../rules/histories';
 import { groupBy } from '../values/lists';
 import type { ErrorBody } from '../values/refusal';
 import { Cards } from './cards';
@@ -46,10 +48,12 @@ export class QueueEdit {
 
   /** Throws a Refusal if the rules forbid one. With `inPlaceOf`, they take that write's turn. */
   send(commands: readonly Command[], { actedAt }: Attempt, inPlaceOf?: Write): void {
-    for (const [index, command] of commands.entries()) {
+    for (const [index, asked] of commands.entries()) {
+      const place = this.placeFor(inPlaceOf, index);
+      const command = this.withJoinedHistory(asked, place.key);
       const changes = decide(command, this.records, { actedAt, revision: 0 });
       const attempt = attemptOf(command, actedAt, this.records, changes);
-      this.added.push({ ...attempt, ...this.placeFor(inPlaceOf, index) });
+      this.added.push({ ...attempt, ...place });
       this.batch.apply(changes);
     }
   }
@@ -81,6 +85,15 @@ export class QueueEdit {
   moveBefore({ order }: Write): void {
     const sent = this.added.filter((write) => !write.refusal);
     for (const [index, write] of sent.entries()) write.order = order - sent.length + index;
+  }
+
+  /** A lost version that is kept over another's edit is a new version, wherever it then arrives. */
+  private withJoinedHistory(command: Command, stamp: string): Command {
+    const { type, id, restores } = command;
+    if (!restores || verbOf(type) !== 'update') return command;
+    const theirs = historyOf(this.records, recordTypeOf(type), id);
+    if (descendsFrom(restores.history, theirs)) return command;
+    return { ...command, restores: { ...restores, history: withStamp(theirs + restores.history, stamp) } };
   }
 
   private placeFor(inPlaceOf?: Write, index: number = 0): Pick<Write, 'key' | 'order' | 'retries'> {
