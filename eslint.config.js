@@ -78,7 +78,10 @@ module.exports = defineConfig(
       'no-restricted-syntax': [
         'error',
         { selector: 'Property[key.name=/^(notation|signDisplay)$/]', message: 'Hermes on iOS lacks it.' },
-        { selector: 'ImportExpression[source.value=/store|ledger/]', message: 'Import it at the top, where layers are checked.' },
+        {
+          selector: 'ImportExpression[source.value=/store|ledger/]',
+          message: 'Import it at the top, where layers are checked.',
+        },
       ],
     },
   },

@@ -1,1 +1,6 @@
-module.exports = { ...require('../jest.node'), displayName: 'sync', roots: ['<rootDir>/sync'], setupFiles: ['<rootDir>/sync/setup.ts'] };
+module.exports = {
+  ...require('../jest.node'),
+  displayName: 'sync',
+  roots: ['<rootDir>/sync'],
+  setupFiles: ['<rootDir>/sync/setup.ts'],
+};

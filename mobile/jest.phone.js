@@ -15,7 +15,11 @@ module.exports = (platform) => {
       // Babel looks for its settings where Jest was started, which is the repository's root.
       [scripts]: [transformer, { ...options, configFile: join(__dirname, 'babel.config.js') }],
     },
-    moduleNameMapper: { ...preset.moduleNameMapper, ...require('../jest.node').moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      ...require('../jest.node').moduleNameMapper,
+      '^@/(.*)$': '<rootDir>/$1',
+    },
     setupFilesAfterEnv: ['<rootDir>/testing/phone/setup.ts'],
   };
 };

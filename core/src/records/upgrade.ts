@@ -19,7 +19,10 @@ export function upgradeRecord<T extends RecordType>(type: T, stored: object): Re
     return value === undefined || (value === null && !isNullable);
   });
   if (missing.length === 0) return stored as RecordOf[T];
-  const added = missing.map(([name, field]) => [name, field.formerly ? (stored as Values)[field.formerly] ?? field.default : field.default]);
+  const added = missing.map(([name, field]) => [
+    name,
+    field.formerly ? ((stored as Values)[field.formerly] ?? field.default) : field.default,
+  ]);
   return { ...stored, ...Object.fromEntries(added) } as RecordOf[T];
 }
 

@@ -35,7 +35,14 @@ function lostVersion(type: RecordType, record: RecordOf[RecordType], server: Led
     !('revision' in theirs && 'revision' in record && theirs.revision > record.revision);
   if (isKnown && !mayBeNewer && descendsFrom(history, record.history)) return undefined;
   const restores = restoredOf(type, record);
-  if (!theirs) return commandFor(type, 'create', id, { ...inputOf(type, record), ...('expected' in record && { shownAmount: record.expected }) }, { restores });
+  if (!theirs)
+    return commandFor(
+      type,
+      'create',
+      id,
+      { ...inputOf(type, record), ...('expected' in record && { shownAmount: record.expected }) },
+      { restores },
+    );
   const seen = descendsFrom(record.history, history) ? editableOf(type, theirs) : undefined;
   return commandFor(type, 'update', id, changedFields<Values>(theirs, editableOf(type, record)), {
     seen,
