@@ -1,7 +1,9 @@
 /** Takes the README's pictures from the running app. */
-import { chromium, type Locator, type Page } from '@playwright/test';
-import { sampleWork } from '@tracker/core/testing/sample-work';
 import { join } from 'node:path';
+
+import { chromium, type Locator, type Page } from '@playwright/test';
+import { withPayTerms } from '@tracker/core/testing/sample-terms';
+import { sampleWork } from '@tracker/core/testing/sample-work';
 
 import { buildWebApp, ROOT } from '../scripts/builds';
 import { chromiumOptions, ensureChromium } from '../scripts/chromium';
@@ -40,7 +42,6 @@ async function tour(page: Page): Promise<void> {
   await shoot('tracker');
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.getByRole('tab', { name: 'Payouts' }).tap();
-  await page.getByRole('checkbox').first().tap();
   await shoot('payouts');
 }
 
@@ -52,7 +53,11 @@ runScript(async () => {
   try {
     const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 });
     await page.clock.install({ time: `${TODAY}T17:00:00Z` });
-    await signIn(page, site, await site.seed(sampleWork({ seed: 3, jobs: 600, months: 12, today: TODAY })));
+    await signIn(
+      page,
+      site,
+      await site.seed(withPayTerms(sampleWork({ seed: 3, jobs: 600, months: 12, today: TODAY }), 3)),
+    );
     await tour(page);
   } finally {
     await browser.close();
