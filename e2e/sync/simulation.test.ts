@@ -43,6 +43,12 @@ test('through every kind of mishap, devices end equal to the server and no write
   );
 });
 
+test('versions that grew apart survive the server losing data again', async () => {
+  const server = await startTestServer();
+  const { failures } = await playSeeds(server, [502, 582, 1180, 6378]).finally(server.close);
+  expect(failures).toEqual([]);
+});
+
 test('a seed plays the same way twice', async () => {
   expect(await play(3)).toEqual(await play(3));
 });

@@ -34,7 +34,8 @@ export function requireSeen({ type, id, body, seen, restores }: Command, records
   if (!current || !seen) return;
   // Equal values are refused too. The device then drops its own, and knows that undoing it would undo another's.
   const isReplaced = (name: string): boolean =>
-    verbOf(type) === 'delete' || (name in body && !fieldOf(recordType, name).isSet);
+    verbOf(type) === 'delete' ||
+    (name in body && (restores !== undefined || !fieldOf(recordType, name).isSet));
   const changed = clashingFields(recordType, current, seen).filter(isReplaced);
   if (changed.length > 0) refuse(changed);
 }

@@ -56,8 +56,10 @@ function planEdit(attempt: Attempt, current: Values & { history: History }, reco
   }
 
   const sets = names.filter((name) => fieldOf(type, name).isSet);
+  // Of two versions that grew apart, neither took anything out of the other's sets.
+  const setsSeen: Values = restores && !isSuccessor ? {} : seen;
   const update = commandFor(type, 'update', id, edit, {
-    seen: { ...pick(current, names), ...fromKeys(sets, (name) => seen[name] ?? []) },
+    seen: { ...pick(current, names), ...fromKeys(sets, (name) => setsSeen[name] ?? []) },
     restores,
   });
   const commands = [

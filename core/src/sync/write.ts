@@ -94,11 +94,7 @@ function spelledOut(command: Command, before?: Values, after?: Values): Command 
   if (command.type === 'job.revertPayout') return { ...command, body: { payoutId: String(before.payoutId) } };
   if (command.restores && after) {
     // It takes on the version's whole history, so it must bring every field, whatever more the server loses.
-    const [body, seen] = [
-      { ...editableOf(type, after), ...command.body },
-      { ...editableOf(type, before), ...command.seen },
-    ];
-    return { ...command, body, seen } as Command;
+    return { ...command, body: editableOf(type, after), seen: editableOf(type, before) } as Command;
   }
   const body = { ...(after && changedFields(before, editableOf(type, after))), ...command.body };
   const seen = after ? pick(before, Object.keys(body)) : editableOf(type, before);
