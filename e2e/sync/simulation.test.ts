@@ -55,7 +55,7 @@ test('a seed plays the same way twice', async () => {
 
 test('a server that forgets its idempotency keys is caught', async () => {
   const forgetKeys = sql`create trigger forget_keys before insert on idempotency_keys begin select raise(ignore); end`;
-  const { failures } = await play(8, (db) => forgetKeys.execute(db));
+  const { failures } = await play(10, (db) => forgetKeys.execute(db));
   const faults = failures.flatMap((failure) => failure.faults).join('\n');
   expect(faults).toContain('was applied more than once');
   expect(faults).toContain('was applied, yet is listed as not synced');
